@@ -1,0 +1,71 @@
+// Package store holds the SQL queries and the code that sqlc generates from them.
+package store
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+)
+
+const connectTimeout = 5 * time.Second
+
+// Database runs single queries on its pool, and starts transactions.
+type Database struct {
+	*Queries
+	Pool *pgxpool.Pool
+}
+
+// OpenDatabase connects to PostgreSQL at databaseURL and checks that it answers.
+func OpenDatabase(ctx context.Context, databaseURL string) (*Database, error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("DATABASE_URL is invalid: %w", err)
+	}
+	poolConfig.ConnConfig.ConnectTimeout = connectTimeout
+	// A statement ends before the app's 15 s timeout, and an unresponsive instance releases its locks.
+	poolConfig.ConnConfig.RuntimeParams["statement_timeout"] = "10s"
+	poolConfig.ConnConfig.RuntimeParams["idle_in_transaction_session_timeout"] = "30s"
+	// JIT compilation takes longer than any of these queries runs.
+	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
+	poolConfig.AfterConnect = registerUTCTimestamps
+
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if err := pool.Ping(ctx); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err)
+	}
+	return &Database{Queries: New(pool), Pool: pool}, nil
+}
+
+func registerUTCTimestamps(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}
+
+// RunTransaction commits the work of operation, or rolls it back if operation returns an error.
+func (d *Database) RunTransaction(ctx context.Context, operation func(tx pgx.Tx) error) error {
+	return pgx.BeginFunc(ctx, d.Pool, operation)
+}
+
+// IsNotFound reports whether a single-row query matched no row.
+func IsNotFound(err error) bool {
+	return errors.Is(err, pgx.ErrNoRows)
+}
+
+// GenerateID returns a record id. Ids increase with time, so they order rows with equal timestamps.
+func GenerateID() uuid.UUID {
+	return uuid.Must(uuid.NewV7())
+}

@@ -1,0 +1,16 @@
+-- name: InsertSession :one
+INSERT INTO sessions (user_id, method, created_at, expires_at)
+VALUES (@user_id, @method, @created_at, @expires_at)
+RETURNING id;
+
+-- name: GetActiveSession :one
+SELECT sessions.user_id, sessions.method, sessions.expires_at, users.role
+FROM sessions
+JOIN users ON users.id = sessions.user_id
+WHERE sessions.id = @id AND sessions.expires_at > @now AND users.is_active;
+
+-- name: RenewSession :exec
+UPDATE sessions SET expires_at = @expires_at WHERE id = @id;
+
+-- name: IsActiveAgent :one
+SELECT EXISTS (SELECT FROM users WHERE id = @id AND role = 'agent' AND is_active);

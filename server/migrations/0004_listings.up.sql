@@ -1,0 +1,106 @@
+CREATE TYPE listing_status AS ENUM ('active', 'pending', 'sold', 'withdrawn');
+CREATE TYPE listing_label AS ENUM ('underContract', 'comingSoon');
+CREATE TYPE approval_mode AS ENUM ('auto', 'agent', 'agentOccupant');
+
+-- Feed data and settings share a row, so the statement that locks a listing also reads its current rules.
+CREATE TABLE listings (
+    mls_number text PRIMARY KEY,
+
+    -- Written by the MLS sync.
+    listing_key text NOT NULL UNIQUE,
+    address text NOT NULL,
+    city text NOT NULL DEFAULT '',
+    state text NOT NULL DEFAULT '',
+    postal_code text NOT NULL DEFAULT '',
+    area text NOT NULL DEFAULT '',
+    -- The normalized words of the MLS number, address and areas.
+    search_text text NOT NULL DEFAULT '',
+    lat double precision,
+    lng double precision,
+    is_location_approximate boolean NOT NULL DEFAULT false,
+    price bigint,
+    beds integer,
+    baths double precision,
+    living_area_sq_ft integer,
+    year_built integer,
+    description text NOT NULL DEFAULT '',
+    photos text[] NOT NULL DEFAULT '{}',
+    cover_photo text NOT NULL GENERATED ALWAYS AS (coalesce(photos[1], '')) STORED,
+    status listing_status NOT NULL,
+    label listing_label,
+    is_hidden boolean NOT NULL DEFAULT false,
+    listing_agent_mls_id text NOT NULL DEFAULT '',
+    listing_agent_key text NOT NULL DEFAULT '',
+    co_listing_agent_mls_id text NOT NULL DEFAULT '',
+    co_listing_agent_key text NOT NULL DEFAULT '',
+    feed_instructions text NOT NULL DEFAULT '',
+    feed_time_zone text NOT NULL,
+    listed_at timestamptz NOT NULL,
+    modified_at timestamptz NOT NULL,
+
+    -- Written by the listing agent.
+    approval_mode approval_mode NOT NULL DEFAULT 'agent',
+    open_hour integer NOT NULL DEFAULT 9,
+    close_hour integer NOT NULL DEFAULT 19,
+    min_notice_min integer NOT NULL DEFAULT 120,
+    max_concurrent integer NOT NULL DEFAULT 1,
+    buffer_min integer NOT NULL DEFAULT 0,
+    -- 0 means no limit.
+    max_per_day integer NOT NULL DEFAULT 0,
+    paused boolean NOT NULL DEFAULT false,
+    feedback_share boolean NOT NULL DEFAULT false,
+    instructions_override text,
+    time_zone_override text,
+    time_zone text NOT NULL GENERATED ALWAYS AS (coalesce(time_zone_override, feed_time_zone)) STORED,
+
+    CHECK (0 <= open_hour AND open_hour < close_hour AND close_hour <= 24)
+);
+
+-- The columns that other records show of their listing.
+CREATE VIEW listing_references AS
+SELECT mls_number, address, city, state, postal_code, lat, lng, time_zone, price, status, cover_photo
+FROM listings;
+
+-- A separate table, so that no query on listings can return the secret.
+CREATE TABLE access_notes (
+    mls_number text PRIMARY KEY REFERENCES listings ON UPDATE CASCADE,
+    text text NOT NULL
+);
+
+CREATE TYPE manager_role AS ENUM ('listingAgent', 'coListingAgent', 'coManager');
+
+-- Everyone with the rights of the listing agent. The sync maintains the first two roles.
+CREATE TABLE listing_managers (
+    mls_number text NOT NULL REFERENCES listings ON UPDATE CASCADE,
+    user_id uuid NOT NULL REFERENCES users,
+    role manager_role NOT NULL,
+    PRIMARY KEY (mls_number, user_id)
+);
+CREATE INDEX listing_managers_user_index ON listing_managers (user_id, mls_number);
+
+CREATE TYPE contact_kind AS ENUM ('owner', 'occupant');
+
+CREATE TABLE listing_contacts (
+    id uuid PRIMARY KEY,
+    mls_number text NOT NULL REFERENCES listings ON UPDATE CASCADE,
+    kind contact_kind NOT NULL,
+    name text NOT NULL,
+    phone text NOT NULL,
+    email text NOT NULL,
+    notify_sms boolean NOT NULL,
+    notify_email boolean NOT NULL,
+    must_confirm boolean NOT NULL,
+    is_unreachable boolean NOT NULL DEFAULT false
+);
+CREATE INDEX listing_contacts_listing_index ON listing_contacts (mls_number);
+
+CREATE TABLE blocked_times (
+    id uuid PRIMARY KEY,
+    mls_number text NOT NULL REFERENCES listings ON UPDATE CASCADE,
+    start_at timestamptz NOT NULL,
+    end_at timestamptz NOT NULL,
+    repeats_weekly boolean NOT NULL,
+    reason text NOT NULL,
+    CHECK (start_at < end_at)
+);
+CREATE INDEX blocked_times_listing_index ON blocked_times (mls_number, end_at);

@@ -1,0 +1,55 @@
+-- 'completed' is never stored: a confirmed showing reads as completed from its end time.
+CREATE TYPE showing_status AS ENUM ('requested', 'confirmed', 'declined', 'cancelled', 'completed');
+CREATE TYPE cancel_reason AS ENUM (
+    'agent', 'expired', 'blocked', 'listingPending', 'listingSold', 'listingWithdrawn', 'agentDeactivated'
+);
+
+CREATE TABLE showings (
+    id uuid PRIMARY KEY,
+    mls_number text NOT NULL REFERENCES listings ON UPDATE CASCADE,
+    showing_agent_id uuid NOT NULL REFERENCES users,
+    buyer_client_id uuid REFERENCES clients,
+    start_at timestamptz NOT NULL,
+    end_at timestamptz NOT NULL,
+    status showing_status NOT NULL CHECK (status <> 'completed'),
+    -- Increases with every change of status or time.
+    revision integer NOT NULL DEFAULT 0,
+    decline_reason text NOT NULL DEFAULT '',
+    cancel_reason cancel_reason,
+    cancel_note text NOT NULL DEFAULT '',
+    delay_min integer,
+    finished_at timestamptz,
+    is_no_show boolean NOT NULL DEFAULT false,
+    -- When the current time was requested.
+    requested_at timestamptz NOT NULL,
+    created_by uuid NOT NULL REFERENCES users,
+    created_at timestamptz NOT NULL,
+    -- Overlap queries rely on the upper bound to scan a short range of start_at.
+    CHECK (start_at < end_at AND end_at - start_at <= interval '1 hour')
+);
+CREATE INDEX showings_listing_index ON showings (mls_number, start_at, id);
+CREATE INDEX showings_agent_index ON showings (showing_agent_id, start_at, id);
+CREATE INDEX showings_buyer_index ON showings (buyer_client_id, start_at) WHERE buyer_client_id IS NOT NULL;
+CREATE INDEX showings_requested_index ON showings (start_at, id) WHERE status = 'requested';
+
+CREATE TYPE confirmation_party AS ENUM ('listingAgent', 'contact');
+CREATE TYPE confirmation_decision AS ENUM ('pending', 'yes', 'no');
+
+CREATE TABLE confirmations (
+    id uuid PRIMARY KEY,
+    showing_id uuid NOT NULL REFERENCES showings,
+    party confirmation_party NOT NULL,
+    contact_id uuid REFERENCES listing_contacts ON DELETE SET NULL,
+    decision confirmation_decision NOT NULL DEFAULT 'pending',
+    decided_at timestamptz,
+    -- A voided confirmation no longer counts. It stays so that its links can explain why.
+    is_voided boolean NOT NULL DEFAULT false
+);
+CREATE INDEX confirmations_showing_index ON confirmations (showing_id);
+CREATE INDEX confirmations_contact_index ON confirmations (contact_id) WHERE contact_id IS NOT NULL;
+
+CREATE TABLE confirmation_tokens (
+    token_hash bytea PRIMARY KEY,
+    confirmation_id uuid NOT NULL REFERENCES confirmations,
+    created_at timestamptz NOT NULL
+);
