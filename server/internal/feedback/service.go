@@ -1,0 +1,20 @@
+// Package feedback collects feedback on completed showings.
+package feedback
+
+import (
+	"time"
+
+	"github.com/keyhour/keyhour/server/internal/listing"
+	"github.com/keyhour/keyhour/server/internal/notification"
+	"github.com/keyhour/keyhour/server/internal/showing"
+	"github.com/keyhour/keyhour/server/internal/store"
+)
+
+// Service collects feedback on completed showings.
+type Service struct {
+	Database      *store.Database
+	Clock         func() time.Time
+	Listings      *listing.Service
+	Showings      *showing.Service
+	Notifications *notification.Service
+}

@@ -1,0 +1,4 @@
+package mls
+
+// Feed is the source of listings and members.
+type Feed interface{}

@@ -1,0 +1,18 @@
+// Package operator serves the call center.
+package operator
+
+import (
+	"time"
+
+	"github.com/keyhour/keyhour/server/internal/account"
+	"github.com/keyhour/keyhour/server/internal/showing"
+	"github.com/keyhour/keyhour/server/internal/store"
+)
+
+// Service serves the call center.
+type Service struct {
+	Database *store.Database
+	Clock    func() time.Time
+	Accounts *account.Service
+	Showings *showing.Service
+}

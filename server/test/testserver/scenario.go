@@ -1,0 +1,34 @@
+package testserver
+
+import (
+	"testing"
+
+	"github.com/keyhour/keyhour/server/internal/store"
+)
+
+// Scenario is a server with one occupied listing and the two agents of a showing.
+type Scenario struct {
+	*Server
+	ListingAgent User
+	ShowingAgent User
+	Occupant     Contact
+	MLSNumber    string
+	// ListingPath is the prefix of the listing's routes.
+	ListingPath string
+}
+
+// StartScenario calls StartServer and adds the records that most tests need.
+func StartScenario(t *testing.T, approvalMode store.ApprovalMode, options ...Option) Scenario {
+	t.Helper()
+	server := StartServer(t, options...)
+	listingAgent := server.CreateAgent("Marcus Chen")
+	mlsNumber := server.CreateListing(listingAgent, approvalMode)
+	return Scenario{
+		Server:       server,
+		ListingAgent: listingAgent,
+		ShowingAgent: server.CreateAgent("Priya Nair"),
+		Occupant:     server.CreateOccupant(mlsNumber, "Olivia Grant"),
+		MLSNumber:    mlsNumber,
+		ListingPath:  "/listings/" + mlsNumber,
+	}
+}
