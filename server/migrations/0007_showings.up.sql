@@ -20,10 +20,15 @@ CREATE TABLE showings (
     delay_min integer,
     finished_at timestamptz,
     is_no_show boolean NOT NULL DEFAULT false,
+    -- Another time that one agent proposed and the other has not answered.
+    proposed_by uuid REFERENCES users,
+    proposed_start_at timestamptz,
+    proposed_end_at timestamptz,
     -- When the current time was requested.
     requested_at timestamptz NOT NULL,
     created_by uuid NOT NULL REFERENCES users,
     created_at timestamptz NOT NULL,
+    CHECK (num_nulls(proposed_by, proposed_start_at, proposed_end_at) IN (0, 3)),
     -- Overlap queries rely on the upper bound to scan a short range of start_at.
     CHECK (start_at < end_at AND end_at - start_at <= interval '1 hour')
 );
@@ -31,6 +36,43 @@ CREATE INDEX showings_listing_index ON showings (mls_number, start_at, id);
 CREATE INDEX showings_agent_index ON showings (showing_agent_id, start_at, id);
 CREATE INDEX showings_buyer_index ON showings (buyer_client_id, start_at) WHERE buyer_client_id IS NOT NULL;
 CREATE INDEX showings_requested_index ON showings (start_at, id) WHERE status = 'requested';
+
+-- The status at the time as_of, which does not wait for a job.
+CREATE FUNCTION get_showing_status(status showing_status, start_at timestamptz, end_at timestamptz, as_of timestamptz)
+RETURNS showing_status LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+    SELECT CASE
+        WHEN status = 'confirmed' AND end_at <= as_of THEN 'completed'
+        WHEN status = 'requested' AND start_at <= as_of THEN 'cancelled'
+        ELSE status
+    END
+$$;
+
+CREATE TYPE history_kind AS ENUM (
+    'requested', 'approved', 'contactConfirmed', 'confirmed', 'declined', 'rescheduled', 'cancelled', 'expired',
+    'proposed', 'proposalAccepted', 'proposalDeclined', 'proposalWithdrawn', 'blockOverridden', 'late', 'finished', 'noShow'
+);
+
+CREATE TABLE history_entries (
+    showing_id uuid NOT NULL REFERENCES showings,
+    sequence_number bigint GENERATED ALWAYS AS IDENTITY,
+    kind history_kind NOT NULL,
+    at timestamptz NOT NULL,
+    agent_id uuid REFERENCES users,
+    operator_id uuid REFERENCES users,
+    -- Copies, because the contact can be removed later.
+    contact_kind contact_kind,
+    contact_name text NOT NULL DEFAULT '',
+    start_at timestamptz,
+    delay_min integer,
+    PRIMARY KEY (showing_id, sequence_number)
+);
+
+-- Who has read the access notes of a showing. Only the first view is audited.
+CREATE TABLE access_note_views (
+    showing_id uuid NOT NULL REFERENCES showings,
+    user_id uuid NOT NULL REFERENCES users,
+    PRIMARY KEY (showing_id, user_id)
+);
 
 CREATE TYPE confirmation_party AS ENUM ('listingAgent', 'contact');
 CREATE TYPE confirmation_decision AS ENUM ('pending', 'yes', 'no');
@@ -43,7 +85,9 @@ CREATE TABLE confirmations (
     decision confirmation_decision NOT NULL DEFAULT 'pending',
     decided_at timestamptz,
     -- A voided confirmation no longer counts. It stays so that its links can explain why.
-    is_voided boolean NOT NULL DEFAULT false
+    is_voided boolean NOT NULL DEFAULT false,
+    -- The contact was removed or has a new phone or email, so its links show nothing of the showing.
+    is_revoked boolean NOT NULL DEFAULT false
 );
 CREATE INDEX confirmations_showing_index ON confirmations (showing_id);
 CREATE INDEX confirmations_contact_index ON confirmations (contact_id) WHERE contact_id IS NOT NULL;
