@@ -934,7 +934,7 @@ paths:
             text/html:
               schema: { type: string }
         "404":
-          description: Unknown token
+          description: Unknown link
           content:
             application/json:
               schema: { $ref: "#/components/schemas/Error" }
@@ -957,7 +957,7 @@ paths:
         "200":
           description: OK
         "404":
-          description: Unknown token
+          description: Unknown link
         "410":
           description: Used, voided or expired token
     post:
@@ -981,7 +981,7 @@ paths:
             text/html:
               schema: { type: string }
         "404":
-          description: Unknown token
+          description: Unknown link
           content:
             application/json:
               schema: { $ref: "#/components/schemas/Error" }
@@ -992,6 +992,29 @@ paths:
           content:
             application/json:
               schema: { $ref: "#/components/schemas/ConfirmationLinkError" }
+            text/html:
+              schema: { type: string }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /open/showing/{id}:
+    parameters:
+      - $ref: "#/components/parameters/RecordId"
+    get:
+      operationId: openShowing
+      tags: [page]
+      description: >-
+        The page behind the link in an agent's email or SMS. It reads no data and leads to the
+        showing in the app.
+      security: []
+      responses:
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema: { type: string }
+        "404":
+          description: Unknown link
+          content:
             text/html:
               schema: { type: string }
         default: { $ref: "#/components/responses/Failure" }
@@ -1163,7 +1186,7 @@ paths:
             text/html:
               schema: { type: string }
         "404":
-          description: Unknown token
+          description: Unknown link
           content:
             application/json:
               schema: { $ref: "#/components/schemas/Error" }
@@ -1186,7 +1209,7 @@ paths:
         "200":
           description: OK
         "404":
-          description: Unknown token
+          description: Unknown link
         "410":
           description: Used, voided or expired token
 

@@ -23,6 +23,7 @@ var publicRoutes = []string{
 	"/confirm/:token",
 	"/invite/:token",
 	"/calendar/:token",
+	"/open/showing/:id",
 	"/events",
 }
 

@@ -61,6 +61,7 @@ func NewRouter(handlers *Handlers, metrics prometheus.Registerer) (http.Handler,
 	openapi.RegisterHandlersWithOptions(router, operations, openapi.GinServerOptions{ErrorHandler: writeParameterError})
 	handlers.registerConfirmationRoutes(router)
 	handlers.registerInviteRoutes(router)
+	handlers.registerAppLinkRoutes(router)
 	handlers.registerEventRoutes(router)
 	return router, nil
 }
