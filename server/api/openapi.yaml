@@ -653,6 +653,9 @@ paths:
           x-oapi-codegen-extra-tags: { binding: "omitempty,max=64" }
         - name: date
           in: query
+          description: >-
+            One day in the zone of each listing. It replaces the boundary between `upcoming` and
+            `past`.
           schema: { type: string, format: date }
         - $ref: "#/components/parameters/PageCursor"
         - $ref: "#/components/parameters/PageLimit"
@@ -842,7 +845,7 @@ paths:
     post:
       operationId: finishShowing
       tags: [showing]
-      description: Showing agent. Tells the household that they can come home.
+      description: Showing agent, not operators. Tells the household that they can come home.
       responses:
         "200":
           description: OK
@@ -857,7 +860,7 @@ paths:
     post:
       operationId: markNoShow
       tags: [showing]
-      description: Either agent, on a completed showing that did not happen.
+      description: Either agent, not operators, on a completed showing that did not happen.
       responses:
         "200":
           description: OK
