@@ -1,0 +1,54 @@
+package routing
+
+// alternativeSavingMin is how much earlier a longer route must finish to be worth offering.
+const alternativeSavingMin = 30
+
+// Plan is the result of OptimizeTour.
+type Plan struct {
+	// Best is the best route among those that drive no longer than the original order.
+	Best Route
+	// Alternative is a longer route that has no conflict where Best has some or, failing that, one that
+	// finishes at least 30 minutes earlier without more conflicts. It is nil if there is neither.
+	Alternative *Route
+}
+
+// ScheduleTour returns the route that visits the stops in their original order.
+func ScheduleTour(tour Tour) Route {
+	p := newPlanner(tour)
+	return p.scheduleOrder(p.buildOriginalOrder())
+}
+
+// OptimizeTour ranks all orders by fewest conflicts, then fewest drive minutes, then earliest finish.
+// The original order wins a tie. Time and memory double with each stop, so callers limit their number.
+func OptimizeTour(tour Tour) Plan {
+	p := newPlanner(tour)
+	best := p.findBestRoute()
+	return Plan{Best: best, Alternative: p.findAlternative(best.Cost)}
+}
+
+func (p *planner) findBestRoute() Route {
+	original := p.scheduleOrder(p.buildOriginalOrder())
+	best := original
+	isImprovement := func(cost Cost) bool {
+		return cost.DriveMin <= original.DriveMin && cost.isBetterThan(best.Cost)
+	}
+	// The heuristic's route is the bound that lets the exact search discard most paths early.
+	if route := p.improveWithTwoOpt(p.buildNearestNeighborOrder()); isImprovement(route.Cost) {
+		best = route
+	}
+	if route := p.searchBestRoute(isImprovement); route != nil {
+		return *route
+	}
+	return best
+}
+
+func (p *planner) findAlternative(best Cost) *Route {
+	if best.ConflictCount > 0 {
+		if route := p.searchBestRoute(func(cost Cost) bool { return cost.ConflictCount == 0 }); route != nil {
+			return route
+		}
+	}
+	return p.searchBestRoute(func(cost Cost) bool {
+		return cost.ConflictCount <= best.ConflictCount && cost.Finish <= best.Finish-alternativeSavingMin
+	})
+}

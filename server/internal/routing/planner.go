@@ -1,0 +1,57 @@
+package routing
+
+// planner is a tour with its drive-time matrix. An order is a permutation of the indexes of Stops.
+type planner struct {
+	Tour
+	// driveMin[from][to] has a column for each stop, and a row for each stop and for originIndex.
+	driveMin    [][]int
+	originIndex int
+}
+
+func newPlanner(tour Tour) *planner {
+	p := &planner{Tour: tour, originIndex: len(tour.Stops)}
+	for _, stop := range tour.Stops {
+		p.driveMin = append(p.driveMin, estimateDrivesFrom(stop.Location, tour.Stops))
+	}
+	p.driveMin = append(p.driveMin, estimateDrivesFrom(tour.Origin, tour.Stops))
+	return p
+}
+
+func estimateDrivesFrom(origin Point, stops []Stop) []int {
+	driveMin := make([]int, len(stops))
+	for index, stop := range stops {
+		driveMin[index] = EstimateDriveMin(origin, stop.Location)
+	}
+	return driveMin
+}
+
+func (p *planner) buildOriginalOrder() []int {
+	order := make([]int, len(p.Stops))
+	for index := range order {
+		order[index] = index
+	}
+	return order
+}
+
+func (p *planner) scheduleOrder(order []int) Route {
+	route := Route{Visits: make([]Visit, 0, len(order)), Cost: Cost{Finish: p.Departure}}
+	previousIndex := p.originIndex
+	for _, stopIndex := range order {
+		stop := &p.Stops[stopIndex]
+		driveMin := p.driveMin[previousIndex][stopIndex]
+		cost := route.addVisit(stop, driveMin)
+		visit := Visit{
+			StopIndex:   stopIndex,
+			DriveMin:    driveMin,
+			Start:       cost.Finish - stop.DurationMin,
+			HasConflict: cost.ConflictCount > route.ConflictCount,
+		}
+		if stop.IsFixed {
+			visit.LateMin = visit.Start - *stop.BookedStart
+			visit.Start = *stop.BookedStart
+		}
+		route = Route{Visits: append(route.Visits, visit), Cost: cost}
+		previousIndex = stopIndex
+	}
+	return route
+}
