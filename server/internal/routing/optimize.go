@@ -36,8 +36,12 @@ func (p *planner) findBestRoute() Route {
 	if route := p.improveWithTwoOpt(p.buildNearestNeighborOrder()); isImprovement(route.Cost) {
 		best = route
 	}
-	if route := p.searchBestRoute(isImprovement); route != nil {
-		return *route
+	// Each allowed conflict multiplies the number of paths, so the limit is raised one at a time.
+	for conflictLimit := range best.ConflictCount + 1 {
+		isAcceptable := func(cost Cost) bool { return cost.ConflictCount <= conflictLimit && isImprovement(cost) }
+		if route := p.searchBestRoute(isAcceptable); route != nil {
+			return *route
+		}
 	}
 	return best
 }
