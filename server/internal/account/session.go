@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"github.com/keyhour/keyhour/server/internal/apperror"
+	"github.com/keyhour/keyhour/server/internal/audit"
 	"github.com/keyhour/keyhour/server/internal/identity"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
@@ -22,16 +23,64 @@ const (
 
 var errUnauthenticated = apperror.New(apperror.Unauthenticated, "Please sign in again.")
 
-// CreateSession stores a session for a user whose identity the caller has verified, and returns its
-// token. The token has no expiry of its own: the stored session expires, and renews with use.
+// Session is the result of a sign-in.
+type Session struct {
+	Token   string
+	Profile Profile
+}
+
+// StartInviteSession starts a portal-only session for the recipient of an invite that the caller has
+// consumed in tx. A deactivated account is TokenVoided.
+func (s *Service) StartInviteSession(ctx context.Context, tx pgx.Tx, userID uuid.UUID) (Session, error) {
+	user, err := lockUser(ctx, tx, userID)
+	if err != nil {
+		return Session{}, err
+	}
+	if !user.IsActive {
+		return Session{}, apperror.New(apperror.TokenVoided, "This invite is no longer valid. Ask your agent for help.")
+	}
+	return s.startSession(ctx, tx, user, store.SignInMethodInvite)
+}
+
+// startSession creates and audits a session for user, whose row the caller has locked.
+func (s *Service) startSession(ctx context.Context, tx pgx.Tx, user store.User, method store.SignInMethod) (Session, error) {
+	sessionID, err := s.insertSession(ctx, tx, user.ID, method)
+	if err != nil {
+		return Session{}, err
+	}
+	if err := s.recordOwnAction(ctx, tx, user.ID, audit.SessionCreate); err != nil {
+		return Session{}, err
+	}
+	profile, err := s.loadProfile(ctx, store.New(tx), buildActor(user.ID, user.Role, sessionID, method))
+	if err != nil {
+		return Session{}, err
+	}
+	token, err := s.signToken(sessionID, user.ID)
+	return Session{Token: token, Profile: profile}, err
+}
+
+// CreateSession stores a session for a user whose identity the caller has verified, and returns its token.
 func (s *Service) CreateSession(ctx context.Context, tx pgx.Tx, userID uuid.UUID, method store.SignInMethod) (string, error) {
+	sessionID, err := s.insertSession(ctx, tx, userID, method)
+	if err != nil {
+		return "", err
+	}
+	return s.signToken(sessionID, userID)
+}
+
+func (s *Service) insertSession(ctx context.Context, tx pgx.Tx, userID uuid.UUID, method store.SignInMethod) (uuid.UUID, error) {
 	now := s.Clock()
 	sessionID, err := store.New(tx).InsertSession(ctx, store.InsertSessionParams{
 		UserID: userID, Method: method, CreatedAt: now, ExpiresAt: now.Add(sessionLifetime),
 	})
 	if err != nil {
-		return "", fmt.Errorf("insert session of user %s: %w", userID, err)
+		return uuid.Nil, fmt.Errorf("insert session of user %s: %w", userID, err)
 	}
+	return sessionID, nil
+}
+
+// signToken sets no expiry: the stored session expires, and renews with use.
+func (s *Service) signToken(sessionID, userID uuid.UUID) (string, error) {
 	claims := jwt.RegisteredClaims{ID: sessionID.String(), Subject: userID.String()}
 	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString([]byte(s.Config.JWTSecret))
 }
@@ -47,18 +96,22 @@ func (s *Service) AuthenticateToken(ctx context.Context, token, onBehalfOf strin
 	if err != nil {
 		return identity.Actor{}, err
 	}
+	actor := buildActor(session.UserID, session.Role, sessionID, session.Method)
+	if onBehalfOf != "" {
+		return s.delegateToOperator(ctx, actor, onBehalfOf)
+	}
+	return actor, nil
+}
 
-	actor := identity.Actor{UserID: session.UserID, SessionID: sessionID, Role: identity.Role(session.Role)}
-	if session.Method == store.SignInMethodInvite {
+func buildActor(userID uuid.UUID, role store.UserRole, sessionID uuid.UUID, method store.SignInMethod) identity.Actor {
+	actor := identity.Actor{UserID: userID, SessionID: sessionID, Role: identity.Role(role)}
+	if method == store.SignInMethodInvite {
 		actor.Role, actor.IsInviteSession = identity.RoleClient, true
 	}
 	if actor.Role == identity.RoleAgent {
 		actor.AgentID = actor.UserID
 	}
-	if onBehalfOf != "" {
-		return s.delegateToOperator(ctx, actor, onBehalfOf)
-	}
-	return actor, nil
+	return actor
 }
 
 func (s *Service) parseSessionID(token string) (uuid.UUID, error) {
@@ -70,16 +123,23 @@ func (s *Service) parseSessionID(token string) (uuid.UUID, error) {
 	return uuid.Parse(claims.ID)
 }
 
-func (s *Service) loadAndRenewSession(ctx context.Context, sessionID uuid.UUID) (store.GetActiveSessionRow, error) {
-	now := s.Clock()
-	session, err := s.Database.GetActiveSession(ctx, store.GetActiveSessionParams{ID: sessionID, Now: now})
+func (s *Service) loadSession(ctx context.Context, queries *store.Queries, sessionID uuid.UUID) (store.GetActiveSessionRow, error) {
+	session, err := queries.GetActiveSession(ctx, store.GetActiveSessionParams{ID: sessionID, Now: s.Clock()})
 	if store.IsNotFound(err) {
 		return session, errUnauthenticated
 	}
 	if err != nil {
 		return session, fmt.Errorf("get session: %w", err)
 	}
-	expiresAt := now.Add(sessionLifetime)
+	return session, nil
+}
+
+func (s *Service) loadAndRenewSession(ctx context.Context, sessionID uuid.UUID) (store.GetActiveSessionRow, error) {
+	session, err := s.loadSession(ctx, s.Database.Queries, sessionID)
+	if err != nil {
+		return session, err
+	}
+	expiresAt := s.Clock().Add(sessionLifetime)
 	if expiresAt.Sub(session.ExpiresAt) < sessionRenewalInterval {
 		return session, nil
 	}

@@ -14,3 +14,9 @@ UPDATE sessions SET expires_at = @expires_at WHERE id = @id;
 
 -- name: IsActiveAgent :one
 SELECT EXISTS (SELECT FROM users WHERE id = @id AND role = 'agent' AND is_active);
+
+-- name: DeleteSession :exec
+DELETE FROM sessions WHERE id = @id;
+
+-- name: DeleteUserSessions :exec
+DELETE FROM sessions WHERE user_id = ANY(@user_ids::uuid[]) AND id <> @excluded_session_id;

@@ -1,0 +1,131 @@
+package account
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"github.com/keyhour/keyhour/server/internal/audit"
+	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/store"
+)
+
+// signInRolePriority keeps a roster record from locking an operator out.
+var signInRolePriority = []store.UserRole{store.UserRoleOperator, store.UserRoleAgent, store.UserRoleClient}
+
+// findSignInUser returns the active account that email signs in to. An email that several active
+// agents share has none.
+func findSignInUser(ctx context.Context, queries *store.Queries, email string) (user store.User, isFound bool, err error) {
+	users, err := queries.ListUsersByEmail(ctx, email)
+	if err != nil {
+		return store.User{}, false, fmt.Errorf("list users by email: %w", err)
+	}
+	activeUsersByRole := map[store.UserRole][]store.User{}
+	for _, user := range users {
+		if user.IsActive {
+			activeUsersByRole[user.Role] = append(activeUsersByRole[user.Role], user)
+		}
+	}
+	for _, role := range signInRolePriority {
+		switch candidates := activeUsersByRole[role]; {
+		case len(candidates) == 1:
+			return candidates[0], true, nil
+		case len(candidates) > 1:
+			return store.User{}, false, nil
+		}
+	}
+	return store.User{}, false, nil
+}
+
+// FindOrCreateClientUser returns the account that the normalized email signs in to, unchanged, or
+// else its client account, which is created with name if needed.
+func (s *Service) FindOrCreateClientUser(ctx context.Context, tx pgx.Tx, name, email string) (uuid.UUID, error) {
+	queries := store.New(tx)
+	user, isFound, err := findSignInUser(ctx, queries, email)
+	if err != nil || isFound {
+		return user.ID, err
+	}
+	userID, err := queries.UpsertClientUser(ctx, store.UpsertClientUserParams{Name: name, Email: email, CreatedAt: s.Clock()})
+	if err != nil {
+		return uuid.Nil, fmt.Errorf("upsert client user: %w", err)
+	}
+	return userID, nil
+}
+
+// CreateOperator adds a call center account for the create-operator command. It fails if any account
+// has the normalized email.
+func (s *Service) CreateOperator(ctx context.Context, name, email string) error {
+	name = collapseWhitespace(name)
+	if name == "" {
+		return errors.New("name is empty")
+	}
+	return s.Database.RunTransaction(ctx, func(tx pgx.Tx) error {
+		queries, now := store.New(tx), s.Clock()
+		users, err := queries.ListUsersByEmail(ctx, email)
+		if err != nil {
+			return fmt.Errorf("list users by email: %w", err)
+		}
+		if len(users) > 0 {
+			return fmt.Errorf("email %s already belongs to the %s %s", email, users[0].Role, users[0].Name)
+		}
+		userID, err := queries.InsertOperator(ctx, store.InsertOperatorParams{Name: name, Email: email, CreatedAt: now})
+		if err != nil {
+			return fmt.Errorf("insert operator: %w", err)
+		}
+		return audit.RecordEntry(ctx, tx, identity.System, audit.Entry{Action: audit.OperatorCreate, EntityID: userID.String(), At: now})
+	})
+}
+
+// DeactivateUser ends the sessions of userID and prevents new ones, whatever the roster says later.
+// The caller cancels the user's showings in tx. A repeated call changes nothing.
+func DeactivateUser(ctx context.Context, tx pgx.Tx, userID uuid.UUID, now time.Time) error {
+	rowCount, err := store.New(tx).DeactivateUser(ctx, store.DeactivateUserParams{ID: userID, DeactivatedAt: now})
+	if err != nil {
+		return fmt.Errorf("deactivate user %s: %w", userID, err)
+	}
+	if rowCount == 0 {
+		return nil
+	}
+	if err := revokeSessions(ctx, tx, userID); err != nil {
+		return err
+	}
+	return audit.RecordEntry(ctx, tx, identity.System, audit.Entry{Action: audit.UserDeactivate, EntityID: userID.String(), At: now})
+}
+
+// SearchAgents returns up to 20 active agents whose license number, name or phone matches query,
+// exact matches first. Agents and operators may call it; anyone else is Forbidden.
+func (s *Service) SearchAgents(ctx context.Context, actor identity.Actor, query string) ([]store.Agent, error) {
+	if actor.Role != identity.RoleOperator {
+		if err := actor.RequireAgent(); err != nil {
+			return nil, err
+		}
+	}
+	rows, err := s.Database.SearchAgents(ctx, query)
+	if err != nil {
+		return nil, fmt.Errorf("search agents: %w", err)
+	}
+	agents := make([]store.Agent, len(rows))
+	for index, row := range rows {
+		agents[index] = store.Agent(row)
+	}
+	return agents, nil
+}
+
+// lockUser serializes sign-in, profile and password changes, deactivation and the sync for one user.
+func lockUser(ctx context.Context, tx pgx.Tx, userID uuid.UUID) (store.User, error) {
+	user, err := store.New(tx).LockUser(ctx, userID)
+	if err != nil {
+		return user, fmt.Errorf("lock user %s: %w", userID, err)
+	}
+	return user, nil
+}
+
+// recordOwnAction audits a write by a user to their own account, which is never on behalf of an agent.
+func (s *Service) recordOwnAction(ctx context.Context, tx pgx.Tx, userID uuid.UUID, action audit.Action) error {
+	entry := audit.Entry{Action: action, EntityID: userID.String(), At: s.Clock()}
+	return audit.RecordEntry(ctx, tx, identity.Actor{UserID: userID}, entry)
+}
