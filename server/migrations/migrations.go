@@ -10,6 +10,7 @@ import (
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
@@ -33,14 +34,22 @@ func ApplyMigrations(ctx context.Context, databaseURL string) error {
 	if err := applySchemaMigrations(pool); err != nil {
 		return err
 	}
-	queueMigrator, err := rivermigrate.New(riverpgxv5.New(pool), nil)
+	queueMigrator, err := newQueueMigrator(pool)
 	if err != nil {
-		return fmt.Errorf("create job queue migrator: %w", err)
+		return err
 	}
 	if _, err := queueMigrator.Migrate(ctx, rivermigrate.DirectionUp, nil); err != nil {
 		return fmt.Errorf("migrate job queue: %w", err)
 	}
 	return nil
+}
+
+func newQueueMigrator(pool *pgxpool.Pool) (*rivermigrate.Migrator[pgx.Tx], error) {
+	migrator, err := rivermigrate.New(riverpgxv5.New(pool), nil)
+	if err != nil {
+		return nil, fmt.Errorf("create job queue migrator: %w", err)
+	}
+	return migrator, nil
 }
 
 func applySchemaMigrations(pool *pgxpool.Pool) error {

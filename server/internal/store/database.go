@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,7 +14,12 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
-const connectTimeout = 5 * time.Second
+const (
+	connectTimeout = 5 * time.Second
+	// defaultPoolSize replaces pgx's default of one connection per CPU, which the job workers alone can
+	// exhaust. Four instances and their listeners fit within PostgreSQL's default of 100 connections.
+	defaultPoolSize = 20
+)
 
 // Database runs single queries on its pool, and starts transactions.
 type Database struct {
@@ -26,6 +32,9 @@ func OpenDatabase(ctx context.Context, databaseURL string) (*Database, error) {
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("DATABASE_URL is invalid: %w", err)
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		poolConfig.MaxConns = defaultPoolSize
 	}
 	poolConfig.ConnConfig.ConnectTimeout = connectTimeout
 	// A statement ends before the app's 15 s timeout, and an unresponsive instance releases its locks.
