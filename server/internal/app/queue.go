@@ -6,6 +6,8 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+
+	"github.com/keyhour/keyhour/server/internal/notification"
 )
 
 const (
@@ -19,7 +21,7 @@ func newQueue(dependencies Dependencies, workers *river.Workers, options []func(
 	queueConfig := &river.Config{
 		Workers:              workers,
 		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: workerCount}},
-		PeriodicJobs:         []*river.PeriodicJob{newCleanupJob()},
+		PeriodicJobs:         []*river.PeriodicJob{newCleanupJob(), notification.NewSweepJob()},
 		JobTimeout:           jobTimeout,
 		RescueStuckJobsAfter: jobRescueDelay,
 		SoftStopTimeout:      shutdownTimeout,

@@ -2,9 +2,13 @@ package notification
 
 import (
 	"context"
+	"errors"
 
 	"github.com/google/uuid"
 )
+
+// ErrRejected is wrapped by the error of a send that no retry can fix.
+var ErrRejected = errors.New("message rejected")
 
 // Email is one message to one address, with a text and an HTML part.
 type Email struct {

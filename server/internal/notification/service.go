@@ -26,4 +26,7 @@ type Service struct {
 
 // RegisterWorkers adds the job workers of this package to workers.
 func (s *Service) RegisterWorkers(workers *river.Workers) {
+	river.AddWorker(workers, &deliveryWorker{service: s})
+	river.AddWorker(workers, river.WorkFunc(s.sendReminder))
+	river.AddWorker(workers, river.WorkFunc(s.failOverdueNotifications))
 }

@@ -1,0 +1,108 @@
+package notification
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/riverqueue/river"
+
+	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/store"
+)
+
+const (
+	sweepInterval = 10 * time.Minute
+	// maxQueuedDuration exceeds the time in which a delivery job uses all its attempts.
+	maxQueuedDuration = 2 * time.Hour
+)
+
+// SweepArgs is the job that ends notifications whose delivery job was discarded.
+type SweepArgs struct{}
+
+// Kind implements river.JobArgs.
+func (SweepArgs) Kind() string { return "notification_sweep" }
+
+// NewSweepJob returns the schedule of SweepArgs. It does not run on start, so that after an outage
+// the waiting deliveries go first.
+func NewSweepJob() *river.PeriodicJob {
+	buildJob := func() (river.JobArgs, *river.InsertOpts) { return SweepArgs{}, nil }
+	return river.NewPeriodicJob(river.PeriodicInterval(sweepInterval), buildJob, nil)
+}
+
+func (s *Service) failOverdueNotifications(ctx context.Context, _ *river.Job[SweepArgs]) error {
+	notificationIDs, err := s.Database.ListOverdueNotifications(ctx, s.Clock().Add(-maxQueuedDuration))
+	if err != nil {
+		return fmt.Errorf("list overdue notifications: %w", err)
+	}
+	var sweepErrors []error
+	for _, notificationID := range notificationIDs {
+		delivery, err := s.loadCurrentDelivery(ctx, notificationID)
+		if delivery != nil {
+			err = s.recordFailure(ctx, delivery)
+		}
+		if ctx.Err() != nil {
+			return ctx.Err()
+		}
+		sweepErrors = append(sweepErrors, err)
+	}
+	return errors.Join(sweepErrors...)
+}
+
+// recordFailure ends a delivery and takes the next step: email after SMS, and after a contact's last
+// channel a notice to the listing agent.
+func (s *Service) recordFailure(ctx context.Context, delivery *delivery) error {
+	record := delivery.Notification
+	return s.Database.RunTransaction(ctx, func(tx pgx.Tx) error {
+		// Two channels that fail at once would each see the other as still queued.
+		if err := store.New(tx).LockNotice(ctx, record.NoticeID); err != nil {
+			return fmt.Errorf("lock notice %s: %w", record.NoticeID, err)
+		}
+		if err := setStatus(ctx, tx, record.ID, store.NotificationStatusFailed, nil); err != nil {
+			return err
+		}
+		outcome, err := store.New(tx).GetNoticeOutcome(ctx, record.NoticeID)
+		switch {
+		case err != nil:
+			return fmt.Errorf("get outcome of notice %s: %w", record.NoticeID, err)
+		case record.Channel == store.NotificationChannelSMS && delivery.Email != "" && !outcome.HasEmail:
+			return s.enqueueEmailFallback(ctx, tx, record)
+		case record.ContactID != nil && outcome.HasFailed:
+			return s.reportUnreachableContact(ctx, tx, delivery)
+		default:
+			return nil
+		}
+	})
+}
+
+func (s *Service) enqueueEmailFallback(ctx context.Context, tx pgx.Tx, sms store.Notification) error {
+	batch := &batch{now: s.Clock()}
+	batch.addDelivery(store.InsertNotificationsParams{
+		NoticeID: sms.NoticeID, UserID: sms.UserID, ContactID: sms.ContactID,
+		Kind: sms.Kind, Title: sms.Title, Body: sms.Body, Address: sms.Address,
+		ShowingID: sms.ShowingID, ShowingRevision: sms.ShowingRevision, ConfirmationID: sms.ConfirmationID,
+	}, store.NotificationChannelEmail)
+	return s.saveBatch(ctx, tx, batch)
+}
+
+// reportUnreachableContact notifies the listing agent once per showing, until the contact is reached.
+func (s *Service) reportUnreachableContact(ctx context.Context, tx pgx.Tx, delivery *delivery) error {
+	record, newID := delivery.Notification, store.GenerateID()
+	storedID, err := store.New(tx).MarkContactUnreachable(ctx, store.MarkContactUnreachableParams{
+		ID: newID, ShowingID: delivery.showing.ID, ContactID: *record.ContactID, NoticeBody: record.Body, FailedAt: s.Clock(),
+	})
+	if isContactRemoved := store.IsNotFound(err); isContactRemoved {
+		return nil
+	}
+	if err != nil {
+		return fmt.Errorf("mark contact %s unreachable: %w", record.ContactID, err)
+	}
+	if storedID != newID {
+		return nil
+	}
+	return s.EnqueueShowingEvent(ctx, tx, identity.System, ShowingEvent{
+		ShowingID: delivery.showing.ID, Kind: KindContactUnreachable, Text: delivery.Name,
+	})
+}

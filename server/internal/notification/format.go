@@ -1,0 +1,62 @@
+package notification
+
+import (
+	"slices"
+	"strings"
+	"time"
+)
+
+const dayLayout = "Mon, Jan 2"
+
+// formatStart returns, for example, "Tue, Jun 15, 10:00 AM CDT".
+func formatStart(start time.Time, location *time.Location) string {
+	return start.In(location).Format(dayLayout + ", 3:04 PM MST")
+}
+
+// formatTimeRange returns, for example, "Tue, Jun 15, 10:00 – 10:30 AM CDT".
+func formatTimeRange(start, end time.Time, location *time.Location) string {
+	start, end = start.In(location), end.In(location)
+	startLayout := dayLayout + ", 3:04"
+	if start.Format("PM") != end.Format("PM") {
+		startLayout += " PM"
+	}
+	return start.Format(startLayout) + " – " + end.Format("3:04 PM MST")
+}
+
+func (s snapshot) formatTime() string {
+	return formatTimeRange(s.StartAt, s.EndAt, s.location)
+}
+
+// formatPhone returns a North American E.164 number as "(800) 555-0100", and any other unchanged.
+func formatPhone(phone string) string {
+	digits, isNorthAmerican := strings.CutPrefix(phone, "+1")
+	if !isNorthAmerican || len(digits) != 10 {
+		return phone
+	}
+	return "(" + digits[:3] + ") " + digits[3:6] + "-" + digits[6:]
+}
+
+// formatQuote returns a user's text after label, or nothing for empty text.
+func formatQuote(label, text string) string {
+	if text == "" {
+		return ""
+	}
+	return label + ": “" + text + "”"
+}
+
+// joinNonEmpty joins the parts that are not empty.
+func joinNonEmpty(separator string, parts ...string) string {
+	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), separator)
+}
+
+func collapseWhitespace(text string) string {
+	return strings.Join(strings.Fields(text), " ")
+}
+
+func truncateText(text string, maxRuneCount int) string {
+	runes := []rune(text)
+	if len(runes) <= maxRuneCount {
+		return text
+	}
+	return string(runes[:maxRuneCount-1]) + "…"
+}

@@ -1,0 +1,41 @@
+package notification
+
+import (
+	"fmt"
+
+	"github.com/keyhour/keyhour/server/internal/store"
+)
+
+// composeForContact names no agent and quotes no reason, because agents write those for each other.
+func (c change) composeForContact(to recipient) wording {
+	showing, when := c.showing, c.showing.formatTime()
+	nextStep := "We'll tell you as soon as it's decided."
+	if c.isAnswerRequested(to) {
+		nextStep = "Does that work for you?"
+	} else if showing.Status == store.ShowingStatusConfirmed {
+		nextStep = "Please have the home ready by then."
+	}
+	switch c.Kind {
+	case KindRequested:
+		return wording{"Showing request", fmt.Sprintf("An agent would like to show your home on %s. %s", when, nextStep)}
+	case KindAnswerReminder:
+		return wording{"Request waiting for you", fmt.Sprintf("An agent is still hoping to show your home on %s. %s", when, nextStep)}
+	case KindConfirmed:
+		return wording{"Showing confirmed", fmt.Sprintf("An agent will show your home on %s. %s", when, nextStep)}
+	case KindRescheduled:
+		return wording{"Showing rescheduled", fmt.Sprintf("The showing %s. %s", c.describeMove(), nextStep)}
+	case KindStartReminder:
+		return wording{"Showing reminder", fmt.Sprintf("Your showing is coming up: %s. %s", when, nextStep)}
+	case KindLate:
+		return wording{"Running late", showing.describeDelay("The agent")}
+	case KindFinished:
+		return wording{"Showing finished", fmt.Sprintf("The showing on %s is over, so you can come home. Thank you!", when)}
+	case KindDeclined:
+		return wording{"Showing declined", fmt.Sprintf("The request for %s was declined, so nobody is coming.", when)}
+	case KindExpired:
+		return wording{"Request expired", fmt.Sprintf("The request for %s wasn't answered in time, so nobody is coming.", when)}
+	default:
+		summary := fmt.Sprintf("The showing on %s was cancelled, so nobody is coming.", when)
+		return wording{"Showing cancelled", joinNonEmpty(" ", summary, showing.describeCancellationCause())}
+	}
+}
