@@ -13,7 +13,7 @@ CREATE TABLE listings (
     state text NOT NULL DEFAULT '',
     postal_code text NOT NULL DEFAULT '',
     area text NOT NULL DEFAULT '',
-    -- The normalized words of the MLS number, address and areas.
+    -- address.BuildSearchText of the MLS number, address and areas.
     search_text text NOT NULL DEFAULT '',
     lat double precision,
     lng double precision,
@@ -77,6 +77,28 @@ CREATE TABLE listing_managers (
     PRIMARY KEY (mls_number, user_id)
 );
 CREATE INDEX listing_managers_user_index ON listing_managers (user_id, mls_number);
+
+-- The member key identifies an agent. The MLS id is used only without one, and only if it is unambiguous.
+CREATE FUNCTION find_feed_agent_id(agent_key text, agent_mls_id text) RETURNS uuid
+LANGUAGE sql STABLE AS $$
+    SELECT CASE
+        WHEN agent_key <> '' THEN (SELECT id FROM users WHERE member_key = agent_key)
+        WHEN agent_mls_id <> '' THEN (
+            SELECT (array_agg(id))[1] FROM users WHERE mls_agent_id = agent_mls_id
+            GROUP BY is_roster_active HAVING count(*) = 1
+            ORDER BY is_roster_active DESC LIMIT 1
+        )
+    END
+$$;
+
+-- The managers that the feed names. user_id is NULL for an agent without an account.
+CREATE VIEW feed_managers AS
+SELECT mls_number, find_feed_agent_id(listing_agent_key, listing_agent_mls_id) AS user_id, 'listingAgent'::manager_role AS role
+FROM listings
+UNION ALL
+SELECT mls_number, find_feed_agent_id(co_listing_agent_key, co_listing_agent_mls_id), 'coListingAgent'::manager_role
+FROM listings
+WHERE co_listing_agent_key <> '' OR co_listing_agent_mls_id <> '';
 
 CREATE TYPE contact_kind AS ENUM ('owner', 'occupant');
 

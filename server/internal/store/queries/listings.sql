@@ -1,0 +1,28 @@
+-- name: LockListingRows :exec
+SELECT FROM listings WHERE mls_number = ANY(@mls_numbers::text[]) ORDER BY mls_number FOR NO KEY UPDATE;
+
+-- name: ListListingRecords :many
+SELECT sqlc.embed(listings), ARRAY(
+    SELECT listing_managers.user_id
+    FROM listing_managers
+    JOIN users ON users.id = listing_managers.user_id
+    WHERE listing_managers.mls_number = listings.mls_number AND users.is_active
+    ORDER BY listing_managers.role, listing_managers.user_id
+)::uuid[] AS manager_ids
+FROM listings
+WHERE listings.mls_number = ANY(@mls_numbers::text[]);
+
+-- name: ListScheduleEntries :many
+-- A completed showing still counts toward the buffer and the daily maximum.
+SELECT showings.mls_number, showings.id, showings.start_at, showings.end_at, false AS is_block, false AS repeats_weekly
+FROM showings
+WHERE showings.mls_number = ANY(@mls_numbers::text[])
+    AND showings.start_at > sqlc.arg(window_start)::timestamptz - interval '1 hour' AND showings.start_at < @window_end::timestamptz
+    AND get_showing_status(showings.status, showings.start_at, showings.end_at, sqlc.arg(now)::timestamptz)
+        IN ('requested', 'confirmed', 'completed')
+UNION ALL
+SELECT blocked_times.mls_number, blocked_times.id, blocked_times.start_at, blocked_times.end_at, true, blocked_times.repeats_weekly
+FROM blocked_times
+WHERE blocked_times.mls_number = ANY(@mls_numbers::text[])
+    AND blocked_times.start_at < @window_end::timestamptz
+    AND (blocked_times.repeats_weekly OR blocked_times.end_at > @window_start::timestamptz);
