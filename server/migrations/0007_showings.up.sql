@@ -26,6 +26,8 @@ CREATE TABLE showings (
     proposed_end_at timestamptz,
     -- When the current time was requested.
     requested_at timestamptz NOT NULL,
+    -- The minutes by which tour delays have moved the start since requested_at.
+    postponed_min integer NOT NULL DEFAULT 0,
     created_by uuid NOT NULL REFERENCES users,
     created_at timestamptz NOT NULL,
     CHECK (num_nulls(proposed_by, proposed_start_at, proposed_end_at) IN (0, 3)),
@@ -45,6 +47,10 @@ RETURNS showing_status LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
         WHEN status = 'requested' AND start_at <= as_of THEN 'cancelled'
         ELSE status
     END
+$$;
+
+CREATE FUNCTION get_local_date(instant timestamptz, time_zone text) RETURNS date LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+    SELECT (instant AT TIME ZONE time_zone)::date
 $$;
 
 CREATE TYPE history_kind AS ENUM (
@@ -91,6 +97,23 @@ CREATE TABLE confirmations (
 );
 CREATE INDEX confirmations_showing_index ON confirmations (showing_id);
 CREATE INDEX confirmations_contact_index ON confirmations (contact_id) WHERE contact_id IS NOT NULL;
+
+-- The answers that keep a request from being confirmed under the listing's current settings.
+CREATE VIEW required_answers AS
+SELECT confirmations.showing_id, confirmations.party
+FROM confirmations
+LEFT JOIN listing_contacts ON listing_contacts.id = confirmations.contact_id
+LEFT JOIN listings ON listings.mls_number = listing_contacts.mls_number
+WHERE confirmations.decision = 'pending' AND NOT confirmations.is_voided
+    AND (confirmations.party = 'listingAgent' OR (listing_contacts.must_confirm AND listings.approval_mode = 'agentOccupant'));
+
+-- A request waits for the listing agent until they answer, and again if a change of settings or
+-- contacts leaves it with no required answer. PL/pgSQL keeps the plan between calls.
+CREATE FUNCTION is_awaiting_listing_agent(request_id uuid) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN (SELECT coalesce(bool_or(party = 'listingAgent'), true) FROM required_answers WHERE showing_id = request_id);
+END
+$$;
 
 CREATE TABLE confirmation_tokens (
     token_hash bytea PRIMARY KEY,

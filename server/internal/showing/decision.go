@@ -1,0 +1,177 @@
+package showing
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"github.com/keyhour/keyhour/server/internal/apperror"
+	"github.com/keyhour/keyhour/server/internal/audit"
+	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/notification"
+	"github.com/keyhour/keyhour/server/internal/store"
+)
+
+var errAnswerNotNeeded = apperror.New(apperror.InvalidStatus, "This answer is no longer needed.")
+
+// Decision is an answer to a request or to a proposal.
+type Decision struct {
+	IsYes bool
+	// Reason is stored when a request is declined.
+	Reason string
+	// ExpectedStart, if set, is the start that the person saw.
+	ExpectedStart *time.Time
+}
+
+func (d Decision) requireStart(start time.Time) error {
+	if d.ExpectedStart != nil && !d.ExpectedStart.Equal(start) {
+		return apperror.New(apperror.InvalidStatus, "The time has changed. Check the new time before you answer.")
+	}
+	return nil
+}
+
+// DecideShowing records the listing agent's answer. It returns Forbidden to the showing agent, and
+// InvalidStatus if the request does not wait for that answer or its start is not the expected one.
+func (s *Service) DecideShowing(ctx context.Context, actor identity.Actor, showingID uuid.UUID, decision Decision) (Details, error) {
+	return s.runChange(ctx, actor, showingID, func(c change) error {
+		action := ActionDecline
+		if decision.IsYes {
+			action = ActionApprove
+		}
+		if err := c.RequireAction(action); err != nil {
+			return err
+		}
+		confirmation, err := c.findConfirmation(ctx, func(confirmation Confirmation) bool {
+			return confirmation.Party == store.ConfirmationPartyListingAgent
+		})
+		if err != nil {
+			return err
+		}
+		return c.recordDecision(ctx, confirmation, decision)
+	})
+}
+
+// RecordPhoneDecision lets an operator record the answer that a listing agent or contact gave by
+// phone. It returns InvalidStatus if that answer is not outstanding.
+func (s *Service) RecordPhoneDecision(ctx context.Context, actor identity.Actor, confirmationID uuid.UUID, decision Decision) error {
+	if err := actor.RequireOperator(); err != nil {
+		return err
+	}
+	stored, err := s.Database.GetConfirmation(ctx, confirmationID)
+	if store.IsNotFound(err) {
+		return apperror.NewNotFound("request")
+	}
+	if err != nil {
+		return fmt.Errorf("get confirmation %s: %w", confirmationID, err)
+	}
+	// The answer belongs to the person who was asked, whichever agent the operator is acting for.
+	actor.AgentID = uuid.Nil
+	return s.Database.RunTransaction(ctx, func(tx pgx.Tx) error {
+		c, err := s.beginChange(ctx, tx, actor, stored.ShowingID)
+		if err != nil {
+			return err
+		}
+		return c.recordPhoneDecision(ctx, confirmationID, decision)
+	})
+}
+
+func (c change) recordPhoneDecision(ctx context.Context, confirmationID uuid.UUID, decision Decision) error {
+	if c.Status != store.ShowingStatusRequested {
+		return c.newStatusError()
+	}
+	confirmation, err := c.getConfirmation(ctx, confirmationID)
+	if err != nil {
+		return err
+	}
+	isOutstanding := confirmation.Decision == store.ConfirmationDecisionPending
+	if confirmation.Party == store.ConfirmationPartyListingAgent {
+		if c.ListingAgent == nil {
+			return apperror.New(apperror.InvalidStatus, "This listing no longer has an agent on Keyhour.")
+		}
+		isOutstanding, c.actor.AgentID = c.needsListingAgentAnswer(), c.ListingAgent.ID
+	}
+	if !isOutstanding {
+		return errAnswerNotNeeded
+	}
+	return c.recordDecision(ctx, confirmation, decision)
+}
+
+func (c change) getConfirmation(ctx context.Context, confirmationID uuid.UUID) (Confirmation, error) {
+	return c.findConfirmation(ctx, func(confirmation Confirmation) bool { return confirmation.ID == confirmationID })
+}
+
+// findConfirmation searches the confirmations that are not voided.
+func (c change) findConfirmation(ctx context.Context, isMatch func(Confirmation) bool) (Confirmation, error) {
+	confirmations, err := store.New(c.tx).ListCurrentConfirmations(ctx, []uuid.UUID{c.ID})
+	if err != nil {
+		return Confirmation{}, fmt.Errorf("list confirmations of showing %s: %w", c.ID, err)
+	}
+	index := slices.IndexFunc(confirmations, isMatch)
+	if index < 0 {
+		return Confirmation{}, errAnswerNotNeeded
+	}
+	return confirmations[index], nil
+}
+
+func (c change) recordDecision(ctx context.Context, confirmation Confirmation, decision Decision) error {
+	if err := decision.requireStart(c.StartAt); err != nil {
+		return err
+	}
+	if decision.IsYes {
+		return c.recordYes(ctx, confirmation)
+	}
+	return c.recordNo(ctx, confirmation, strings.TrimSpace(decision.Reason))
+}
+
+func (c change) recordYes(ctx context.Context, confirmation Confirmation) error {
+	historyKind := store.HistoryKindApproved
+	if confirmation.Party == store.ConfirmationPartyContact {
+		historyKind = store.HistoryKindContactConfirmed
+	}
+	if err := c.saveAnswer(ctx, confirmation, store.ConfirmationDecisionYes, historyKind); err != nil {
+		return err
+	}
+	if err := c.confirmIfAnswered(ctx); err != nil {
+		return err
+	}
+	event := notification.ShowingEvent{Kind: notification.KindApproved, ContactID: confirmation.ContactID}
+	return c.auditAndNotify(ctx, audit.ShowingApprove, event)
+}
+
+func (c change) recordNo(ctx context.Context, confirmation Confirmation, reason string) error {
+	if err := c.saveAnswer(ctx, confirmation, store.ConfirmationDecisionNo, store.HistoryKindDeclined); err != nil {
+		return err
+	}
+	if err := c.setStatus(ctx, store.SetShowingStatusParams{Status: store.ShowingStatusDeclined, DeclineReason: reason}); err != nil {
+		return err
+	}
+	event := notification.ShowingEvent{Kind: notification.KindDeclined, ContactID: confirmation.ContactID}
+	return c.auditAndNotify(ctx, audit.ShowingDecline, event)
+}
+
+func (c change) saveAnswer(ctx context.Context, confirmation Confirmation, answer store.ConfirmationDecision, historyKind store.HistoryKind) error {
+	update := store.SetConfirmationDecisionParams{ID: confirmation.ID, Decision: answer, DecidedAt: c.now}
+	if err := store.New(c.tx).SetConfirmationDecision(ctx, update); err != nil {
+		return fmt.Errorf("set confirmation %s to %s: %w", confirmation.ID, answer, err)
+	}
+	return c.addHistory(ctx, historyEntry{Kind: historyKind, ContactKind: confirmation.ContactKind, ContactName: confirmation.ContactName})
+}
+
+func (c change) confirmIfAnswered(ctx context.Context) error {
+	hasRequiredAnswer, err := store.New(c.tx).HasRequiredAnswer(ctx, c.ID)
+	if err != nil {
+		return fmt.Errorf("check required answers of showing %s: %w", c.ID, err)
+	}
+	if hasRequiredAnswer {
+		return nil
+	}
+	if err := c.setStatus(ctx, store.SetShowingStatusParams{Status: store.ShowingStatusConfirmed}); err != nil {
+		return err
+	}
+	return c.addHistory(ctx, historyEntry{Kind: store.HistoryKindConfirmed})
+}

@@ -1,0 +1,108 @@
+package showing
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"github.com/keyhour/keyhour/server/internal/apperror"
+	"github.com/keyhour/keyhour/server/internal/audit"
+	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/notification"
+	"github.com/keyhour/keyhour/server/internal/store"
+)
+
+// Proposal is another time that waits for the other agent's answer.
+type Proposal struct {
+	Slot         Slot
+	ProposerName string
+	IsOwn        bool
+
+	isFromShowingAgent bool
+}
+
+// buildProposal returns nil once either start has passed or the proposer has lost the listing.
+func buildProposal(record Record, managers []store.Agent) *Proposal {
+	if record.ProposedBy == nil || !record.isUpcoming() || record.ProposedStartAt.Before(record.now) {
+		return nil
+	}
+	proposer := findAgent(append([]store.Agent{record.ShowingAgent}, managers...), *record.ProposedBy)
+	if proposer == nil {
+		return nil
+	}
+	return &Proposal{
+		Slot:               newSlot(*record.ProposedStartAt, *record.ProposedEndAt),
+		ProposerName:       proposer.Name,
+		IsOwn:              proposer.ID == record.actor.AgentID,
+		isFromShowingAgent: proposer.ID == record.ShowingAgentID,
+	}
+}
+
+// ProposeTime lets either agent offer slot before the start, in place of any earlier proposal. It
+// reserves nothing. An unavailable slot gives the slot validator's error.
+func (s *Service) ProposeTime(ctx context.Context, actor identity.Actor, showingID uuid.UUID, slot Slot) (Details, error) {
+	return s.runChange(ctx, actor, showingID, func(c change) error {
+		if err := c.RequireAction(ActionPropose); err != nil {
+			return err
+		}
+		if slot.isEqual(c.GetSlot()) {
+			return apperror.NewInvalidField("start", "The showing is already at this time.")
+		}
+		if isRetry := c.hasProposalFromOwnSide() && slot.isEqual(c.Proposal.Slot); isRetry {
+			return nil
+		}
+		if err := c.validateMove(ctx, c.tx, c.lockedListing, c.buildMove(slot)); err != nil {
+			return err
+		}
+		proposal := store.SetShowingProposalParams{ID: c.ID, ProposedBy: &actor.AgentID, StartAt: &slot.Start, EndAt: new(slot.GetEnd())}
+		if err := store.New(c.tx).SetShowingProposal(ctx, proposal); err != nil {
+			return fmt.Errorf("set proposal of showing %s: %w", c.ID, err)
+		}
+		return c.recordProposalEvent(ctx, slot, store.HistoryKindProposed, audit.ProposalCreate, notification.KindProposed)
+	})
+}
+
+// DecideProposal lets the other agent accept or decline a proposal, and its proposer withdraw it with
+// a no. It returns InvalidStatus if there is no proposal or its start is not the expected one, and
+// the slot validator's error if an accepted time has become unavailable.
+func (s *Service) DecideProposal(ctx context.Context, actor identity.Actor, showingID uuid.UUID, decision Decision) (Details, error) {
+	return s.runChange(ctx, actor, showingID, func(c change) error {
+		if c.Proposal == nil {
+			return apperror.New(apperror.InvalidStatus, "This proposal is no longer open.")
+		}
+		if err := decision.requireStart(c.Proposal.Slot.Start); err != nil {
+			return err
+		}
+		switch {
+		case decision.IsYes && c.AllowsAction(ActionAcceptProposal):
+			return c.acceptProposal(ctx)
+		case !decision.IsYes && c.AllowsAction(ActionDeclineProposal):
+			return c.removeProposal(ctx, store.HistoryKindProposalDeclined, notification.KindProposalDeclined)
+		case !decision.IsYes && c.AllowsAction(ActionWithdrawProposal):
+			return c.removeProposal(ctx, store.HistoryKindProposalWithdrawn, notification.KindProposalWithdrawn)
+		default:
+			return apperror.New(apperror.Forbidden, "Only the other agent can accept this proposal.")
+		}
+	})
+}
+
+func (c change) acceptProposal(ctx context.Context) error {
+	// The listing agent either proposed this time or is accepting it.
+	return c.applyMove(ctx, move{
+		slot: c.Proposal.Slot, requestedAt: c.now, hasListingAgentYes: true,
+		historyKind: store.HistoryKindProposalAccepted, auditAction: audit.ProposalAccept,
+	})
+}
+
+func (c change) removeProposal(ctx context.Context, historyKind store.HistoryKind, noticeKind notification.Kind) error {
+	if err := store.New(c.tx).SetShowingProposal(ctx, store.SetShowingProposalParams{ID: c.ID}); err != nil {
+		return fmt.Errorf("remove proposal of showing %s: %w", c.ID, err)
+	}
+	return c.recordProposalEvent(ctx, c.Proposal.Slot, historyKind, audit.ProposalDecline, noticeKind)
+}
+
+func (c change) recordProposalEvent(ctx context.Context, slot Slot, historyKind store.HistoryKind, action audit.Action, noticeKind notification.Kind) error {
+	event := notification.ShowingEvent{Kind: noticeKind, ProposedStart: slot.Start, ProposedEnd: slot.GetEnd()}
+	return c.recordEvent(ctx, historyEntry{Kind: historyKind, StartAt: &slot.Start}, action, event)
+}

@@ -1,0 +1,90 @@
+package showing
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"github.com/keyhour/keyhour/server/internal/audit"
+	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/notification"
+	"github.com/keyhour/keyhour/server/internal/store"
+)
+
+// move is a change of time, which is handled as a new request.
+type move struct {
+	slot Slot
+	// requestedAt is the time from which the minimum notice counts.
+	requestedAt        time.Time
+	postponedMin       int
+	hasListingAgentYes bool
+	historyKind        store.HistoryKind
+	auditAction        audit.Action
+}
+
+// RescheduleShowing is MoveShowing in its own transaction.
+func (s *Service) RescheduleShowing(ctx context.Context, actor identity.Actor, showingID uuid.UUID, slot Slot) (Details, error) {
+	return s.runChange(ctx, actor, showingID, func(c change) error { return c.rescheduleShowing(ctx, slot) })
+}
+
+// MoveShowing lets the showing agent request slot in place of the current time, before the start. An
+// unavailable slot gives the slot validator's error. A refusal writes nothing, and neither does a
+// move to the current time, so a retry keeps the answers that were given since.
+func (s *Service) MoveShowing(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingID uuid.UUID, slot Slot) error {
+	c, err := s.beginAgentChange(ctx, tx, actor, showingID)
+	if err != nil {
+		return err
+	}
+	return c.rescheduleShowing(ctx, slot)
+}
+
+func (c change) rescheduleShowing(ctx context.Context, slot Slot) error {
+	if err := c.RequireAction(ActionReschedule); err != nil {
+		return err
+	}
+	if slot.isEqual(c.GetSlot()) {
+		return nil
+	}
+	return c.applyMove(ctx, c.buildMove(slot))
+}
+
+func (r Record) buildMove(slot Slot) move {
+	return move{
+		slot: slot, requestedAt: r.now, hasListingAgentYes: r.IsListingAgent,
+		historyKind: store.HistoryKindRescheduled, auditAction: audit.ShowingReschedule,
+	}
+}
+
+func (c change) applyMove(ctx context.Context, m move) error {
+	if err := c.validateMove(ctx, c.tx, c.lockedListing, m); err != nil {
+		return err
+	}
+	approval, err := c.planApproval(ctx, m.hasListingAgentYes)
+	if err != nil {
+		return err
+	}
+	if err := c.replaceTime(ctx, m, approval.getStatus()); err != nil {
+		return err
+	}
+	if err := c.startApproval(ctx, approval, m.slot); err != nil {
+		return err
+	}
+	return c.auditAndNotify(ctx, m.auditAction, notification.ShowingEvent{Kind: notification.KindRescheduled, PreviousStart: c.StartAt})
+}
+
+func (c change) replaceTime(ctx context.Context, m move, status store.ShowingStatus) error {
+	queries := store.New(c.tx)
+	if err := queries.VoidShowingConfirmations(ctx, c.ID); err != nil {
+		return fmt.Errorf("void confirmations of showing %s: %w", c.ID, err)
+	}
+	err := queries.SetShowingTime(ctx, store.SetShowingTimeParams{
+		ID: c.ID, StartAt: m.slot.Start, EndAt: m.slot.GetEnd(), Status: status, RequestedAt: m.requestedAt, PostponedMin: m.postponedMin,
+	})
+	if err != nil {
+		return fmt.Errorf("set start of showing %s to %s: %w", c.ID, m.slot.Start, err)
+	}
+	return c.addHistory(ctx, historyEntry{Kind: m.historyKind, StartAt: &m.slot.Start})
+}

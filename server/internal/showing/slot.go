@@ -1,0 +1,57 @@
+package showing
+
+import (
+	"context"
+	"time"
+
+	"github.com/keyhour/keyhour/server/internal/apperror"
+	"github.com/keyhour/keyhour/server/internal/availability"
+	"github.com/keyhour/keyhour/server/internal/listing"
+	"github.com/keyhour/keyhour/server/internal/store"
+)
+
+// Slot is the time of a showing.
+type Slot struct {
+	Start       time.Time
+	DurationMin int
+}
+
+func newSlot(start, end time.Time) Slot {
+	return Slot{Start: start, DurationMin: int(end.Sub(start).Minutes())}
+}
+
+// GetEnd returns the exclusive end of the slot.
+func (s Slot) GetEnd() time.Time {
+	return s.Start.Add(time.Duration(s.DurationMin) * time.Minute)
+}
+
+func (s Slot) getInterval() availability.Interval {
+	return availability.Interval{Start: s.Start, End: s.GetEnd()}
+}
+
+func (s Slot) isEqual(other Slot) bool {
+	return s.Start.Equal(other.Start) && s.DurationMin == other.DurationMin
+}
+
+// validateRequestedSlot also reports whether the slot is valid only because it overrides a block.
+func (c change) validateRequestedSlot(ctx context.Context, request Request) (isOverBlock bool, err error) {
+	interval := request.Slot.getInterval()
+	schedule, err := listing.LoadSchedule(ctx, c.tx, c.lockedListing, interval, c.now)
+	if err != nil {
+		return false, err
+	}
+	err = schedule.ValidateSlot(interval, availability.Options{})
+	if request.OverridesBlock && apperror.HasCode(err, apperror.SlotBlocked) {
+		return true, schedule.ValidateSlot(interval, availability.Options{OverrideBlocks: true})
+	}
+	return false, err
+}
+
+func (r Record) validateMove(ctx context.Context, db store.DBTX, listingRecord listing.Record, m move) error {
+	interval := m.slot.getInterval()
+	schedule, err := listing.LoadSchedule(ctx, db, listingRecord, interval, r.now)
+	if err != nil {
+		return err
+	}
+	return schedule.ValidateSlot(interval, availability.Options{ExcludedShowingID: r.ID, NoticeFrom: m.requestedAt})
+}
