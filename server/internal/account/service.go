@@ -23,4 +23,5 @@ type Service struct {
 
 // RegisterWorkers adds the job workers of this package to workers.
 func (s *Service) RegisterWorkers(workers *river.Workers) {
+	river.AddWorker(workers, river.WorkFunc(s.sendCode))
 }

@@ -9,7 +9,6 @@ import (
 	"net/http"
 	"time"
 
-	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"golang.org/x/sync/errgroup"
 )
 
@@ -21,8 +20,7 @@ func (a *App) Serve(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.serveHTTP(ctx, "HTTP_ADDRESS", a.config.HTTPAddress, a.Handler) })
 	if a.config.MetricsAddress != "" {
-		metricsHandler := promhttp.HandlerFor(a.metrics, promhttp.HandlerOpts{ErrorHandling: promhttp.ContinueOnError})
-		group.Go(func() error { return a.serveHTTP(ctx, "METRICS_ADDRESS", a.config.MetricsAddress, metricsHandler) })
+		group.Go(func() error { return a.serveHTTP(ctx, "METRICS_ADDRESS", a.config.MetricsAddress, a.newMetricsHandler()) })
 	}
 	group.Go(func() error { return a.RunWorkers(ctx) })
 	group.Go(func() error { return a.runSyncSchedule(ctx) })

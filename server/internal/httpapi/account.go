@@ -15,6 +15,18 @@ func (h *Handlers) Login(ctx context.Context, request openapi.LoginRequestObject
 	return openapi.Login200JSONResponse(convertSession(session)), nil
 }
 
+func (h *Handlers) RequestCode(ctx context.Context, request openapi.RequestCodeRequestObject) (openapi.RequestCodeResponseObject, error) {
+	return openapi.RequestCode204Response{}, h.Accounts.RequestCode(ctx, request.Body.Email, getClientIP(ctx))
+}
+
+func (h *Handlers) VerifyCode(ctx context.Context, request openapi.VerifyCodeRequestObject) (openapi.VerifyCodeResponseObject, error) {
+	session, err := h.Accounts.SignInWithCode(ctx, request.Body.Email, request.Body.Code, getClientIP(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return openapi.VerifyCode200JSONResponse(convertSession(session)), nil
+}
+
 func (h *Handlers) Logout(ctx context.Context, _ openapi.LogoutRequestObject) (openapi.LogoutResponseObject, error) {
 	return openapi.Logout204Response{}, h.Accounts.SignOut(ctx, getActor(ctx))
 }

@@ -5,14 +5,16 @@ import (
 	"time"
 
 	"github.com/keyhour/keyhour/server/internal/account"
+	"github.com/keyhour/keyhour/server/internal/notification"
 	"github.com/keyhour/keyhour/server/internal/showing"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
 // Service serves the call center.
 type Service struct {
-	Database *store.Database
-	Clock    func() time.Time
-	Accounts *account.Service
-	Showings *showing.Service
+	Database      *store.Database
+	Clock         func() time.Time
+	Accounts      *account.Service
+	Showings      *showing.Service
+	Notifications *notification.Service
 }
