@@ -1,0 +1,63 @@
+package tour
+
+import (
+	"context"
+
+	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/routing"
+	"github.com/keyhour/keyhour/server/internal/showing"
+	"github.com/keyhour/keyhour/server/internal/store"
+)
+
+// Plan is the preview of a tour.
+type Plan struct {
+	Route
+	OriginalDriveMin int
+	// Alternative is a longer route that has no conflict or finishes much earlier, or nil.
+	Alternative *Route
+}
+
+// OptimizeTour returns to an agent the best order of draft, or with keepsOrder its own order, and a
+// start for each stop. Only confirmed times are kept, and a declined or cancelled stop is planned anew.
+// It stores nothing. An invalid draft is InvalidInput.
+func (s *Service) OptimizeTour(ctx context.Context, actor identity.Actor, draft Draft, keepsOrder bool) (Plan, error) {
+	if err := actor.RequireAgent(); err != nil {
+		return Plan{}, err
+	}
+	now := s.Clock()
+	preview, err := loadDraft(ctx, s.Database.Pool, actor.AgentID, draft, now)
+	if err != nil {
+		return Plan{}, err
+	}
+	clearUnconfirmedStarts(preview.stops, draft)
+	if err := preview.loadPlanningSchedules(ctx, s.Database.Pool, actor.AgentID, now); err != nil {
+		return Plan{}, err
+	}
+	if keepsOrder {
+		route := preview.scheduleStops()
+		return Plan{Route: route, OriginalDriveMin: route.TotalDriveMin}, nil
+	}
+	return preview.optimizeStops(), nil
+}
+
+func clearUnconfirmedStarts(stops []Stop, draft Draft) {
+	for index := range stops {
+		stop := &stops[index]
+		if stop.isDeclinedOrCancelled() {
+			stop.Showing = nil
+		}
+		if stop.Showing == nil || stop.hasStatus(store.ShowingStatusRequested) {
+			stop.Slot = showing.Slot{DurationMin: draft.Stops[index].DurationMin}
+		}
+	}
+}
+
+func (i itinerary) optimizeStops() Plan {
+	routingTour := i.buildRoutingTour()
+	routes := routing.OptimizeTour(routingTour)
+	plan := Plan{Route: i.convertRoute(routes.Best), OriginalDriveMin: routing.ScheduleTour(routingTour).DriveMin}
+	if routes.Alternative != nil {
+		plan.Alternative = new(i.convertRoute(*routes.Alternative))
+	}
+	return plan
+}
