@@ -62,9 +62,6 @@ func buildServices(settings config.Config, dependencies Dependencies, queue *riv
 		Listings: services.Listings, Showings: services.Showings, Notifications: services.Notifications,
 	}
 	services.Calendar = &calendar.Service{Database: database, Clock: clock, Config: settings}
-	services.Operators = &operator.Service{
-		Database: database, Clock: clock,
-		Accounts: services.Accounts, Showings: services.Showings,
-	}
+	services.Operators = &operator.Service{Database: database, Clock: clock, Notifications: services.Notifications}
 	return services
 }
