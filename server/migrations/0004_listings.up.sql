@@ -56,6 +56,43 @@ CREATE TABLE listings (
     CHECK (0 <= open_hour AND open_hour < close_hour AND close_hour <= 24)
 );
 
+-- One ascending key for every sort, so that one query serves them all. An unknown price sorts last.
+CREATE FUNCTION get_listing_sort_key(sort text, listed_at timestamptz, price bigint) RETURNS bigint
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+    SELECT CASE sort
+        WHEN 'priceAscending' THEN coalesce(price, 9223372036854775807)
+        WHEN 'priceDescending' THEN coalesce(-price, 9223372036854775807)
+        ELSE -date_part('epoch', listed_at - timestamptz 'epoch')::bigint
+    END
+$$;
+CREATE INDEX listings_newest_index ON listings (get_listing_sort_key('newest', listed_at, price), mls_number);
+CREATE INDEX listings_price_ascending_index ON listings (get_listing_sort_key('priceAscending', listed_at, price), mls_number);
+CREATE INDEX listings_price_descending_index ON listings (get_listing_sort_key('priceDescending', listed_at, price), mls_number);
+CREATE INDEX listings_filter_index ON listings (price, beds, status);
+
+-- Every search reads the whole pending list, so it is kept far below the default of 4 MB.
+CREATE INDEX listings_search_index ON listings USING gin (array_to_tsvector(string_to_array(search_text, ' ')))
+    WITH (gin_pending_list_limit = 256);
+
+-- The alphabetic words that have appeared in a search_text. A typo is corrected to one of these.
+CREATE TABLE search_words (
+    word text COLLATE "C" PRIMARY KEY
+);
+
+CREATE FUNCTION collect_search_words() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO search_words
+    SELECT DISTINCT word FROM changed_listings, string_to_table(search_text, ' ') AS word
+    WHERE word COLLATE "C" >= 'a'
+    ON CONFLICT DO NOTHING;
+    RETURN NULL;
+END
+$$;
+CREATE TRIGGER listings_insert_search_words AFTER INSERT ON listings
+    REFERENCING NEW TABLE AS changed_listings FOR EACH STATEMENT EXECUTE FUNCTION collect_search_words();
+CREATE TRIGGER listings_update_search_words AFTER UPDATE ON listings
+    REFERENCING NEW TABLE AS changed_listings FOR EACH STATEMENT EXECUTE FUNCTION collect_search_words();
+
 -- The columns that other records show of their listing.
 CREATE VIEW listing_references AS
 SELECT mls_number, address, city, state, postal_code, lat, lng, time_zone, price, status, cover_photo

@@ -14,6 +14,7 @@ import (
 	"github.com/keyhour/keyhour/server/internal/audit"
 	"github.com/keyhour/keyhour/server/internal/availability"
 	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/notification"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -21,9 +22,6 @@ const (
 	// maxBlockCount bounds the unpaginated list of current blocks and the work of the slot validator.
 	maxBlockCount          = 200
 	maxWeeklyBlockDuration = 7 * 24 * time.Hour
-	minBlockYear           = 2000
-	// maxBlockYear is the last year that RFC 3339 can express.
-	maxBlockYear = 9999
 )
 
 // BlockInput is a block with its private reason.
@@ -41,9 +39,9 @@ func ValidateBlock(block availability.Block, now time.Time) error {
 		return apperror.NewInvalidField("end", "The end must be after the start.")
 	case end.Sub(start) < time.Minute:
 		return apperror.NewInvalidField("end", "Block at least one minute.")
-	case start.Year() < minBlockYear:
+	case !hasSupportedYear(start):
 		return apperror.NewInvalidField("start", "Check the year of the start.")
-	case end.Year() > maxBlockYear:
+	case !hasSupportedYear(end):
 		return apperror.NewInvalidField("end", "Check the year of the end.")
 	case block.RepeatsWeekly && end.Sub(start) > maxWeeklyBlockDuration:
 		return apperror.NewInvalidField("end", "A weekly block can't be longer than a week.")
@@ -78,7 +76,11 @@ func (s *Service) InsertBlock(ctx context.Context, tx pgx.Tx, actor identity.Act
 	if err != nil {
 		return store.BlockedTime{}, fmt.Errorf("insert block of listing %s: %w", record.MLSNumber, err)
 	}
-	return block, s.reportChange(ctx, tx, actor, record, audit.BlockCreate, block.ID.String())
+	if err := s.reportChange(ctx, tx, actor, record, audit.BlockCreate, block.ID.String()); err != nil {
+		return store.BlockedTime{}, err
+	}
+	action := notification.OperatorAction{Description: "blocked a time", MLSNumber: record.MLSNumber}
+	return block, s.Notifications.NotifyOperatorAction(ctx, tx, actor, action)
 }
 
 func (b BlockInput) equalsBlock(block store.BlockedTime) bool {

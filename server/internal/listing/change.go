@@ -2,12 +2,15 @@ package listing
 
 import (
 	"context"
+	"fmt"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"github.com/keyhour/keyhour/server/internal/audit"
 	"github.com/keyhour/keyhour/server/internal/event"
 	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/store"
 )
 
 // changeListing runs change in a transaction under the listing's lock. It returns Forbidden unless
@@ -32,4 +35,19 @@ func (s *Service) reportChange(ctx context.Context, tx pgx.Tx, actor identity.Ac
 		return err
 	}
 	return event.PublishEvents(ctx, tx, event.NewEnvelope(event.TopicListing, record.MLSNumber, record.ManagerIDs...))
+}
+
+// publishOpenRequests makes both agents reload the listing's unanswered requests, because the approval
+// mode and the contacts decide whose answer is outstanding.
+func (s *Service) publishOpenRequests(ctx context.Context, tx pgx.Tx, record Record) error {
+	requests, err := store.New(tx).ListOpenRequestsOfListing(ctx, store.ListOpenRequestsOfListingParams{MLSNumber: record.MLSNumber, Now: s.Clock()})
+	if err != nil {
+		return fmt.Errorf("list open requests of listing %s: %w", record.MLSNumber, err)
+	}
+	envelopes := make([]event.Envelope, len(requests))
+	for index, request := range requests {
+		agentIDs := append([]uuid.UUID{request.ShowingAgentID}, record.ManagerIDs...)
+		envelopes[index] = event.NewEnvelope(event.TopicShowing, request.ID.String(), agentIDs...)
+	}
+	return event.PublishEvents(ctx, tx, envelopes...)
 }

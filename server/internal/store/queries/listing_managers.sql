@@ -29,3 +29,16 @@ WITH deleted_links AS (
     DELETE FROM client_links WHERE mls_number = ANY(@mls_numbers::text[]) RETURNING client_id
 )
 SELECT clients.user_id FROM deleted_links JOIN clients ON clients.id = deleted_links.client_id;
+
+-- name: ListManagersOfListing :many
+SELECT sqlc.embed(agents), listing_managers.role
+FROM listing_managers
+JOIN agents ON agents.id = listing_managers.user_id
+WHERE listing_managers.mls_number = @mls_number
+ORDER BY listing_managers.role, agents.name, agents.id;
+
+-- name: InsertCoManager :exec
+INSERT INTO listing_managers (mls_number, user_id, role) VALUES (@mls_number, @user_id, 'coManager');
+
+-- name: DeleteCoManager :exec
+DELETE FROM listing_managers WHERE mls_number = @mls_number AND user_id = @user_id AND role = 'coManager';

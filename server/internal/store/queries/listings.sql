@@ -26,3 +26,15 @@ FROM blocked_times
 WHERE blocked_times.mls_number = ANY(@mls_numbers::text[])
     AND blocked_times.start_at < @window_end::timestamptz
     AND (blocked_times.repeats_weekly OR blocked_times.end_at > @window_start::timestamptz);
+
+-- name: ListAgentBookedIntervals :many
+SELECT start_at, end_at FROM showings
+WHERE showing_agent_id = @agent_id AND id <> @excluded_showing_id
+    AND start_at > sqlc.arg(window_start)::timestamptz - interval '1 hour' AND start_at < sqlc.arg(window_end)::timestamptz
+    AND get_showing_status(status, start_at, end_at, sqlc.arg(now)::timestamptz) IN ('requested', 'confirmed');
+
+-- name: GetListingShowingAgentID :one
+SELECT showing_agent_id FROM showings WHERE id = @id AND mls_number = @mls_number;
+
+-- name: ListOpenRequestsOfListing :many
+SELECT id, showing_agent_id FROM showings WHERE mls_number = @mls_number AND status = 'requested' AND start_at > @now;

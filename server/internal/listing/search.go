@@ -1,0 +1,177 @@
+package listing
+
+import (
+	"context"
+	"fmt"
+	"math"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+
+	"github.com/keyhour/keyhour/server/internal/address"
+	"github.com/keyhour/keyhour/server/internal/apperror"
+	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/pagination"
+	"github.com/keyhour/keyhour/server/internal/store"
+)
+
+// Sort is an order of search results. The zero value is the same as SortNewest.
+type Sort string
+
+// The orders of search results. Their values are part of the API and of get_listing_sort_key.
+const (
+	SortNewest          Sort = "newest"
+	SortPriceAscending  Sort = "priceAscending"
+	SortPriceDescending Sort = "priceDescending"
+)
+
+// SearchRequest selects listings. A filter excludes the listings whose value is unknown.
+type SearchRequest struct {
+	Query    string
+	MinPrice *int64
+	MaxPrice *int64
+	MinBeds  *int
+	Status   *store.ListingStatus
+	Mine     bool
+	Sort     Sort
+	Page     pagination.Request
+}
+
+// SearchResult is a page of listings and the state of the MLS sync.
+type SearchResult struct {
+	pagination.Page[Summary]
+	SyncedAt   *time.Time
+	SyncFailed bool
+}
+
+type searchKey = store.SearchListingKeysRow
+
+// SearchListings returns the listings that match every word of the query and every filter. Agents and
+// operators acting for one may call it; others get Forbidden. A reversed price range is InvalidInput.
+func (s *Service) SearchListings(ctx context.Context, actor identity.Actor, request SearchRequest) (SearchResult, error) {
+	if err := actor.RequireAgent(); err != nil {
+		return SearchResult{}, err
+	}
+	parameters, err := buildSearchParameters(actor, request)
+	if err != nil {
+		return SearchResult{}, err
+	}
+	keys, err := s.findKeysByTerms(ctx, parameters, address.ParseTerms(request.Query))
+	if err != nil {
+		return SearchResult{}, err
+	}
+	keyPage, err := pagination.NewPage(request.Page, keys, func(key searchKey) searchKey { return key })
+	if err != nil {
+		return SearchResult{}, err
+	}
+	summaries, err := s.loadSummaries(ctx, actor, keyPage.Items)
+	if err != nil {
+		return SearchResult{}, err
+	}
+	freshness, err := s.Database.GetListingFreshness(ctx)
+	if err != nil {
+		return SearchResult{}, fmt.Errorf("get sync status: %w", err)
+	}
+	page := pagination.Page[Summary]{Items: summaries, NextCursor: keyPage.NextCursor}
+	return SearchResult{Page: page, SyncedAt: freshness.SyncedAt, SyncFailed: freshness.HasFailed}, nil
+}
+
+func buildSearchParameters(actor identity.Actor, request SearchRequest) (store.SearchListingKeysParams, error) {
+	if request.MinPrice != nil && request.MaxPrice != nil && *request.MaxPrice < *request.MinPrice {
+		return store.SearchListingKeysParams{}, apperror.NewInvalidField("maxPrice", "The maximum price can't be below the minimum.")
+	}
+	minSortKey, maxSortKey := request.getSortKeyRange()
+	afterKey, err := pagination.DecodeCursor(request.Page, searchKey{SortKey: minSortKey})
+	if err != nil {
+		return store.SearchListingKeysParams{}, err
+	}
+	parameters := store.SearchListingKeysParams{
+		MinPrice: request.MinPrice, MaxPrice: request.MaxPrice, MinBeds: request.MinBeds, Status: request.Status,
+		Sort: string(request.Sort), AfterSortKey: afterKey.SortKey, AfterMLSNumber: afterKey.MLSNumber,
+		MaxSortKey: maxSortKey, RowLimit: request.Page.RowLimit(),
+	}
+	if request.Mine {
+		parameters.ManagerID = &actor.AgentID
+	}
+	return parameters, nil
+}
+
+// getSortKeyRange restates the price filter as sort keys, so that a price sort scans only that part
+// of its index.
+func (r SearchRequest) getSortKeyRange() (minSortKey, maxSortKey int64) {
+	minPrice, maxPrice := getOrDefault(r.MinPrice, -math.MaxInt64), getOrDefault(r.MaxPrice, math.MaxInt64)
+	switch r.Sort {
+	case SortPriceAscending:
+		return minPrice, maxPrice
+	case SortPriceDescending:
+		return -maxPrice, -minPrice
+	default:
+		return math.MinInt64, math.MaxInt64
+	}
+}
+
+// findKeysByTerms tolerates typos only if the terms as typed match no listing at all. Otherwise a
+// filter that excludes all of Malden would return Walden Street.
+func (s *Service) findKeysByTerms(ctx context.Context, parameters store.SearchListingKeysParams, terms []address.Term) ([]searchKey, error) {
+	if len(terms) == 0 {
+		return s.findKeys(ctx, parameters)
+	}
+	parameters.TextQuery = new(buildExactQuery(terms))
+	keys, err := s.findKeys(ctx, parameters)
+	if err != nil || len(keys) > 0 {
+		return keys, err
+	}
+	unfilteredParameters := store.SearchListingKeysParams{
+		TextQuery: parameters.TextQuery, Sort: parameters.Sort,
+		AfterSortKey: math.MinInt64, MaxSortKey: math.MaxInt64, RowLimit: parameters.RowLimit,
+	}
+	if unfilteredParameters != parameters {
+		if unfilteredKeys, err := s.findKeys(ctx, unfilteredParameters); err != nil || len(unfilteredKeys) > 0 {
+			return nil, err
+		}
+	}
+	tolerantQuery, err := s.buildTolerantQuery(ctx, terms)
+	if err != nil || tolerantQuery == *parameters.TextQuery {
+		return nil, err
+	}
+	parameters.TextQuery = &tolerantQuery
+	return s.findKeys(ctx, parameters)
+}
+
+func (s *Service) findKeys(ctx context.Context, parameters store.SearchListingKeysParams) ([]searchKey, error) {
+	keys, err := store.New(customPlanDB{s.Database.Pool}).SearchListingKeys(ctx, parameters)
+	if err != nil {
+		return nil, fmt.Errorf("search listings: %w", err)
+	}
+	return keys, nil
+}
+
+func (s *Service) loadSummaries(ctx context.Context, actor identity.Actor, keys []searchKey) ([]Summary, error) {
+	mlsNumbers := make([]string, len(keys))
+	for index, key := range keys {
+		mlsNumbers[index] = key.MLSNumber
+	}
+	records, err := LoadRecords(ctx, s.Database.Pool, mlsNumbers)
+	if err != nil {
+		return nil, err
+	}
+	var summaries []Summary
+	for _, mlsNumber := range mlsNumbers {
+		// A sync can renumber a listing between the two queries.
+		if record, ok := records[mlsNumber]; ok {
+			summaries = append(summaries, buildSummary(actor, record))
+		}
+	}
+	return summaries, nil
+}
+
+// customPlanDB sends queries as unnamed statements, which PostgreSQL plans for their argument values.
+// A rare word is fastest through the text index and a common one through the sort index, so no cached
+// plan suits both.
+type customPlanDB struct {
+	store.DBTX
+}
+
+func (db customPlanDB) Query(ctx context.Context, sql string, arguments ...any) (pgx.Rows, error) {
+	return db.DBTX.Query(ctx, sql, append([]any{pgx.QueryExecModeCacheDescribe}, arguments...)...)
+}
