@@ -1,0 +1,75 @@
+import Constants from 'expo-constants';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+
+import { useColors, useSchemeName } from '@/lib/theme';
+
+import { MapPin } from './MapPin';
+import { fitRegion } from './region';
+import type { StreetMapProps } from './types';
+
+// An iOS build contains the Google Maps SDK only if it was built with a key.
+const hasGoogleMaps =
+  Platform.OS === 'android' || Constants.expoConfig?.extra?.hasIosGoogleMapsKey === true;
+
+export function NativeStreetMap({
+  label,
+  markers,
+  route = [],
+  isInteractive = false,
+  onMarkerPress,
+  style,
+}: StreetMapProps): ReactElement {
+  const colors = useColors();
+  const schemeName = useSchemeName();
+  const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const region = fitRegion([...markers, ...route]);
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
+
+  // Depends on the numbers, so that a render with equal markers does not undo the user's panning.
+  useEffect(() => {
+    if (!isReady) return;
+    mapRef.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
+  }, [isReady, latitude, longitude, latitudeDelta, longitudeDelta]);
+
+  return (
+    <View style={[{ backgroundColor: colors.sunken }, style]}>
+      <MapView
+        ref={mapRef}
+        accessibilityLabel={label}
+        provider={hasGoogleMaps ? PROVIDER_GOOGLE : undefined}
+        initialRegion={region}
+        userInterfaceStyle={schemeName}
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setIsReady(true)}
+        style={StyleSheet.absoluteFill}
+      >
+        {route.length > 1 && (
+          <Polyline
+            coordinates={route.map(({ lat, lng }) => ({ latitude: lat, longitude: lng }))}
+            strokeColor={colors.brand}
+            strokeWidth={4}
+          />
+        )}
+        {markers.map((marker) => (
+          <Marker
+            key={marker.id}
+            accessibilityLabel={marker.title}
+            coordinate={{ latitude: marker.lat, longitude: marker.lng }}
+            anchor={{ x: 0.5, y: 0.5 }}
+            onPress={() => onMarkerPress?.(marker.id)}
+          >
+            <MapPin marker={marker} />
+          </Marker>
+        ))}
+      </MapView>
+    </View>
+  );
+}

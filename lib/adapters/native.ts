@@ -1,0 +1,25 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { StatusBar } from 'expo-status-bar';
+import { Fragment } from 'react';
+
+import { getCurrentLocation } from './location';
+import { NativePager } from './NativePager';
+import { NativeStreetMap } from './NativeStreetMap';
+import { nativeNotifications } from './notifications';
+import type { Adapters } from './types';
+
+export function createNativeAdapters(apiUrl: string): Adapters {
+  return {
+    apiUrl,
+    secureStore: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    notifications: nativeNotifications,
+    getCurrentLocation,
+    StreetMap: NativeStreetMap,
+    Pager: NativePager,
+    // The library types its ref as gesture-handler's TextInput, which wraps React Native's.
+    SheetTextInput: BottomSheetTextInput as Adapters['SheetTextInput'],
+    StatusBar,
+    DeviceFrame: Fragment,
+  };
+}

@@ -1,0 +1,35 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import { setOffline, useConnectivityStore } from '@/lib/stores/connectivity';
+
+import { apiClient } from './client';
+
+const OFFLINE_POLL_INTERVAL_MS = 3_000;
+
+/** Sends a request whose outcome updates the offline flag, as that of any request does. */
+export async function checkReachability(): Promise<void> {
+  await Promise.allSettled([apiClient.get('/healthz')]);
+}
+
+/** Keeps the offline flag current between requests. Returns a function that stops. */
+export function watchReachability(apiUrl: string): () => void {
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/healthz`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async (response) => response.ok,
+    useNativeReachability: false,
+  });
+  const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    if (isConnected === false || isInternetReachable === false) setOffline(true);
+    else if (isInternetReachable) setOffline(false);
+  });
+  // NetInfo reports changes only, so it never announces the end of an outage that it missed.
+  const timer = setInterval(() => {
+    if (useConnectivityStore.getState().isOffline) void checkReachability();
+  }, OFFLINE_POLL_INTERVAL_MS);
+
+  return () => {
+    unsubscribe();
+    clearInterval(timer);
+  };
+}

@@ -1,0 +1,97 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryClient } from '@tanstack/react-query';
+import {
+  type PersistedClient,
+  type Persister,
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+
+import { getAccountStorage } from '@/lib/account/storage';
+import { DAY_MS } from '@/lib/format/zone';
+
+/** Spread into the options of a query whose data is readable offline. Never use it for secrets. */
+export const PERSISTED = { meta: { isPersisted: true }, gcTime: Infinity } as const;
+
+/** Increment when the shape of a persisted response changes: other versions are discarded. */
+const CACHE_VERSION = '1';
+const STORAGE_KEY = 'queries';
+const MAX_AGE_MS = 14 * DAY_MS;
+/** Android cannot read an entry over 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
+export const MAX_CACHE_LENGTH = 650_000;
+
+type SavedQuery = PersistedClient['clientState']['queries'][number];
+
+/** Newest first, with listings last so that browsing cannot evict the day's schedule. */
+function comparePriority(first: SavedQuery, second: SavedQuery): number {
+  const listingOrder =
+    Number(first.queryKey[0] === 'listings') - Number(second.queryKey[0] === 'listings');
+  return listingOrder || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+}
+
+/** A query whose refetch failed still has its last data, which is what offline use needs. */
+function clearFailure(query: SavedQuery): SavedQuery {
+  return {
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  };
+}
+
+export function serializeCache(client: PersistedClient): string {
+  const queries: SavedQuery[] = [];
+  const savedClient = { ...client, clientState: { mutations: [], queries } };
+  let remainingLength = MAX_CACHE_LENGTH - JSON.stringify(savedClient).length;
+  for (const query of client.clientState.queries.map(clearFailure).sort(comparePriority)) {
+    const length = JSON.stringify(query).length + ','.length;
+    if (length > remainingLength || client.timestamp - query.state.dataUpdatedAt > MAX_AGE_MS)
+      continue;
+    queries.push(query);
+    remainingLength -= length;
+  }
+  return JSON.stringify(savedClient);
+}
+
+function createPersister(scope: string | null): Persister {
+  return createAsyncStoragePersister({
+    storage: getAccountStorage(scope),
+    key: STORAGE_KEY,
+    serialize: serializeCache,
+  });
+}
+
+/** Saves the `PERSISTED` queries after each change. Returns a function that stops saving. */
+export function persistQueries(queryClient: QueryClient, scope: string | null): () => void {
+  return persistQueryClientSubscribe({
+    queryClient,
+    persister: createPersister(scope),
+    buster: CACHE_VERSION,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.isPersisted === true && state.data !== undefined,
+    },
+  });
+}
+
+export async function restoreQueries(
+  queryClient: QueryClient,
+  scope: string | null,
+): Promise<void> {
+  try {
+    await persistQueryClientRestore({
+      queryClient,
+      persister: createPersister(scope),
+      buster: CACHE_VERSION,
+      maxAge: MAX_AGE_MS,
+      hydrateOptions: { defaultOptions: { queries: PERSISTED } },
+    });
+  } catch {
+    // The entry was corrupt and the library has removed it. The server has the same data.
+    queryClient.clear();
+  }
+  // Live events were missed while the app was closed, however recent the data is.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+}
+
+export function eraseSavedQueries(scope: string | null): Promise<void> {
+  return getAccountStorage(scope).removeItem(STORAGE_KEY);
+}
