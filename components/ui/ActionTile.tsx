@@ -1,0 +1,61 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { CARD_SHADOW, RADII, SPACING } from '@/constants/theme';
+import { createThemedStyles, useColors } from '@/lib/theme';
+
+import type { ButtonAction } from './ActionButton';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface ActionTileProps extends ButtonAction {
+  icon: LucideIcon;
+}
+
+/** A shortcut with its icon above its label, for use in a `Grid`. */
+export function ActionTile({
+  icon,
+  label,
+  onPress,
+  isLoading = false,
+  ...disablingProps
+}: ActionTileProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      {...disablingProps}
+      onPress={() => onPress()}
+      style={styles.tile}
+    >
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors.brand} />
+      ) : (
+        <AppIcon icon={icon} color="brand" />
+      )}
+      <AppText variant="caption" weight="semibold" align="center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minHeight: 62,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.xs,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+    boxShadow: CARD_SHADOW,
+  },
+}));
