@@ -1,0 +1,1 @@
+module.exports = { ...require('../shared.config').getAppConfig(), platforms: ['web'] };

@@ -1,0 +1,22 @@
+import type { LocalNotifications, PermissionState } from '@/lib/adapters/types';
+
+const tapListeners = new Set<(href: string) => void>();
+
+function toPermissionState(permission: NotificationPermission): PermissionState {
+  return permission === 'default' ? 'undetermined' : permission;
+}
+
+export const browserNotifications: LocalNotifications = {
+  getPermission: async () => toPermissionState(Notification.permission),
+  requestPermission: async () => toPermissionState(await Notification.requestPermission()),
+  show: async ({ title, body, href }) => {
+    const notification = new Notification(title, { body });
+    notification.addEventListener('click', () =>
+      tapListeners.forEach((listener) => listener(href)),
+    );
+  },
+  addTapListener: (listener) => {
+    tapListeners.add(listener);
+    return () => tapListeners.delete(listener);
+  },
+};

@@ -1,0 +1,1 @@
+module.exports = require('../shared.config').getMetroConfig(__dirname);
