@@ -1,0 +1,3 @@
+import { defineRoute } from '../router';
+
+defineRoute('get', '/healthz', () => ({ status: 'ok' }));

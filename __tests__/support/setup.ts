@@ -1,0 +1,17 @@
+import { timeoutManager } from '@tanstack/react-query';
+import { clearInterval, clearTimeout, setInterval, setTimeout } from 'node:timers';
+
+import { setCurrentTime, TEST_START_TIME } from './clock';
+
+// The cache's garbage collection timers must not keep Jest running after the last test.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+});
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  setCurrentTime(TEST_START_TIME);
+});
