@@ -78,6 +78,16 @@ func (s *Server) PutMembers(records ...Record) {
 	s.runLocked(func() { s.collections["Member"].putRecords(records) })
 }
 
+// FindRecord returns the record of resource with key, or nil.
+func (s *Server) FindRecord(resource, key string) (record Record) {
+	s.runLocked(func() {
+		if entry, isFound := s.collections[resource].entries[key]; isFound {
+			record = entry.buildRecord()
+		}
+	})
+	return record
+}
+
 // DeleteRecord removes a Property or Member record without a trace.
 func (s *Server) DeleteRecord(record Record) {
 	s.runLocked(func() {

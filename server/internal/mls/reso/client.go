@@ -12,6 +12,7 @@ import (
 	"strings"
 	"time"
 
+	"github.com/keyhour/keyhour/server/internal/account"
 	"github.com/keyhour/keyhour/server/internal/config"
 )
 
@@ -66,7 +67,7 @@ func (c *Client) ReadListings(ctx context.Context, watermark time.Time) iter.Seq
 }
 
 // ReadMembers returns the members that changed since watermark, or all for the zero time.
-func (c *Client) ReadMembers(ctx context.Context, watermark time.Time) iter.Seq2[Page[Member], error] {
+func (c *Client) ReadMembers(ctx context.Context, watermark time.Time) iter.Seq2[Page[account.RosterMember], error] {
 	return readPages(ctx, c, c.buildChangesURL(MemberResource, watermark), c.vendor.mapMember)
 }
 

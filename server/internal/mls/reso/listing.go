@@ -17,15 +17,17 @@ type Listing struct {
 	State      string
 	PostalCode string
 	// Areas are ordered from the smallest to the largest.
-	Areas          []string
-	Lat            *float64
-	Lng            *float64
-	Price          *int64
-	Beds           *int
-	Baths          *float64
-	LivingAreaSqFt *int
-	YearBuilt      *int
-	Description    string
+	Areas []string
+	Lat   *float64
+	Lng   *float64
+	// IsLocationApproximate marks coordinates that did not come from the feed.
+	IsLocationApproximate bool
+	Price                 *int64
+	Beds                  *int
+	Baths                 *float64
+	LivingAreaSqFt        *int
+	YearBuilt             *int
+	Description           string
 	// Photos is nil when the photos are unchanged, and empty when the listing has none.
 	Photos       []string
 	Status       store.ListingStatus
@@ -37,7 +39,6 @@ type Listing struct {
 	Instructions string
 	TimeZone     string
 	ListedAt     time.Time
-	ModifiedAt   time.Time
 }
 
 // propertyRecord lists the only fields that are read. Access codes, private remarks, and owner and
@@ -110,6 +111,7 @@ const (
 
 func (v vendor) mapProperty(record propertyRecord) Change[Listing] {
 	change := Change[Listing]{Key: string(record.ListingKey), Cursor: v.getCursor(record.replicationFields)}
+	change.ModifiedAt = cmp.Or(time.Time(record.ModificationTimestamp), change.Cursor)
 	switch {
 	case !record.ListingKey.isValidID():
 		change.SkipReason = "ListingKey is missing or invalid"
@@ -153,7 +155,6 @@ func (v vendor) buildListing(record propertyRecord) *Listing {
 		Instructions:   record.ShowingInstructions.toParagraph(),
 		TimeZone:       record.PropertyTimeZoneName.toLine(),
 		ListedAt:       time.Time(cmp.Or(record.OriginalEntryTimestamp, record.ListingContractDate)),
-		ModifiedAt:     cmp.Or(time.Time(record.ModificationTimestamp), v.getCursor(record.replicationFields)),
 	}
 	listing.Lat, listing.Lng = record.getCoordinates()
 	if v.forbidsPhotoLinks {

@@ -4,22 +4,9 @@ import (
 	"cmp"
 	"strings"
 
+	"github.com/keyhour/keyhour/server/internal/account"
 	"github.com/keyhour/keyhour/server/internal/contactinfo"
 )
-
-// Member is a roster entry in Keyhour's terms. An empty field is unknown.
-type Member struct {
-	MLSID string
-	Name  string
-	// Email is in lower case.
-	Email string
-	// Phone is in E.164.
-	Phone      string
-	OfficeName string
-	// LicenseNo separates several numbers with ", ".
-	LicenseNo string
-	IsActive  bool
-}
 
 type memberRecord struct {
 	replicationFields
@@ -37,8 +24,8 @@ type memberRecord struct {
 	OfficeName           text
 }
 
-func (v vendor) mapMember(record memberRecord) Change[Member] {
-	change := Change[Member]{Key: string(record.MemberKey), Cursor: v.getCursor(record.replicationFields)}
+func (v vendor) mapMember(record memberRecord) Change[account.RosterMember] {
+	change := Change[account.RosterMember]{Key: string(record.MemberKey), Cursor: v.getCursor(record.replicationFields)}
 	switch {
 	case !record.MemberKey.isValidID():
 		change.SkipReason = "MemberKey is missing or invalid"
@@ -50,26 +37,25 @@ func (v vendor) mapMember(record memberRecord) Change[Member] {
 	return change
 }
 
-func (v vendor) buildMember(record memberRecord) *Member {
-	// An invalid address or number is returned empty.
-	email, _ := contactinfo.NormalizeEmail(record.MemberEmail.toLine())
-	mobilePhone, _ := contactinfo.NormalizePhone(record.MemberMobilePhone.toLine())
-	preferredPhone, _ := contactinfo.NormalizePhone(record.MemberPreferredPhone.toLine())
-	mlsID := v.formatID(record.MemberMLSID)
-	return &Member{
-		MLSID: mlsID,
-		Name: cmp.Or(
-			record.MemberFullName.toLine(),
-			(record.MemberFirstName + " " + record.MemberLastName).toLine(),
-			strings.TrimSpace("Agent "+mlsID),
-		),
-		Email:      email,
-		Phone:      cmp.Or(mobilePhone, preferredPhone),
+func (v vendor) buildMember(record memberRecord) *account.RosterMember {
+	return &account.RosterMember{
+		MemberKey:  string(record.MemberKey),
+		MLSAgentID: v.formatID(record.MemberMLSID),
+		Name:       cmp.Or(record.MemberFullName, record.MemberFirstName+" "+record.MemberLastName).toLine(),
+		Email:      record.MemberEmail.toLine(),
+		Phone:      record.selectPhone(),
 		OfficeName: record.OfficeName.toLine(),
 		LicenseNo:  formatLicenses(record.MemberStateLicense),
 		// Feeds that contain only active members omit the status.
 		IsActive: record.MemberStatus == "" || record.MemberStatus.toLookup() == "active",
 	}
+}
+
+func (r memberRecord) selectPhone() string {
+	if phone, isValid := contactinfo.NormalizePhone(r.MemberMobilePhone.toLine()); isValid {
+		return phone
+	}
+	return r.MemberPreferredPhone.toLine()
 }
 
 func formatLicenses(list text) string {

@@ -28,6 +28,8 @@ type Change[Record any] struct {
 	Key string
 	// Cursor is the timestamp by which the feed is filtered. It is zero if the record has none.
 	Cursor time.Time
+	// ModifiedAt orders the versions of a listing.
+	ModifiedAt time.Time
 	// IsRemoved reports that a stored record with Key must no longer be used.
 	IsRemoved bool
 	// SkipReason says why the record cannot be stored.
