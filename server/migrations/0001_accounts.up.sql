@@ -5,12 +5,12 @@ CREATE EXTENSION IF NOT EXISTS unaccent;
 CREATE FUNCTION split_search_words(value text) RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN array_remove(regexp_split_to_array(lower(replace(unaccent('unaccent', value), '''', '')), '[^[:alnum:]]+'), '');
 
--- license_no can be a list. Each license is indexed without its separators, and also as digits alone.
+-- license_no can be a list. Each license is indexed as written, without separators, and as digits alone.
 -- phone is indexed with its country code, without it, and without its area code.
 CREATE FUNCTION build_agent_search_terms(name text, license_no text, phone text) RETURNS tsvector
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN array_to_tsvector(split_search_words(
-    name
+    name || ' ' || license_no
     || ' ' || regexp_replace(license_no, '[^[:alnum:],;]', '', 'g')
     || ' ' || regexp_replace(license_no, '[^0-9,;]', '', 'g')
     || ' ' || phone || ' ' || right(phone, 10) || ' ' || right(phone, 7)

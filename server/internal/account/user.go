@@ -2,9 +2,7 @@ package account
 
 import (
 	"context"
-	"errors"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -54,46 +52,6 @@ func (s *Service) FindOrCreateClientUser(ctx context.Context, tx pgx.Tx, name, e
 		return uuid.Nil, fmt.Errorf("upsert client user: %w", err)
 	}
 	return userID, nil
-}
-
-// CreateOperator adds a call center account for the create-operator command. It fails if any account
-// has the normalized email.
-func (s *Service) CreateOperator(ctx context.Context, name, email string) error {
-	name = collapseWhitespace(name)
-	if name == "" {
-		return errors.New("name is empty")
-	}
-	return s.Database.RunTransaction(ctx, func(tx pgx.Tx) error {
-		queries, now := store.New(tx), s.Clock()
-		users, err := queries.ListUsersByEmail(ctx, email)
-		if err != nil {
-			return fmt.Errorf("list users by email: %w", err)
-		}
-		if len(users) > 0 {
-			return fmt.Errorf("email %s already belongs to the %s %s", email, users[0].Role, users[0].Name)
-		}
-		userID, err := queries.InsertOperator(ctx, store.InsertOperatorParams{Name: name, Email: email, CreatedAt: now})
-		if err != nil {
-			return fmt.Errorf("insert operator: %w", err)
-		}
-		return audit.RecordEntry(ctx, tx, identity.System, audit.Entry{Action: audit.OperatorCreate, EntityID: userID.String(), At: now})
-	})
-}
-
-// DeactivateUser ends the sessions of userID and prevents new ones, whatever the roster says later.
-// The caller cancels the user's showings in tx. A repeated call changes nothing.
-func DeactivateUser(ctx context.Context, tx pgx.Tx, userID uuid.UUID, now time.Time) error {
-	rowCount, err := store.New(tx).DeactivateUser(ctx, store.DeactivateUserParams{ID: userID, DeactivatedAt: now})
-	if err != nil {
-		return fmt.Errorf("deactivate user %s: %w", userID, err)
-	}
-	if rowCount == 0 {
-		return nil
-	}
-	if err := revokeSessions(ctx, tx, userID); err != nil {
-		return err
-	}
-	return audit.RecordEntry(ctx, tx, identity.System, audit.Entry{Action: audit.UserDeactivate, EntityID: userID.String(), At: now})
 }
 
 // SearchAgents returns up to 20 active agents whose license number, name or phone matches query,

@@ -39,6 +39,7 @@ func (a *App) deleteExpiredRecords(ctx context.Context, _ *river.Job[cleanupArgs
 		{"idempotency_keys", a.database.DeleteExpiredIdempotencyKeys, idempotencyKeyRetention},
 		{"unreachable_contacts", a.database.DeleteExpiredUnreachableContacts, unreachableContactRetention},
 		{"confirmation_tokens", a.database.DeleteExpiredConfirmationTokens, linkTokenRetention},
+		{"invite_tokens", a.database.DeleteExpiredInviteTokens, linkTokenRetention},
 	}
 	var cleanupErrors []error
 	for _, cleanup := range cleanups {

@@ -49,7 +49,7 @@ type Config struct {
 
 // LoadConfig reads Config from environment. Its error names each missing or invalid variable.
 func LoadConfig(environment map[string]string) (Config, error) {
-	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: trimValues(environment)})
 	if err != nil {
 		return Config{}, fmt.Errorf("parse environment: %w", err)
 	}
@@ -70,11 +70,20 @@ func LoadConfig(environment map[string]string) (Config, error) {
 
 // LoadDatabaseURL reads DATABASE_URL alone from environment.
 func LoadDatabaseURL(environment map[string]string) (string, error) {
-	database, err := env.ParseAsWithOptions[Database](env.Options{Environment: environment})
+	database, err := env.ParseAsWithOptions[Database](env.Options{Environment: trimValues(environment)})
 	if err != nil {
 		return "", fmt.Errorf("parse environment: %w", err)
 	}
 	return database.DatabaseURL, validateSettings(database)
+}
+
+// trimValues removes the line endings and spaces that secret files and env files add.
+func trimValues(environment map[string]string) map[string]string {
+	trimmedEnvironment := make(map[string]string, len(environment))
+	for name, value := range environment {
+		trimmedEnvironment[name] = strings.TrimSpace(value)
+	}
+	return trimmedEnvironment
 }
 
 // validateSettings omits values from its errors, because several variables are secret.

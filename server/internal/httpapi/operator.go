@@ -23,6 +23,13 @@ func (h *Handlers) RecordContactCall(
 	return openapi.RecordContactCall204Response{}, h.Operators.RecordContactCall(ctx, getActor(ctx), request.ID)
 }
 
+func (h *Handlers) RecordPhoneDecision(
+	ctx context.Context, request openapi.RecordPhoneDecisionRequestObject,
+) (openapi.RecordPhoneDecisionResponseObject, error) {
+	err := h.Showings.RecordPhoneDecision(ctx, getActor(ctx), request.ID, convertDecisionInput(*request.Body))
+	return openapi.RecordPhoneDecision204Response{}, err
+}
+
 func (h *Handlers) ListAuditEntries(
 	ctx context.Context, request openapi.ListAuditEntriesRequestObject,
 ) (openapi.ListAuditEntriesResponseObject, error) {

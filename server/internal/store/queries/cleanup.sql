@@ -17,3 +17,6 @@ DELETE FROM confirmation_tokens WHERE created_at < @cutoff;
 DELETE FROM unreachable_contacts
 USING showings
 WHERE showings.id = unreachable_contacts.showing_id AND showings.end_at < @cutoff;
+
+-- name: DeleteExpiredInviteTokens :exec
+DELETE FROM invite_tokens USING invites WHERE invites.id = invite_tokens.invite_id AND invites.created_at < @cutoff;

@@ -6,9 +6,7 @@ SELECT * FROM users WHERE id = @id FOR NO KEY UPDATE;
 
 -- name: GetUserProfile :one
 SELECT sqlc.embed(users),
-    EXISTS (
-        SELECT FROM clients JOIN client_links ON client_links.client_id = clients.id WHERE clients.user_id = users.id
-    ) AS has_portal,
+    EXISTS (SELECT FROM portal_links WHERE portal_links.user_id = users.id) AS has_portal,
     EXISTS (
         SELECT FROM sessions
         WHERE sessions.id = @session_id AND sessions.user_id = users.id
