@@ -19,8 +19,12 @@ const (
 
 func newQueue(dependencies Dependencies, workers *river.Workers, options []func(*river.Config)) (*river.Client[pgx.Tx], error) {
 	queueConfig := &river.Config{
-		Workers:              workers,
-		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: workerCount}},
+		Workers: workers,
+		Queues: map[string]river.QueueConfig{
+			river.QueueDefault:      {MaxWorkers: workerCount},
+			notification.QueueSMS:   {MaxWorkers: workerCount},
+			notification.QueueEmail: {MaxWorkers: workerCount},
+		},
 		PeriodicJobs:         []*river.PeriodicJob{newCleanupJob(), notification.NewSweepJob()},
 		JobTimeout:           jobTimeout,
 		RescueStuckJobsAfter: jobRescueDelay,

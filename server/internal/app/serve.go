@@ -20,7 +20,9 @@ func (a *App) Serve(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.serveHTTP(ctx, "HTTP_ADDRESS", a.config.HTTPAddress, a.Handler) })
 	if a.config.MetricsAddress != "" {
-		group.Go(func() error { return a.serveHTTP(ctx, "METRICS_ADDRESS", a.config.MetricsAddress, a.newMetricsHandler()) })
+		group.Go(func() error {
+			return a.serveHTTP(ctx, "METRICS_ADDRESS", a.config.MetricsAddress, a.newMetricsHandler())
+		})
 	}
 	group.Go(func() error { return a.RunWorkers(ctx) })
 	group.Go(func() error { return a.runSyncSchedule(ctx) })

@@ -79,7 +79,10 @@ func (b *batch) addDeliveries(to recipient, notice notice) {
 func (b *batch) addDelivery(record store.InsertNotificationsParams, channel store.NotificationChannel) {
 	record.ID, record.Channel, record.CreatedAt = store.GenerateID(), channel, b.now
 	b.notifications = append(b.notifications, record)
-	b.jobs = append(b.jobs, river.InsertManyParams{Args: deliveryArgs{NotificationID: record.ID}})
+	b.jobs = append(b.jobs, river.InsertManyParams{
+		Args:       deliveryArgs{NotificationID: record.ID},
+		InsertOpts: &river.InsertOpts{Queue: channelPolicies[channel].queue},
+	})
 }
 
 func (s *Service) saveBatch(ctx context.Context, tx pgx.Tx, batch *batch) error {

@@ -23,7 +23,7 @@ const (
 var errNoSMSGateway = fmt.Errorf("SMS_URL is not set: %w", ErrRejected)
 
 // smsPunctuation keeps typographic characters from forcing UCS-2, which more than doubles the parts.
-var smsPunctuation = strings.NewReplacer(" – ", "-", "–", "-", "—", "-", " · ", ", ", "“", `"`, "”", `"`, "‘", "'", "’", "'", "…", "...")
+var smsPunctuation = strings.NewReplacer("–", "-", "—", "-", " · ", ", ", "“", `"`, "”", `"`, "‘", "'", "’", "'", "…", "...")
 
 var showingLinkLabels = map[Kind]string{
 	KindMessage:           "Reply in Keyhour",

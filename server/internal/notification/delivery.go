@@ -17,11 +17,20 @@ import (
 // retryDelays holds the wait after each failed attempt.
 var retryDelays = []time.Duration{5 * time.Second, 30 * time.Second, 90 * time.Second, 5 * time.Minute, 15 * time.Minute}
 
-// retryCounts gives email the most retries, because no other channel follows it.
-var retryCounts = map[store.NotificationChannel]int{
-	store.NotificationChannelSMS:   3,
-	store.NotificationChannelPush:  3,
-	store.NotificationChannelEmail: len(retryDelays),
+// Each external gateway has its own queue, so one that hangs delays no other job.
+const (
+	QueueSMS   = "sms"
+	QueueEmail = "email"
+)
+
+// channelPolicies gives email the most retries, because no other channel follows it.
+var channelPolicies = map[store.NotificationChannel]struct {
+	queue      string
+	retryCount int
+}{
+	store.NotificationChannelPush:  {queue: river.QueueDefault, retryCount: 3},
+	store.NotificationChannelSMS:   {queue: QueueSMS, retryCount: 3},
+	store.NotificationChannelEmail: {queue: QueueEmail, retryCount: len(retryDelays)},
 }
 
 // maxDeliveryJobAttempts exceeds every retry count, which leaves attempts for database errors.
@@ -72,7 +81,7 @@ func (s *Service) deliverNotification(ctx context.Context, notificationID uuid.U
 	if !errors.Is(sendError, errNoSMSGateway) {
 		s.Logger.WarnContext(ctx, "notification send failed", "id", notificationID, "channel", channel, "attempt", attempt, "error", sendError)
 	}
-	if attempt <= retryCounts[channel] && !errors.Is(sendError, ErrRejected) {
+	if attempt <= channelPolicies[channel].retryCount && !errors.Is(sendError, ErrRejected) {
 		return sendError
 	}
 	return s.recordFailure(context.WithoutCancel(ctx), delivery)

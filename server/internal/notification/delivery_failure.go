@@ -60,7 +60,8 @@ func (s *Service) recordFailure(ctx context.Context, delivery *delivery) error {
 		if err := store.New(tx).LockNotice(ctx, record.NoticeID); err != nil {
 			return fmt.Errorf("lock notice %s: %w", record.NoticeID, err)
 		}
-		if err := setStatus(ctx, tx, record.ID, store.NotificationStatusFailed, nil); err != nil {
+		// A notification that was dropped during its last attempt needs no fallback.
+		if failedCount, err := store.New(tx).FailQueuedNotification(ctx, record.ID); err != nil || failedCount == 0 {
 			return err
 		}
 		outcome, err := store.New(tx).GetNoticeOutcome(ctx, record.NoticeID)

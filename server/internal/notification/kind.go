@@ -105,6 +105,10 @@ var rules = map[Kind]rule{
 	KindContactUnreachable: {audience: toListingAgents},
 }
 
+func (k Kind) isBooking() bool {
+	return k == KindRequested || k == KindRescheduled || k == KindConfirmed
+}
+
 func (k Kind) getInboxKind() Kind {
 	if k == KindProposalWithdrawn {
 		return KindProposalDeclined

@@ -2,7 +2,6 @@ package notification
 
 import (
 	"context"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -36,7 +35,7 @@ func (reminderArgs) Kind() string { return "showing_reminder" }
 
 // addReminders schedules the reminders of a showing that was just requested, moved or confirmed.
 func (b *batch) addReminders(change change) {
-	if !slices.Contains([]Kind{KindRequested, KindRescheduled, KindConfirmed}, change.Kind) {
+	if !change.Kind.isBooking() {
 		return
 	}
 	showing := change.showing

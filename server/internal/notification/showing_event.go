@@ -57,7 +57,7 @@ func (s *Service) EnqueueShowingEvent(ctx context.Context, tx pgx.Tx, actor iden
 	return s.NotifyOperatorAction(ctx, tx, actor, OperatorAction{
 		Description: rules[showingEvent.Kind].operatorDescription,
 		MLSNumber:   change.showing.MLSNumber,
-		showing:     &change.showing,
+		change:      &change,
 	})
 }
 

@@ -42,7 +42,9 @@ func NewSMTPSender(smtpURL, from string, extraOptions ...mail.Option) (*SMTPSend
 	if err != nil {
 		return nil, fmt.Errorf("SMTP_URL is invalid: %w", err)
 	}
-	client, err := mail.NewClient(server.Hostname(), append(options, extraOptions...)...)
+	// go-mail joins host and port by itself, so an IPv6 address keeps its brackets.
+	host := strings.TrimSuffix(server.Host, ":"+server.Port())
+	client, err := mail.NewClient(host, append(options, extraOptions...)...)
 	if err != nil {
 		return nil, fmt.Errorf("SMTP_URL is invalid: %w", err)
 	}

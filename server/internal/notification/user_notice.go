@@ -18,7 +18,8 @@ type OperatorAction struct {
 	// MLSNumber is the listing that the write concerns, if any.
 	MLSNumber string
 
-	showing *snapshot
+	// change is set if the write is a ShowingEvent.
+	change *change
 }
 
 // ListingUpdate is a listing agent's text for several agents.
@@ -42,8 +43,8 @@ func (s *Service) NotifyOperatorAction(ctx context.Context, tx pgx.Tx, actor ide
 		wording: composeOperatorAction(origin.SenderName, action, s.Config.SupportPhone),
 		kind:    KindOperatorAction, mlsNumber: action.MLSNumber, address: origin.Address,
 	}
-	if action.showing != nil {
-		notice.showingID = &action.showing.ID
+	if action.change != nil {
+		notice.showingID = &action.change.ShowingID
 	}
 	return s.notifyUsers(ctx, tx, notice, actor.AgentID)
 }

@@ -8,7 +8,7 @@ import (
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
-const waitingForAnswers = "We'll tell you as soon as it's answered."
+const waitingForAnswers = "We'll tell you as soon as it's decided."
 
 var cancellationCauses = map[store.CancelReason]string{
 	store.CancelReasonExpired:          "It wasn't answered in time.",
@@ -123,11 +123,24 @@ func (s snapshot) composeCancellation(summary string) wording {
 }
 
 func composeOperatorAction(operatorName string, action OperatorAction, supportPhone string) wording {
-	summary := fmt.Sprintf("%s at the call center %s for you", operatorName, action.Description)
-	if action.showing != nil {
-		summary += fmt.Sprintf(" (%s, %s)", action.showing.formatTime(), action.showing.Status)
+	summary, outcome := fmt.Sprintf("%s at the call center %s for you", operatorName, action.Description), ""
+	if action.change != nil {
+		summary += " (" + action.change.showing.formatTime() + ")"
+		outcome = action.change.describeOutcome()
 	}
-	return wording{"Done for you by phone", fmt.Sprintf("%s. If you didn't ask for this, call us at %s.", summary, formatPhone(supportPhone))}
+	warning := fmt.Sprintf("If you didn't ask for this, call us at %s.", formatPhone(supportPhone))
+	return wording{"Done for you by phone", joinNonEmpty(" ", summary+".", outcome, warning)}
+}
+
+func (c change) describeOutcome() string {
+	switch {
+	case !c.Kind.isBooking() && c.Kind != KindApproved:
+		return ""
+	case c.showing.Status == store.ShowingStatusConfirmed:
+		return "It's confirmed."
+	default:
+		return waitingForAnswers
+	}
 }
 
 func (s snapshot) describeCancellationCause() string {

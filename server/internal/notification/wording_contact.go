@@ -9,7 +9,7 @@ import (
 // composeForContact names no agent and quotes no reason, because agents write those for each other.
 func (c change) composeForContact(to recipient) wording {
 	showing, when := c.showing, c.showing.formatTime()
-	nextStep := "We'll tell you as soon as it's decided."
+	nextStep := waitingForAnswers
 	if c.isAnswerRequested(to) {
 		nextStep = "Does that work for you?"
 	} else if showing.Status == store.ShowingStatusConfirmed {

@@ -47,6 +47,10 @@ func NewHub(database *store.Database, logger *slog.Logger, authenticate Authenti
 // Run delivers events until ctx ends, and then closes every connection.
 func (h *Hub) Run(ctx context.Context) {
 	h.runListener(ctx)
+	h.closeConnections()
+}
+
+func (h *Hub) closeConnections() {
 	h.mutex.Lock()
 	h.endLifetime(closeShutdown)
 	h.mutex.Unlock()

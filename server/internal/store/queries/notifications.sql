@@ -12,10 +12,9 @@ SELECT showings.id, showings.mls_number, showings.showing_agent_id, showings.sta
         SELECT user_id FROM listing_managers WHERE listing_managers.mls_number = showings.mls_number ORDER BY role
     )::uuid[] AS manager_ids,
     ARRAY(
-        SELECT clients.user_id FROM clients WHERE clients.id = showings.buyer_client_id
+        SELECT user_id FROM portal_links WHERE portal_links.client_id = showings.buyer_client_id AND portal_links.kind = 'buyer'
         UNION
-        SELECT clients.user_id FROM client_links JOIN clients ON clients.id = client_links.client_id
-        WHERE client_links.mls_number = showings.mls_number
+        SELECT user_id FROM portal_links WHERE portal_links.mls_number = showings.mls_number
     )::uuid[] AS portal_user_ids
 FROM showings
 JOIN listings ON listings.mls_number = showings.mls_number
@@ -78,6 +77,9 @@ WHERE notifications.id = @id AND notifications.status = 'queued';
 
 -- name: SetNotificationStatus :exec
 UPDATE notifications SET status = @status, sent_at = @sent_at WHERE id = @id;
+
+-- name: FailQueuedNotification :execrows
+UPDATE notifications SET status = 'failed' WHERE id = @id AND status = 'queued';
 
 -- name: LockNotice :exec
 SELECT pg_advisory_xact_lock(uuid_hash_extended(@notice_id::uuid, 0));

@@ -1,0 +1,103 @@
+// Package testsmtp runs a real SMTP server on loopback and parses the messages that it accepts.
+package testsmtp
+
+import (
+	"crypto/tls"
+	"io"
+	"log"
+	"net"
+	"slices"
+	"sync"
+	"testing"
+
+	"github.com/emersion/go-smtp"
+	"github.com/stretchr/testify/require"
+)
+
+// The addresses that the server refuses.
+const (
+	UnknownAddress = "unknown@example.com"
+	BusyAddress    = "busy@example.com"
+)
+
+// Server keeps the messages that it accepts.
+type Server struct {
+	// URL is the value for SMTP_URL.
+	URL string
+
+	mutex    sync.Mutex
+	messages []Message
+}
+
+// StartServer listens without TLS until the test ends.
+func StartServer(t testing.TB) *Server {
+	t.Helper()
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	return serveListener(t, "smtp", listener)
+}
+
+// StartTLSServer listens with implicit TLS until the test ends.
+func StartTLSServer(t testing.TB, tlsConfig *tls.Config) *Server {
+	t.Helper()
+	listener, err := tls.Listen("tcp", "127.0.0.1:0", tlsConfig)
+	require.NoError(t, err)
+	return serveListener(t, "smtps", listener)
+}
+
+func serveListener(t testing.TB, scheme string, listener net.Listener) *Server {
+	server := &Server{URL: scheme + "://" + listener.Addr().String()}
+	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
+		return &session{server: server}, nil
+	}))
+	smtpServer.ErrorLog = log.New(io.Discard, "", 0)
+	go func() { _ = smtpServer.Serve(listener) }()
+	t.Cleanup(func() {
+		smtpServer.Close()
+		listener.Close()
+	})
+	return server
+}
+
+// ListMessagesTo returns the messages whose envelope names address, oldest first.
+func (s *Server) ListMessagesTo(address string) []Message {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return slices.DeleteFunc(slices.Clone(s.messages), func(message Message) bool {
+		return !slices.Contains(message.Recipients, address)
+	})
+}
+
+type session struct {
+	server     *Server
+	recipients []string
+}
+
+func (s *session) Mail(string, *smtp.MailOptions) error { return nil }
+
+func (s *session) Rcpt(address string, _ *smtp.RcptOptions) error {
+	switch address {
+	case UnknownAddress:
+		return &smtp.SMTPError{Code: 550, Message: "no such user"}
+	case BusyAddress:
+		return &smtp.SMTPError{Code: 450, Message: "mailbox is busy"}
+	}
+	s.recipients = append(s.recipients, address)
+	return nil
+}
+
+func (s *session) Data(reader io.Reader) error {
+	message, err := parseMessage(reader)
+	if err != nil {
+		return err
+	}
+	message.Recipients = s.recipients
+	s.server.mutex.Lock()
+	defer s.server.mutex.Unlock()
+	s.server.messages = append(s.server.messages, message)
+	return nil
+}
+
+func (s *session) Reset() { s.recipients = nil }
+
+func (s *session) Logout() error { return nil }
