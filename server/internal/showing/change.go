@@ -98,23 +98,17 @@ func (c change) recordEvent(ctx context.Context, entry historyEntry, action audi
 func (c change) addHistory(ctx context.Context, entry historyEntry) error {
 	entry.ShowingID, entry.At = c.ID, c.now
 	// Confirmation is the server's conclusion from the answers, so it has no actor.
-	if entry.Kind != store.HistoryKindConfirmed {
-		entry.AgentID, entry.OperatorID = getHistoryActors(c.actor)
+	hasActor := entry.Kind != store.HistoryKindConfirmed
+	if hasActor && entry.ContactKind == nil && c.actor.AgentID != uuid.Nil {
+		entry.AgentID = &c.actor.AgentID
+	}
+	if hasActor && c.actor.Role == identity.RoleOperator {
+		entry.OperatorID = &c.actor.UserID
 	}
 	if err := store.New(c.tx).InsertHistoryEntry(ctx, entry); err != nil {
 		return fmt.Errorf("insert history entry %s of showing %s: %w", entry.Kind, c.ID, err)
 	}
 	return nil
-}
-
-func getHistoryActors(actor identity.Actor) (agentID, operatorID *uuid.UUID) {
-	if actor.AgentID != uuid.Nil {
-		agentID = &actor.AgentID
-	}
-	if actor.Role == identity.RoleOperator {
-		operatorID = &actor.UserID
-	}
-	return agentID, operatorID
 }
 
 // auditAndNotify must follow the writes of the change, because notices are built from its rows.

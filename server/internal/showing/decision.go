@@ -57,7 +57,7 @@ func (s *Service) DecideShowing(ctx context.Context, actor identity.Actor, showi
 }
 
 // RecordPhoneDecision lets an operator record the answer that a listing agent or contact gave by
-// phone. It returns InvalidStatus if that answer is not outstanding.
+// phone, on behalf of the listing agent. It returns InvalidStatus if that answer is not outstanding.
 func (s *Service) RecordPhoneDecision(ctx context.Context, actor identity.Actor, confirmationID uuid.UUID, decision Decision) error {
 	if err := actor.RequireOperator(); err != nil {
 		return err
@@ -69,12 +69,14 @@ func (s *Service) RecordPhoneDecision(ctx context.Context, actor identity.Actor,
 	if err != nil {
 		return fmt.Errorf("get confirmation %s: %w", confirmationID, err)
 	}
-	// The answer belongs to the person who was asked, whichever agent the operator is acting for.
-	actor.AgentID = uuid.Nil
 	return s.Database.RunTransaction(ctx, func(tx pgx.Tx) error {
 		c, err := s.beginChange(ctx, tx, actor, stored.ShowingID)
 		if err != nil {
 			return err
+		}
+		c.actor.AgentID = uuid.Nil
+		if c.ListingAgent != nil {
+			c.actor.AgentID = c.ListingAgent.ID
 		}
 		return c.recordPhoneDecision(ctx, confirmationID, decision)
 	})
@@ -90,10 +92,7 @@ func (c change) recordPhoneDecision(ctx context.Context, confirmationID uuid.UUI
 	}
 	isOutstanding := confirmation.Decision == store.ConfirmationDecisionPending
 	if confirmation.Party == store.ConfirmationPartyListingAgent {
-		if c.ListingAgent == nil {
-			return apperror.New(apperror.InvalidStatus, "This listing no longer has an agent on Keyhour.")
-		}
-		isOutstanding, c.actor.AgentID = c.needsListingAgentAnswer(), c.ListingAgent.ID
+		isOutstanding = c.ListingAgent != nil && c.needsListingAgentAnswer()
 	}
 	if !isOutstanding {
 		return errAnswerNotNeeded
@@ -139,8 +138,7 @@ func (c change) recordYes(ctx context.Context, confirmation Confirmation) error 
 	if err := c.confirmIfAnswered(ctx); err != nil {
 		return err
 	}
-	event := notification.ShowingEvent{Kind: notification.KindApproved, ContactID: confirmation.ContactID}
-	return c.auditAndNotify(ctx, audit.ShowingApprove, event)
+	return c.reportAnswer(ctx, confirmation, audit.ShowingApprove, notification.KindApproved)
 }
 
 func (c change) recordNo(ctx context.Context, confirmation Confirmation, reason string) error {
@@ -150,8 +148,24 @@ func (c change) recordNo(ctx context.Context, confirmation Confirmation, reason 
 	if err := c.setStatus(ctx, store.SetShowingStatusParams{Status: store.ShowingStatusDeclined, DeclineReason: reason}); err != nil {
 		return err
 	}
-	event := notification.ShowingEvent{Kind: notification.KindDeclined, ContactID: confirmation.ContactID}
-	return c.auditAndNotify(ctx, audit.ShowingDecline, event)
+	return c.reportAnswer(ctx, confirmation, audit.ShowingDecline, notification.KindDeclined)
+}
+
+func (c change) reportAnswer(ctx context.Context, confirmation Confirmation, action audit.Action, kind notification.Kind) error {
+	if confirmation.Party == store.ConfirmationPartyListingAgent {
+		return c.auditAndNotify(ctx, action, notification.ShowingEvent{Kind: kind})
+	}
+	if err := c.addAuditEntry(ctx, c.tx, action); err != nil {
+		return err
+	}
+	// No agent is the actor, so the listing agent learns the outcome also when an operator took the call.
+	event := notification.ShowingEvent{ShowingID: c.ID, Kind: kind, ContactID: confirmation.ContactID}
+	if err := c.service.Notifications.EnqueueShowingEvent(ctx, c.tx, identity.System, event); err != nil {
+		return err
+	}
+	return c.service.Notifications.NotifyOperatorAction(ctx, c.tx, c.actor, notification.OperatorAction{
+		Description: "recorded an answer from " + confirmation.ContactName, MLSNumber: c.MLSNumber,
+	})
 }
 
 func (c change) saveAnswer(ctx context.Context, confirmation Confirmation, answer store.ConfirmationDecision, historyKind store.HistoryKind) error {

@@ -46,3 +46,14 @@ func TestShowingCannotBeBookedByOperatorWithoutAgent(t *testing.T) {
 
 	s.CreateOperator("Sam Reyes").RequestShowing(s.MLSNumber, testserver.Tomorrow(10, 0)).RequireError(http.StatusForbidden, "forbidden")
 }
+
+func TestShowingHistoryAttributesPhoneAnswerToOccupant(t *testing.T) {
+	s := startShowingScenario(t, store.ApprovalModeAgentOccupant)
+	path := "/operator/confirmations/" + s.getShowing().Confirmations[1].ID.String() + "/decision"
+
+	s.CreateOperator("Sam Reyes").Post(path, testserver.JSON{"decision": "no"}).RequireSuccess()
+
+	assert.Contains(t, s.ListingAgent.GetShowing(s.ShowingID).History, openapi.HistoryEntry{
+		Kind: "declined", At: s.Clock.Now(), ActorName: "Olivia Grant", ContactKind: new(openapi.ContactKindOccupant), OperatorName: "Sam Reyes",
+	})
+}
