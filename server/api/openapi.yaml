@@ -1340,7 +1340,10 @@ paths:
     put:
       operationId: updateTour
       tags: [tour]
-      description: The tour's agent. A removed stop's showing stays booked.
+      description: >-
+        The tour's agent. A removed stop's showing stays booked. A stop without `showingId` keeps
+        the active showing that the tour has for its listing. A dropped stop is removed when
+        omitted, and planned again when sent without `showingId`.
       requestBody:
         required: true
         content:
@@ -1405,7 +1408,9 @@ paths:
     post:
       operationId: reportTourDelay
       tags: [tour]
-      description: The tour's agent. Moves or sends a late notice for each affected stop.
+      description: >-
+        The tour's agent. On the day of the tour, moves or sends a late notice for each affected
+        stop.
       parameters:
         - $ref: "#/components/parameters/IdempotencyKey"
       requestBody:
@@ -3060,7 +3065,8 @@ components:
           items: { type: string }
         stops: { type: array, items: { $ref: "#/components/schemas/TourStop" } }
         droppedStops:
-          description: Declined or cancelled stops, which have left the route.
+          description: >-
+            Stops that have left the route: declined, cancelled or moved to another day.
           type: array
           items: { $ref: "#/components/schemas/TourStop" }
         totalDriveMin: { type: integer }
