@@ -48,8 +48,8 @@ func (s *Service) CreateContact(ctx context.Context, actor identity.Actor, mlsNu
 	return contact, err
 }
 
-// UpdateContact replaces a contact. A new phone or email voids the contact's links. Callers and errors
-// are those of CreateContact and DeleteContact.
+// UpdateContact replaces a contact. A new phone or email voids the contact's links and is sent new
+// ones for the outstanding answers. Callers and errors are those of CreateContact and DeleteContact.
 func (s *Service) UpdateContact(
 	ctx context.Context, actor identity.Actor, mlsNumber string, contactID uuid.UUID, input ContactInput,
 ) (store.ListingContact, error) {
@@ -70,7 +70,7 @@ func (s *Service) UpdateContact(
 			return err
 		}
 		if !hasSameDestinations(contact, previous) {
-			if err := revokeLinks(ctx, tx, contactID); err != nil {
+			if err := s.replaceLinks(ctx, tx, contactID); err != nil {
 				return err
 			}
 		}
@@ -161,6 +161,23 @@ func saveContact(ctx context.Context, tx pgx.Tx, contact store.ListingContact) e
 func revokeLinks(ctx context.Context, tx pgx.Tx, contactID uuid.UUID) error {
 	if err := store.New(tx).RevokeContactConfirmations(ctx, contactID); err != nil {
 		return fmt.Errorf("revoke confirmations of contact %s: %w", contactID, err)
+	}
+	return nil
+}
+
+// replaceLinks asks again at the new phone or email, so that correcting one never waives an answer.
+func (s *Service) replaceLinks(ctx context.Context, tx pgx.Tx, contactID uuid.UUID) error {
+	if err := revokeLinks(ctx, tx, contactID); err != nil {
+		return err
+	}
+	showingIDs, err := store.New(tx).RenewContactConfirmations(ctx, store.RenewContactConfirmationsParams{ContactID: contactID, Now: s.Clock()})
+	if err != nil {
+		return fmt.Errorf("renew confirmations of contact %s: %w", contactID, err)
+	}
+	for _, showingID := range showingIDs {
+		if err := s.Notifications.RequestContactAnswer(ctx, tx, showingID, contactID); err != nil {
+			return err
+		}
 	}
 	return nil
 }
