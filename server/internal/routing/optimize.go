@@ -18,8 +18,12 @@ func ScheduleTour(tour Tour) Route {
 	return p.scheduleOrder(p.buildOriginalOrder())
 }
 
-// OptimizeTour ranks all orders by fewest conflicts, then fewest drive minutes, then earliest finish.
-// The original order wins a tie. Time and memory double with each stop, so callers limit their number.
+// OptimizeTour ranks orders by fewest conflicts, then fewest drive minutes, then earliest finish.
+//
+// The candidates are the original order, which wins a tie, and every chronological order. Any other
+// order could miss a fixed stop by hours for the same one conflict as arriving minutes late.
+//
+// Time and memory double with each stop, so callers limit their number.
 func OptimizeTour(tour Tour) Plan {
 	p := newPlanner(tour)
 	best := p.findBestRoute()
@@ -33,7 +37,7 @@ func (p *planner) findBestRoute() Route {
 		return cost.DriveMin <= original.DriveMin && cost.isBetterThan(best.Cost)
 	}
 	// The heuristic's route is the bound that lets the exact search discard most paths early.
-	if route := p.improveWithTwoOpt(p.buildNearestNeighborOrder()); isImprovement(route.Cost) {
+	if route := p.improveWithTwoOpt(p.buildNearestNeighborOrder()); route.isChronological() && isImprovement(route.Cost) {
 		best = route
 	}
 	// Each allowed conflict multiplies the number of paths, so the limit is raised one at a time.

@@ -72,6 +72,14 @@ func TestOriginalOrderWinsATie(t *testing.T) {
 	assert.Equal(t, []int{0, 1, 2}, listStopIndexes(plan.Best))
 }
 
+func TestUnavoidablyLateStopIsNotPutOffToSaveDriving(t *testing.T) {
+	stops := []Stop{buildFixedStop(1, 9*60+15), buildFixedStop(10, 9*60+45), buildOpenStop(2, 0)}
+
+	plan := OptimizeTour(buildTour(stops...))
+
+	assert.Equal(t, []int{0, 1, 2}, listStopIndexes(plan.Best))
+}
+
 func TestLongerOrderWithoutConflictsIsTheAlternative(t *testing.T) {
 	plan := OptimizeTour(buildTour(buildOpenStop(1, 0), buildFixedStop(10, 9*60+30)))
 

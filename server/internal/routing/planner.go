@@ -40,15 +40,13 @@ func (p *planner) scheduleOrder(order []int) Route {
 		stop := &p.Stops[stopIndex]
 		driveMin := p.driveMin[previousIndex][stopIndex]
 		cost := route.addVisit(stop, driveMin)
+		start := stop.getScheduledStart(cost.Finish)
 		visit := Visit{
 			StopIndex:   stopIndex,
 			DriveMin:    driveMin,
-			Start:       cost.Finish - stop.DurationMin,
+			Start:       start,
 			HasConflict: cost.ConflictCount > route.ConflictCount,
-		}
-		if stop.IsFixed {
-			visit.LateMin = visit.Start - *stop.BookedStart
-			visit.Start = *stop.BookedStart
+			LateMin:     cost.Finish - stop.DurationMin - start,
 		}
 		route = Route{Visits: append(route.Visits, visit), Cost: cost}
 		previousIndex = stopIndex

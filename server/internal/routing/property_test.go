@@ -42,15 +42,17 @@ func checkTours(t *testing.T, property func(*rapid.T, Tour)) {
 	})
 }
 
-// rankAllOrders returns the cost of every permutation, best first.
+// rankAllOrders tries every permutation and returns the costs of the candidates, best first.
 func rankAllOrders(tour Tour) []Cost {
 	p := newPlanner(tour)
 	order := p.buildOriginalOrder()
-	var costs []Cost
+	costs := []Cost{p.scheduleOrder(order).Cost}
 	var permuteFrom func(first int)
 	permuteFrom = func(first int) {
 		if first == len(order) {
-			costs = append(costs, p.scheduleOrder(order).Cost)
+			if route := p.scheduleOrder(order); route.ConflictCount == 0 || route.isChronological() {
+				costs = append(costs, route.Cost)
+			}
 		}
 		for index := first; index < len(order); index++ {
 			order[first], order[index] = order[index], order[first]

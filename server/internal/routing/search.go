@@ -1,6 +1,9 @@
 package routing
 
-import "slices"
+import (
+	"math"
+	"slices"
+)
 
 // stopSet has bit i set if it contains the stop with index i.
 type stopSet uint
@@ -20,7 +23,7 @@ type path struct {
 	previous  *path
 }
 
-// searchBestRoute returns the best of all routes whose cost isAcceptable, or nil if there is none.
+// searchBestRoute returns the best chronological route whose cost isAcceptable, or nil if there is none.
 // isAcceptable must accept every cost that dominates a cost that it accepts.
 //
 // It is a dynamic program over the subsets of stops. Paths through the same subset that end at the
@@ -36,13 +39,15 @@ func (p *planner) searchBestRoute(isAcceptable func(Cost) bool) *Route {
 	var candidates, accepted []path
 	for subset := stopSet(1); subset <= allStops; subset++ {
 		accepted = accepted[:0]
+		nextFixedStart := p.findNextFixedStart(subset)
 		for lastIndex := range p.Stops {
 			if !subset.hasStop(lastIndex) {
 				continue
 			}
 			candidates = p.extendPaths(candidates[:0], pathsBySubset[subset.removeStop(lastIndex)], lastIndex)
 			for _, candidate := range candidates {
-				if isAcceptable(p.computeLowerBound(candidate.Cost, subset, shortestDriveMin)) {
+				isChronological := p.Stops[lastIndex].getScheduledStart(candidate.Finish) <= nextFixedStart
+				if isChronological && isAcceptable(p.computeLowerBound(candidate.Cost, subset, shortestDriveMin)) {
 					accepted = append(accepted, candidate)
 				}
 			}
@@ -64,6 +69,17 @@ func (p *planner) extendPaths(extended, paths []path, stopIndex int) []path {
 		extended = append(extended, path{Cost: cost, lastIndex: stopIndex, previous: previous})
 	}
 	return extended
+}
+
+// findNextFixedStart returns the earliest start of a fixed stop outside visited, or math.MaxInt.
+func (p *planner) findNextFixedStart(visited stopSet) int {
+	nextStart := math.MaxInt
+	for stopIndex := range p.Stops {
+		if stop := &p.Stops[stopIndex]; stop.IsFixed && !visited.hasStop(stopIndex) {
+			nextStart = min(nextStart, *stop.BookedStart)
+		}
+	}
+	return nextStart
 }
 
 // computeLowerBound returns a cost that dominates every route that begins with visited at cost.

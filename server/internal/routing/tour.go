@@ -2,6 +2,8 @@
 // no clock. Times are whole minutes since the Unix epoch.
 package routing
 
+import "slices"
+
 // StartStepMin is the interval of the marks on which planned starts lie.
 const StartStepMin = 5
 
@@ -53,6 +55,20 @@ type Visit struct {
 // RoundUpToStep returns the first multiple of StartStepMin at or after minutes, which is not negative.
 func RoundUpToStep(minutes int) int {
 	return (minutes + StartStepMin - 1) / StartStepMin * StartStepMin
+}
+
+// isChronological reports whether no stop comes before a fixed stop that starts earlier. Every route
+// without conflicts is chronological.
+func (r Route) isChronological() bool {
+	return slices.IsSortedFunc(r.Visits, func(a, b Visit) int { return a.Start - b.Start })
+}
+
+// getScheduledStart returns the Start of a visit that ends at finish.
+func (s *Stop) getScheduledStart(finish int) int {
+	if s.IsFixed {
+		return *s.BookedStart
+	}
+	return finish - s.DurationMin
 }
 
 // findStart returns the earliest valid start at or after arrival. If there is none, it returns the
