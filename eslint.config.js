@@ -4,7 +4,11 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 /** A layer imports only from itself and the layers after it. */
 const LAYERS = ['app', 'components', 'hooks', 'lib', 'constants'];
 const NON_PRODUCTION_DIRECTORIES = ['dev', '__tests__', 'e2e', 'scripts'];
-const PRODUCTION_FILES = ['index.ts', 'App.tsx', ...LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`)];
+const PRODUCTION_FILES = [
+  'index.ts',
+  'App.tsx',
+  ...LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`),
+];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: layer,
@@ -18,11 +22,13 @@ const productionZone = {
   message: 'Production code does not import dev or test code.',
 };
 
-const barrelImports = ['lucide-react-native', '@expo-google-fonts/plus-jakarta-sans'].map((name) => ({
-  name,
-  allowTypeImports: true,
-  message: 'Import by subpath: the package index adds megabytes to the bundle.',
-}));
+const barrelImports = ['lucide-react-native', '@expo-google-fonts/plus-jakarta-sans'].map(
+  (name) => ({
+    name,
+    allowTypeImports: true,
+    message: 'Import by subpath: the package index adds megabytes to the bundle.',
+  }),
+);
 
 const adapterImports = [
   'expo-location',
@@ -33,7 +39,16 @@ const adapterImports = [
 ].map((name) => ({ name, message: 'Use useAdapters(): only lib/adapters imports this package.' }));
 
 module.exports = defineConfig([
-  globalIgnores(['server', 'dist', 'ios', 'android', 'coverage', 'playwright-report', '**/.expo', 'lib/api/schema.ts']),
+  globalIgnores([
+    'server',
+    'dist',
+    'ios',
+    'android',
+    'coverage',
+    'playwright-report',
+    '**/.expo',
+    'lib/api/schema.ts',
+  ]),
   expoConfig,
   {
     // TypeScript makes these checks already, and the rules parse every imported package.
@@ -60,7 +75,10 @@ module.exports = defineConfig([
     files: PRODUCTION_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...layerZones, productionZone] }],
-      '@typescript-eslint/no-restricted-imports': ['error', { paths: [...barrelImports, ...adapterImports] }],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { paths: [...barrelImports, ...adapterImports] },
+      ],
     },
   },
   {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { device } from '@/__tests__/support/adapters';
 import { failRoute, getRequests, hangRoute } from '@/__tests__/support/api/router';
@@ -8,12 +8,12 @@ import { buildUser } from '@/__tests__/support/builders';
 import {
   dumpAsyncStorage,
   fillField,
-  getPathname,
   goOffline,
   pressButton,
   renderApp,
   restartApp,
   shortenRequestTimeout,
+  waitForPathname,
   waitUntilStored,
 } from '@/__tests__/support/renderApp';
 
@@ -32,7 +32,7 @@ async function submitPassword(password = PASSWORD) {
 }
 
 async function expectSignedIn() {
-  await waitFor(() => expect(getPathname()).toBe('/showings'));
+  await waitForPathname('/showings');
 }
 
 describe('with a password', () => {

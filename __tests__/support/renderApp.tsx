@@ -12,7 +12,7 @@ import { checkReachability } from '@/lib/api/reachability';
 import type { User } from '@/lib/api/schema';
 import { setAppearance } from '@/lib/stores/appearance';
 import { setOffline } from '@/lib/stores/connectivity';
-import { endSession, startActing } from '@/lib/stores/session';
+import { endSession, startActing, useSessionStore } from '@/lib/stores/session';
 
 import { createTestAdapters, device, resetDevice } from './adapters';
 import { agentUsers } from './api/routes/profile';
@@ -22,6 +22,8 @@ import { buildUser } from './builders';
 
 interface LaunchOptions {
   url?: string;
+  /** Runs while the app is closed, for example to alter what it has stored. */
+  beforeLaunch?: () => Promise<void>;
   /** Extra routes by file name, such as `(agent)/example`, to test a component by itself. */
   routes?: Record<string, () => ReactElement | null>;
 }
@@ -66,9 +68,10 @@ function resetMemoryState() {
   setOffline(false);
 }
 
-async function launchApp({ url = '/', routes = {} }: LaunchOptions) {
+async function launchApp({ url = '/', routes = {}, beforeLaunch }: LaunchOptions) {
   const adapters = createTestAdapters(apiUrl);
   resetMemoryState();
+  await beforeLaunch?.();
   jest.mocked(hideSplashScreen).mockClear();
   app = renderRouter(
     { appDir: 'app', overrides: routes },
@@ -90,11 +93,22 @@ export async function renderApp({
   routes,
 }: RenderOptions = {}) {
   if (user) device.secureItems.set(SESSION_KEY, JSON.stringify(createSession(user)));
-  await launchApp({ url: actingAgent ? '/' : url, routes });
-  if (actingAgent) {
-    agentUsers.push(actingAgent);
-    await act(async () => startActing(actingAgent, url));
-  }
+  await launchApp({
+    url,
+    routes,
+    beforeLaunch: async () => {
+      if (actingAgent) startActingOnRestore(actingAgent);
+    },
+  });
+}
+
+/** Acting is not stored, so it starts when the session is restored, before any route renders. */
+function startActingOnRestore(agent: User) {
+  agentUsers.push(agent);
+  const unsubscribe = useSessionStore.subscribe(() => {
+    unsubscribe();
+    startActing(agent);
+  });
 }
 
 /** Closes the app and starts it again, with only what it has stored on the phone. */
@@ -106,6 +120,10 @@ export async function restartApp(options: LaunchOptions = {}) {
 
 export function getPathname() {
   return app.getPathname();
+}
+
+export async function waitForPathname(expectedPathname: string) {
+  await waitFor(() => expect(getPathname()).toBe(expectedPathname));
 }
 
 export async function goOffline() {

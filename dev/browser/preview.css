@@ -13,3 +13,8 @@ textarea {
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: white !important;
 }
+
+/* Focusing a field in a sheet that is still opening would scroll the sheet's container. */
+[style*='overflow: hidden'] {
+  overflow: clip !important;
+}

@@ -29,7 +29,12 @@ export async function restoreAccount(secureStore: SecureStore): Promise<void> {
 export function watchAccount(secureStore: SecureStore): () => void {
   return useSessionStore.subscribe((state, previousState) => {
     const previousScope = getAccountScope(previousState);
-    if (getAccountScope(state) !== previousScope) switchScope(secureStore, state, previousScope);
+    // The live connection can report the revocation before the response to a sign-out arrives.
+    // The session then reads as expired first, and the sign-out still has drafts to erase.
+    const isLateSignOut = previousState.isExpired && !state.isExpired;
+    if (getAccountScope(state) !== previousScope || isLateSignOut) {
+      switchScope(secureStore, state, previousScope);
+    }
     if (state.session !== previousState.session) saveSession(secureStore, state.session);
   });
 }

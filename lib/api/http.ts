@@ -1,4 +1,4 @@
-import { type AxiosError, create, isAxiosError, isCancel } from 'axios';
+import { AxiosError, create, isAxiosError } from 'axios';
 
 import { setOffline } from '@/lib/stores/connectivity';
 import { expireSession, useSessionStore } from '@/lib/stores/session';
@@ -23,17 +23,23 @@ function getAuthorization(): string | undefined {
 }
 
 function toApiError({ code, message, response }: AxiosError<Partial<ErrorBody> | null>): ApiError {
-  if (!response) return new ApiError(code === 'ETIMEDOUT' ? 'timeout' : 'offline', message);
+  if (!response)
+    return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline', message);
   const { data, status } = response;
   if (data?.code) return new ApiError(data.code, data.message ?? message, data);
   return new ApiError(GATEWAY_STATUSES.includes(status) ? 'offline' : 'internal', message);
 }
 
-http.interceptors.request.use((config) => {
-  config.headers.set('Authorization', getAuthorization());
-  config.headers.set('X-On-Behalf-Of', useSessionStore.getState().actingAgent?.id);
-  return config;
-});
+http.interceptors.request.use(
+  (config) => {
+    config.headers.set('Authorization', getAuthorization());
+    config.headers.set('X-On-Behalf-Of', useSessionStore.getState().actingAgent?.id);
+    return config;
+  },
+  null,
+  // An asynchronous interceptor could read the credentials of an account that signed in later.
+  { synchronous: true },
+);
 
 http.interceptors.response.use(
   (response) => {
@@ -41,8 +47,7 @@ http.interceptors.response.use(
     return response;
   },
   (error: unknown) => {
-    if (isCancel(error)) throw error;
-    if (!isAxiosError(error)) throw error;
+    if (!isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) throw error;
     const apiError = toApiError(error);
     if (apiError.code !== 'timeout') setOffline(apiError.code === 'offline');
     // A late 401 for an earlier session must not end the current one.

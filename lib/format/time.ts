@@ -61,8 +61,9 @@ export function formatTime(instant: Instant, timeZone: string): string {
 export function formatTimeRange({ start, end }: TimeRange, timeZone: string): string {
   const startParts = splitClockTime(toLocalTime(start, timeZone).minuteOfDay);
   const endParts = getTimeParts(end, timeZone);
-  const startText =
-    startParts.period === endParts.period ? startParts.clock : joinTimeParts(startParts);
+  const durationMs = new Date(end).getTime() - new Date(start).getTime();
+  const isInOnePeriod = startParts.period === endParts.period && durationMs < DAY_MS / 2;
+  const startText = isInOnePeriod ? startParts.clock : joinTimeParts(startParts);
   return `${startText} – ${joinTimeParts(endParts)}`;
 }
 

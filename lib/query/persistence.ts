@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { getAccountStorage } from '@/lib/account/storage';
+import { isNotFound } from '@/lib/api/errors';
 import { DAY_MS } from '@/lib/format/zone';
 
 /** Spread into the options of a query whose data is readable offline. Never use it for secrets. */
@@ -67,7 +68,7 @@ export function persistQueries(queryClient: QueryClient, scope: string | null): 
     buster: CACHE_VERSION,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.isPersisted === true && state.data !== undefined,
+        meta?.isPersisted === true && state.data !== undefined && !isNotFound(state.error),
     },
   });
 }

@@ -45,8 +45,7 @@ async function handleRequest(
     const user = PUBLIC_PATHS.test(path) ? undefined : findSession(headers.authorization).user;
     const request = { path: { ...params }, query: { ...query }, body, headers, user };
     requestLog.push({ route, request });
-    const override = overrides.findLast((entry) => entry.route === route && entry.isActive);
-    const result = await (override?.handler ?? getDefaultHandler(route))(request as never);
+    const result = await getHandler(route)(request as never);
     response.status(result === undefined ? 204 : 200).json(result);
   } catch (error) {
     if (!(error instanceof ErrorResponse)) throw error;
@@ -54,8 +53,9 @@ async function handleRequest(
   }
 }
 
-function getDefaultHandler(route: string) {
-  const handler = defaultHandlers.get(route);
+function getHandler(route: string) {
+  const override = overrides.findLast((entry) => entry.route === route && entry.isActive);
+  const handler = override?.handler ?? defaultHandlers.get(route);
   if (!handler) throw new ErrorResponse('internal', { message: `${route} has no handler` });
   return handler;
 }
@@ -115,7 +115,7 @@ export function hangRoute<Method extends HttpMethod>(method: Method, path: ApiPa
   const resumeCallbacks: (() => void)[] = [];
   const restoreRoute = addOverride(route, async (request) => {
     await new Promise<void>((resume) => resumeCallbacks.push(resume));
-    return getDefaultHandler(route)(request);
+    return getHandler(route)(request);
   });
   return () => {
     restoreRoute();
