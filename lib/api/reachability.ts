@@ -19,17 +19,22 @@ export function watchReachability(apiUrl: string): () => void {
     reachabilityTest: async (response) => response.ok,
     useNativeReachability: false,
   });
-  const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    if (isConnected === false || isInternetReachable === false) setOffline(true);
-    else if (isInternetReachable) setOffline(false);
-  });
+  const unsubscribeFromNetInfo = NetInfo.addEventListener(
+    ({ isConnected, isInternetReachable }) => {
+      if (isConnected === false || isInternetReachable === false) setOffline(true);
+      else if (isInternetReachable) setOffline(false);
+    },
+  );
   // NetInfo reports changes only, so it never announces the end of an outage that it missed.
-  const timer = setInterval(() => {
-    if (useConnectivityStore.getState().isOffline) void checkReachability();
-  }, OFFLINE_POLL_INTERVAL_MS);
+  let pollTimer: ReturnType<typeof setInterval> | undefined;
+  const unsubscribeFromStore = useConnectivityStore.subscribe(({ isOffline }) => {
+    clearInterval(pollTimer);
+    if (isOffline) pollTimer = setInterval(checkReachability, OFFLINE_POLL_INTERVAL_MS);
+  });
 
   return () => {
-    unsubscribe();
-    clearInterval(timer);
+    unsubscribeFromNetInfo();
+    unsubscribeFromStore();
+    clearInterval(pollTimer);
   };
 }
