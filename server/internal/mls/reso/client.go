@@ -25,8 +25,7 @@ const (
 	MemberResource   Resource = "Member"
 )
 
-// ErrIncompleteKeyList means that the server's paging links formed a loop.
-var ErrIncompleteKeyList = errors.New("the key list is incomplete: the feed repeated a next link")
+var errIncompleteKeyList = errors.New("the key list is incomplete: the feed repeated a next link")
 
 // Client reads one feed.
 type Client struct {
@@ -89,5 +88,5 @@ func (c *Client) ReadKeys(ctx context.Context, resource Resource) (map[string]bo
 			return keys, nil
 		}
 	}
-	return nil, ErrIncompleteKeyList
+	return nil, errIncompleteKeyList
 }

@@ -105,6 +105,7 @@ type timestamp time.Time
 var timestampLayouts = []string{time.RFC3339, "2006-01-02T15:04:05", "2006-01-02T15:04:05Z0700", time.DateOnly}
 
 func (t *timestamp) UnmarshalJSON(data []byte) error {
+	*t = timestamp{}
 	value := strings.Replace(strings.Trim(string(data), `" `), " ", "T", 1)
 	for _, layout := range timestampLayouts {
 		if parsedTime, err := time.Parse(layout, value); err == nil {
