@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"github.com/keyhour/keyhour/server/internal/mls"
+	"github.com/keyhour/keyhour/server/internal/httpapi/openapi"
 	"github.com/keyhour/keyhour/server/test/fakemls"
 	"github.com/keyhour/keyhour/server/test/testserver"
 )
@@ -171,4 +172,12 @@ func TestMLSNumberOfAnotherHomeIsSkipped(t *testing.T) {
 	expected := mls.SkippedRecords{Reason: "ListingId belongs to another listing", Count: 1, ExampleKeys: []string{"listing-0000001"}}
 	assert.Equal(t, []mls.SkippedRecords{expected}, report.Listings.Skipped)
 	assert.Equal(t, "100 Lakeview Ave", s.getListing(0).Address)
+}
+
+func TestMLSListingAddressIsSuggested(t *testing.T) {
+	s := startMLSScenario(t, "standard")
+
+	suggestions := testserver.DecodeBody[openapi.AddressSuggestionList](s.showingAgent.Get("/addresses?query=100+lakev"))
+
+	assert.Len(t, suggestions.Items, 1)
 }

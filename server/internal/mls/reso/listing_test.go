@@ -198,3 +198,9 @@ func TestAbsentMediaDiffersFromNoMedia(t *testing.T) {
 	assert.Equal(t, []string{}, mapListing(t, `"Media": null`).Photos)
 	assert.Equal(t, []string{}, mapListing(t, `"Media": []`).Photos)
 }
+
+func TestContractDateIsReadAsNoonUTC(t *testing.T) {
+	listing := mapListing(t, `"ListingContractDate": "2027-06-01"`)
+
+	assert.Equal(t, time.Date(2027, time.June, 1, 12, 0, 0, 0, time.UTC), listing.ListedAt)
+}

@@ -102,11 +102,15 @@ func roundNumber[Integer int | int64](source number, minimum, maximum float64) *
 // timestamp is zero when unknown. A value without an offset is in UTC.
 type timestamp time.Time
 
-var timestampLayouts = []string{time.RFC3339, "2006-01-02T15:04:05", "2006-01-02T15:04:05Z0700", time.DateOnly}
+var timestampLayouts = []string{time.RFC3339, "2006-01-02T15:04:05", "2006-01-02T15:04:05Z0700"}
 
 func (t *timestamp) UnmarshalJSON(data []byte) error {
 	*t = timestamp{}
 	value := strings.Replace(strings.Trim(string(data), `" `), " ", "T", 1)
+	if len(value) == len(time.DateOnly) {
+		// Midnight UTC would be the previous day in every American zone.
+		value += "T12:00:00Z"
+	}
 	for _, layout := range timestampLayouts {
 		if parsedTime, err := time.Parse(layout, value); err == nil {
 			// PostgreSQL keeps microseconds, and a stored version must equal its source.
