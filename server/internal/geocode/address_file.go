@@ -2,6 +2,7 @@ package geocode
 
 import (
 	"bufio"
+	"bytes"
 	"encoding/csv"
 	"fmt"
 	"io"
@@ -10,9 +11,10 @@ import (
 	"slices"
 	"strconv"
 	"strings"
+	"unicode"
 	"unicode/utf8"
 
-	"golang.org/x/text/encoding/unicode"
+	textencoding "golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
 )
 
@@ -22,6 +24,8 @@ type SkipReason string
 // The reasons for a skipped row.
 const (
 	SkipColumnCount SkipReason = "the row has more columns than the header"
+	SkipQuote       SkipReason = "a cell has an unclosed quote or a line break"
+	SkipText        SkipReason = "the address has a control character or is over 200 characters"
 	SkipEncoding    SkipReason = "the text is not UTF-8; save the file as CSV UTF-8"
 	SkipCoordinates SkipReason = "LAT or LON is missing or not a position in degrees"
 	SkipNumber      SkipReason = "NUMBER is not a house number"
@@ -30,7 +34,10 @@ const (
 	SkipLocality    SkipReason = "CITY is empty and POSTCODE is not a ZIP code"
 )
 
-const maxHeaderLineNumber = 50
+const (
+	maxHeaderLineNumber = 50
+	maxAddressLength    = 200
+)
 
 var (
 	requiredColumns = []string{"LON", "LAT", "NUMBER", "STREET"}
@@ -53,8 +60,9 @@ type addressFile struct {
 
 // openAddressFile reads source up to its header, which also determines the delimiter.
 func openAddressFile(source io.Reader) (*addressFile, error) {
-	text := transform.NewReader(source, unicode.BOMOverride(unicode.UTF8.NewDecoder()))
+	text := transform.NewReader(source, textencoding.BOMOverride(textencoding.UTF8.NewDecoder()))
 	file := &addressFile{lines: bufio.NewScanner(text), lineBuffer: bufio.NewReader(nil)}
+	file.lines.Split(scanTextLines)
 	for file.lineNumber < maxHeaderLineNumber && file.scanLine() {
 		for _, file.delimiter = range delimiters {
 			file.columns = file.splitLine(strings.ToUpper(file.lines.Text()))
@@ -68,6 +76,15 @@ func openAddressFile(source io.Reader) (*addressFile, error) {
 	}
 	return nil, fmt.Errorf("the first %d lines have no header with the columns %s",
 		maxHeaderLineNumber, strings.Join(requiredColumns, ", "))
+}
+
+// scanTextLines is bufio.ScanLines that also ends a line at a lone CR, as in Excel's "CSV (Macintosh)".
+func scanTextLines(data []byte, atEOF bool) (advance int, line []byte, err error) {
+	index := bytes.IndexAny(data, "\r\n")
+	if index >= 0 && index+1 < len(data) && data[index] == '\r' && data[index+1] != '\n' {
+		return index + 1, data[:index], nil
+	}
+	return bufio.ScanLines(data, atEOF)
 }
 
 func (f *addressFile) lacksColumn(column string) bool {
@@ -109,6 +126,9 @@ func (f *addressFile) splitLine(line string) []string {
 
 // parseRow returns the address on the current line, or the reason to skip it.
 func (f *addressFile) parseRow() (AddressPoint, SkipReason) {
+	if strings.Count(f.lines.Text(), `"`)%2 != 0 {
+		return AddressPoint{}, SkipQuote
+	}
 	fields := f.splitLine(f.lines.Text())
 	if len(fields) > len(f.columns) && strings.Join(fields[len(f.columns):], "") != "" {
 		return AddressPoint{}, SkipColumnCount
@@ -122,6 +142,7 @@ func (f *addressFile) parseRow() (AddressPoint, SkipReason) {
 	number, street := getField("NUMBER"), getField("STREET")
 	location := Address{Street: number + " " + street, City: getField("CITY"), State: getField("REGION"), PostalCode: getField("POSTCODE")}
 	coordinates, hasCoordinates := parseCoordinates(getField("LAT"), getField("LON"))
+	text := location.Street + location.City + location.State
 	switch {
 	case !hasCoordinates:
 		return AddressPoint{}, SkipCoordinates
@@ -133,8 +154,10 @@ func (f *addressFile) parseRow() (AddressPoint, SkipReason) {
 		return AddressPoint{}, SkipStreet
 	case !location.hasLocality():
 		return AddressPoint{}, SkipLocality
-	case strings.ContainsRune(location.Street+location.City, utf8.RuneError):
+	case strings.ContainsRune(text, utf8.RuneError):
 		return AddressPoint{}, SkipEncoding
+	case strings.ContainsFunc(text, unicode.IsControl) || utf8.RuneCountInString(text) > maxAddressLength:
+		return AddressPoint{}, SkipText
 	}
 	return AddressPoint{Address: location, Coordinates: coordinates}, ""
 }

@@ -48,7 +48,9 @@ func normalizePostalCode(text string) string {
 
 var loadPostalCodes = sync.OnceValue(func() map[string]PostalCode {
 	postalCodes := map[string]PostalCode{}
-	for _, row := range parseTable(postalCodeTable) {
+	_, rows, _ := strings.Cut(postalCodeTable, "\n")
+	for line := range strings.Lines(rows) {
+		row := strings.Split(strings.TrimSpace(line), "\t")
 		postalCodes[row[0]] = PostalCode{
 			Code: row[0], City: row[1], State: row[2], TimeZone: row[5],
 			Coordinates: Coordinates{Lat: mustParseFloat(row[3]), Lng: mustParseFloat(row[4])},
@@ -56,15 +58,6 @@ var loadPostalCodes = sync.OnceValue(func() map[string]PostalCode {
 	}
 	return postalCodes
 })
-
-// parseTable returns the rows below the header of a tab-separated table.
-func parseTable(table string) [][]string {
-	var rows [][]string
-	for line := range strings.Lines(table) {
-		rows = append(rows, strings.Split(strings.TrimSpace(line), "\t"))
-	}
-	return rows[1:]
-}
 
 func mustParseFloat(text string) float64 {
 	value, err := strconv.ParseFloat(text, 64)
