@@ -54,10 +54,10 @@ func (s *Service) BuildFeed(ctx context.Context, token string) (string, error) {
 	if err != nil {
 		return "", fmt.Errorf("list calendar showings of agent %s: %w", agentID, err)
 	}
-	return formatCalendar(showings, now), nil
+	return s.formatCalendar(showings, now), nil
 }
 
-func formatCalendar(showings []store.ListCalendarShowingsRow, now time.Time) string {
+func (s *Service) formatCalendar(showings []store.ListCalendarShowingsRow, now time.Time) string {
 	var writer contentWriter
 	writer.writeProperty("BEGIN", "VCALENDAR")
 	writer.writeProperty("VERSION", "2.0")
@@ -67,13 +67,13 @@ func formatCalendar(showings []store.ListCalendarShowingsRow, now time.Time) str
 	writer.writeProperty("REFRESH-INTERVAL;VALUE=DURATION", refreshInterval)
 	writer.writeProperty("X-PUBLISHED-TTL", refreshInterval)
 	for _, showing := range showings {
-		writeEvent(&writer, showing, now)
+		s.writeEvent(&writer, showing, now)
 	}
 	writer.writeProperty("END", "VCALENDAR")
 	return writer.output.String()
 }
 
-func writeEvent(writer *contentWriter, showing store.ListCalendarShowingsRow, now time.Time) {
+func (s *Service) writeEvent(writer *contentWriter, showing store.ListCalendarShowingsRow, now time.Time) {
 	listing := showing.ListingReference
 	// Another agent's showing does not make the listing agent busy.
 	title, transparency := "Showing at your listing: ", "TRANSPARENT"
@@ -90,7 +90,7 @@ func writeEvent(writer *contentWriter, showing store.ListCalendarShowingsRow, no
 	writer.writeProperty("TRANSP", transparency)
 	writer.writeProperty("SUMMARY", titlePrefixByShowingStatus[showing.Status]+title+listing.Address)
 	writer.writeProperty("LOCATION", formatLocation(listing))
-	writer.writeProperty("DESCRIPTION", "MLS #"+listing.MLSNumber+"\nOpen Keyhour for the latest status and details.")
+	writer.writeProperty("DESCRIPTION", "MLS #"+listing.MLSNumber+"\nLatest status and details: "+s.Config.PublicURL+"/open/showing/"+showing.ID.String())
 	writer.writeProperty("END", "VEVENT")
 }
 
