@@ -4,9 +4,7 @@ package operator
 import (
 	"time"
 
-	"github.com/keyhour/keyhour/server/internal/account"
 	"github.com/keyhour/keyhour/server/internal/notification"
-	"github.com/keyhour/keyhour/server/internal/showing"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -14,7 +12,5 @@ import (
 type Service struct {
 	Database      *store.Database
 	Clock         func() time.Time
-	Accounts      *account.Service
-	Showings      *showing.Service
 	Notifications *notification.Service
 }

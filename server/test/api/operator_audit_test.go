@@ -34,7 +34,7 @@ func exportAuditRecords(t *testing.T, server *testserver.Server) [][]string {
 	return records[1:]
 }
 
-func TestAcceptance12OperatorAudit(t *testing.T) {
+func TestOperatorAuditEntryNamesOperatorAgentAndListing(t *testing.T) {
 	scenario := testserver.StartScenario(t, "auto")
 	operator, agent := scenario.CreateOperator("Dana Ortiz"), scenario.ShowingAgent
 
