@@ -79,10 +79,11 @@ svg { flex: none; fill: none; stroke: currentColor; stroke-linecap: round; strok
   color: #ffffff;
 }
 .photo .icon { width: 48px; height: 48px; stroke-width: 1.5; }
-.photo img { position: absolute; inset: 0; width: 100%; height: 100%; object-fit: cover; }
+/* The overflow crops the frame and icon that a browser draws for a broken image. */
+.photo img { position: absolute; inset: -2px -20px; width: calc(100% + 40px); height: calc(100% + 4px); object-fit: cover; }
 
 .summary { display: flex; flex-direction: column; gap: 8px; }
-.summary p { color: var(--text-secondary); }
+.summary p { color: var(--text-secondary); text-wrap: pretty; }
 
 .badge {
   display: grid;
