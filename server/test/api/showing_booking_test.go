@@ -220,3 +220,12 @@ func TestBookingForAnotherAgentIsForListingAgentOnly(t *testing.T) {
 
 	s.ShowingAgent.Post("/showings", input).RequireError(http.StatusForbidden, "forbidden")
 }
+
+func TestBookingAtTheLimitsOfTheCalendarIsRefused(t *testing.T) {
+	s := testserver.StartScenario(t, store.ApprovalModeAuto)
+	expectedCodeByStart := map[string]openapi.ErrorCode{"0000-01-01T00:00:00Z": "minimum_notice", "9999-12-31T23:59:00Z": "outside_hours"}
+
+	for start, expectedCode := range expectedCodeByStart {
+		s.ShowingAgent.Post("/showings", buildBookingInput(s, testserver.JSON{"start": start})).RequireError(http.StatusConflict, expectedCode)
+	}
+}

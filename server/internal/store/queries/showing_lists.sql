@@ -1,12 +1,11 @@
--- The paged lists filter by the day in each listing's zone. min_start and max_start only bound the
--- index scan, and each listing contributes at most one page.
-
 -- name: ListUpcomingShowingKeys :many
+-- The day in each listing's zone selects the rows; min_start and max_start only bound the index scan.
+-- Optional filters use coalesce, so that a generic plan expects many rows and reads the index in order.
 (
     SELECT s.start_at, s.id
     FROM showings s
     JOIN listings l ON l.mls_number = s.mls_number
-    WHERE @is_showing_agent::boolean AND s.showing_agent_id = @agent_id AND @mls_number::text IN ('', s.mls_number)
+    WHERE @is_showing_agent::boolean AND s.showing_agent_id = @agent_id AND coalesce(s.mls_number = nullif(@mls_number::text, ''), true)
         AND (s.start_at, s.id) > (@min_start::timestamptz, @cursor_id::uuid) AND s.start_at < @max_start
         AND coalesce(
             get_local_date(s.start_at, l.time_zone) = sqlc.narg(date)::date,
@@ -29,7 +28,7 @@ CROSS JOIN LATERAL (
     ORDER BY s.start_at, s.id
     LIMIT @row_limit::integer
 ) page
-WHERE @is_listing_agent::boolean AND m.user_id = @agent_id AND @mls_number::text IN ('', m.mls_number)
+WHERE @is_listing_agent::boolean AND m.user_id = @agent_id AND coalesce(m.mls_number = nullif(@mls_number::text, ''), true)
 ORDER BY 1, 2
 LIMIT @row_limit::integer;
 
@@ -38,7 +37,7 @@ LIMIT @row_limit::integer;
     SELECT s.start_at, s.id
     FROM showings s
     JOIN listings l ON l.mls_number = s.mls_number
-    WHERE @is_showing_agent::boolean AND s.showing_agent_id = @agent_id AND @mls_number::text IN ('', s.mls_number)
+    WHERE @is_showing_agent::boolean AND s.showing_agent_id = @agent_id AND coalesce(s.mls_number = nullif(@mls_number::text, ''), true)
         AND s.start_at >= @min_start AND (s.start_at, s.id) < (@max_start::timestamptz, @cursor_id::uuid)
         AND coalesce(
             get_local_date(s.start_at, l.time_zone) = sqlc.narg(date)::date,
@@ -61,7 +60,7 @@ CROSS JOIN LATERAL (
     ORDER BY s.start_at DESC, s.id DESC
     LIMIT @row_limit::integer
 ) page
-WHERE @is_listing_agent::boolean AND m.user_id = @agent_id AND @mls_number::text IN ('', m.mls_number)
+WHERE @is_listing_agent::boolean AND m.user_id = @agent_id AND coalesce(m.mls_number = nullif(@mls_number::text, ''), true)
 ORDER BY 1 DESC, 2 DESC
 LIMIT @row_limit::integer;
 
@@ -70,7 +69,7 @@ SELECT s.start_at, s.id
 FROM listing_managers m
 JOIN showings s ON s.mls_number = m.mls_number
 JOIN listings l ON l.mls_number = s.mls_number
-WHERE @is_listing_agent::boolean AND m.user_id = @agent_id AND @mls_number::text IN ('', m.mls_number)
+WHERE @is_listing_agent::boolean AND m.user_id = @agent_id AND coalesce(m.mls_number = nullif(@mls_number::text, ''), true)
     AND (s.start_at, s.id) > (@min_start::timestamptz, @cursor_id::uuid) AND s.start_at > @now
     AND coalesce(get_local_date(s.start_at, l.time_zone) = sqlc.narg(date)::date, true)
     AND s.status = 'requested' AND is_awaiting_listing_agent(s.id)
@@ -81,10 +80,10 @@ LIMIT @row_limit::integer;
 SELECT s.start_at, s.id
 FROM showings s
 JOIN listings l ON l.mls_number = s.mls_number
-WHERE @is_showing_agent::boolean AND s.showing_agent_id = @agent_id AND @mls_number::text IN ('', s.mls_number)
+WHERE @is_showing_agent::boolean AND s.showing_agent_id = @agent_id AND coalesce(s.mls_number = nullif(@mls_number::text, ''), true)
     AND (s.start_at, s.id) < (@max_start::timestamptz, @cursor_id::uuid)
     AND coalesce(get_local_date(s.start_at, l.time_zone) = sqlc.narg(date)::date, true)
-    AND get_showing_status(s.status, s.start_at, s.end_at, @now) = 'completed' AND NOT s.is_no_show
+    AND s.status = 'confirmed' AND s.end_at <= @now AND NOT s.is_no_show
     AND NOT EXISTS (SELECT FROM feedback WHERE feedback.showing_id = s.id)
 ORDER BY s.start_at DESC, s.id DESC
 LIMIT @row_limit::integer;
