@@ -8,7 +8,7 @@ import (
 
 var (
 	countryPattern      = regexp.MustCompile(`(?i)[,\s]+(usa|united states( of america)?)\s*$`)
-	zipPlusFourPattern  = regexp.MustCompile(`\b(\d{5})-\d{4}\b`)
+	zipPlusFourPattern  = regexp.MustCompile(`\b(\d{5})-\d{4}([\s,.]|$)`)
 	zipPattern          = regexp.MustCompile(`^\d{5}$`)
 	streetPrefixPattern = regexp.MustCompile(`^(\d.*|[nsew]|[ns][ew])$`)
 )
@@ -44,7 +44,7 @@ func BuildSearchText(fields ...string) string {
 // and the labels in "Apt 2" and "MLS 73210458".
 func ParseTerms(text string) []Term {
 	text = countryPattern.ReplaceAllString(text, "")
-	words := splitWords(zipPlusFourPattern.ReplaceAllString(text, "$1"))
+	words := splitWords(zipPlusFourPattern.ReplaceAllString(text, "$1$2"))
 	stateEndIndex := len(words)
 	if stateEndIndex > 0 && zipPattern.MatchString(words[stateEndIndex-1]) {
 		stateEndIndex--

@@ -58,7 +58,7 @@ func TestListCorrectionsSkipsNumbersSymbolsAndShortWords(t *testing.T) {
 func addSeedCorpus(f *testing.F) {
 	for _, text := range []string{
 		"18 Fayerweather Street, Apt #2, Cambridge, Massachusetts 02138-1234, USA",
-		" #73210458 ", "O’Brien", "Cañon", "100%", `a'b\c`, "İß½", "\x00\xff", strings.Repeat("é", 3000),
+		" #73210458 ", "O’Brien", "Cañon", "100%", "02138-1234%", `a'b\c`, "İß½", "\x00\xff", strings.Repeat("é", 3000),
 	} {
 		f.Add(text)
 	}

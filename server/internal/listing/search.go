@@ -15,7 +15,7 @@ import (
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
-// Sort is an order of search results. The zero value is the same as SortNewest.
+// Sort is an order of search results.
 type Sort string
 
 // The orders of search results. Their values are part of the API and of get_listing_sort_key.
@@ -110,32 +110,40 @@ func (r SearchRequest) getSortKeyRange() (minSortKey, maxSortKey int64) {
 	}
 }
 
-// findKeysByTerms tolerates typos only if the terms as typed match no listing at all. Otherwise a
-// filter that excludes all of Malden would return Walden Street.
+// findKeysByTerms uses the strictest reading of terms that matches any listing, whatever the filters.
+// Otherwise a filter that excludes all of Malden would return Walden Street.
 func (s *Service) findKeysByTerms(ctx context.Context, parameters store.SearchListingKeysParams, terms []address.Term) ([]searchKey, error) {
 	if len(terms) == 0 {
 		return s.findKeys(ctx, parameters)
 	}
-	parameters.TextQuery = new(buildExactQuery(terms))
-	keys, err := s.findKeys(ctx, parameters)
-	if err != nil || len(keys) > 0 {
-		return keys, err
+	for _, textQuery := range listTypedQueries(terms) {
+		parameters.TextQuery = &textQuery
+		if keys, err := s.findKeys(ctx, parameters); err != nil || len(keys) > 0 {
+			return keys, err
+		}
+		if hasMatch, err := s.hasFilteredOutMatch(ctx, parameters); err != nil || hasMatch {
+			return nil, err
+		}
 	}
+	correctedQuery, err := s.buildCorrectedQuery(ctx, terms)
+	if err != nil {
+		return nil, err
+	}
+	parameters.TextQuery = &correctedQuery
+	return s.findKeys(ctx, parameters)
+}
+
+// hasFilteredOutMatch reports whether a search without results has some without its filters and cursor.
+func (s *Service) hasFilteredOutMatch(ctx context.Context, parameters store.SearchListingKeysParams) (bool, error) {
 	unfilteredParameters := store.SearchListingKeysParams{
 		TextQuery: parameters.TextQuery, Sort: parameters.Sort,
 		AfterSortKey: math.MinInt64, MaxSortKey: math.MaxInt64, RowLimit: parameters.RowLimit,
 	}
-	if unfilteredParameters != parameters {
-		if unfilteredKeys, err := s.findKeys(ctx, unfilteredParameters); err != nil || len(unfilteredKeys) > 0 {
-			return nil, err
-		}
+	if unfilteredParameters == parameters {
+		return false, nil
 	}
-	tolerantQuery, err := s.buildTolerantQuery(ctx, terms)
-	if err != nil || tolerantQuery == *parameters.TextQuery {
-		return nil, err
-	}
-	parameters.TextQuery = &tolerantQuery
-	return s.findKeys(ctx, parameters)
+	keys, err := s.findKeys(ctx, unfilteredParameters)
+	return len(keys) > 0, err
 }
 
 func (s *Service) findKeys(ctx context.Context, parameters store.SearchListingKeysParams) ([]searchKey, error) {

@@ -10,22 +10,27 @@ import (
 	"github.com/keyhour/keyhour/server/internal/address"
 )
 
+// minAddressTermCount is the length of a number, street name and suffix.
+const minAddressTermCount = 3
+
 // houseNumberPattern matches the numbers that are too short to be read first as a partial MLS number.
 var houseNumberPattern = regexp.MustCompile(`^\d{1,4}$`)
 
-// buildExactQuery returns the tsquery for terms as typed.
-func buildExactQuery(terms []address.Term) string {
-	conditions := make([]string, len(terms))
-	for index, term := range terms {
-		term.IsPartial = term.IsPartial && !houseNumberPattern.MatchString(term.Word)
-		conditions[index] = formatTerm(term)
+// listTypedQueries returns the tsqueries for terms as typed, in the order to try them. A last word that
+// is probably complete is tried whole first: "18" means number 18 rather than 180, and the prefix "st"
+// reads a third of the index.
+func listTypedQueries(terms []address.Term) []string {
+	lastIndex := len(terms) - 1
+	if len(terms) < minAddressTermCount && !houseNumberPattern.MatchString(terms[lastIndex].Word) {
+		return []string{formatQuery(terms)}
 	}
-	return strings.Join(conditions, " & ")
+	wholeTerms := slices.Clone(terms)
+	wholeTerms[lastIndex].IsPartial = false
+	return []string{formatQuery(wholeTerms), formatQuery(terms)}
 }
 
-// buildTolerantQuery returns the tsquery that also accepts one typo in each word, and any last number
-// as a prefix.
-func (s *Service) buildTolerantQuery(ctx context.Context, terms []address.Term) (string, error) {
+// buildCorrectedQuery returns the tsquery that also accepts one typo in each word.
+func (s *Service) buildCorrectedQuery(ctx context.Context, terms []address.Term) (string, error) {
 	correctionsByIndex := make([][]string, len(terms))
 	for index, term := range terms {
 		correctionsByIndex[index] = address.ListCorrections(term.Word)
@@ -34,23 +39,26 @@ func (s *Service) buildTolerantQuery(ctx context.Context, terms []address.Term) 
 	if err != nil {
 		return "", fmt.Errorf("look up corrections of %d words: %w", len(terms), err)
 	}
-	conditions := make([]string, len(terms))
+	correctedTerms := make([]address.Term, len(terms))
 	for index, term := range terms {
 		for _, word := range knownWords {
 			if word != term.Word && slices.Contains(correctionsByIndex[index], word) {
 				term.Spellings = append(term.Spellings, word)
 			}
 		}
-		conditions[index] = formatTerm(term)
+		correctedTerms[index] = term
 	}
-	return strings.Join(conditions, " & "), nil
+	return formatQuery(correctedTerms), nil
 }
 
-// formatTerm needs no escaping: address.ParseTerms removes quotes and backslashes.
-func formatTerm(term address.Term) string {
-	condition := "'" + strings.Join(term.Spellings, "' | '") + "'"
-	if term.IsPartial {
-		condition += " | '" + term.Word + "':*"
+// formatQuery needs no escaping: address.ParseTerms removes quotes and backslashes.
+func formatQuery(terms []address.Term) string {
+	conditions := make([]string, len(terms))
+	for index, term := range terms {
+		conditions[index] = "'" + strings.Join(term.Spellings, "' | '") + "'"
+		if term.IsPartial {
+			conditions[index] += " | '" + term.Word + "':*"
+		}
 	}
-	return "(" + condition + ")"
+	return "(" + strings.Join(conditions, ") & (") + ")"
 }
