@@ -89,19 +89,19 @@ func TestTourPutsItsBuyerOnItsShowings(t *testing.T) {
 	tour := s.requestStops(s.createTour(bookTourStop(s.agent, homes[0], testserver.Tomorrow(10, 0)), buildTourStop(homes[1]))).Tour
 
 	for _, stop := range tour.Stops {
-		assert.Equal(t, &s.buyerID, s.agent.GetShowing(*stop.ShowingID).BuyerClientID)
+		assert.Equal(t, &s.buyer.ClientID, s.agent.GetShowing(*stop.ShowingID).BuyerClientID)
 	}
 }
 
 func TestTourMovesItsShowingsToANewBuyer(t *testing.T) {
 	s := startTourScenario(t)
 	tour := s.bookTour(s.createHomes("auto", 2)...)
-	s.buyerID = addTourBuyer(s.agent, "Lee Park", "lee.park@example.com")
+	s.buyer = s.agent.InviteBuyer("Lee Park")
 
 	tour = s.updateTour(tour, copyTourStops(tour.Stops)...)
 
 	assert.Equal(t, "Lee Park", tour.BuyerName)
-	assert.Equal(t, 2, s.CountRows("showings WHERE buyer_client_id = $1", s.buyerID))
+	assert.Equal(t, 2, s.CountRows("showings WHERE buyer_client_id = $1", s.buyer.ClientID))
 }
 
 func TestTourUpdateLeavesARemovedStopsShowingBooked(t *testing.T) {

@@ -4,8 +4,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
-
 	"github.com/keyhour/keyhour/server/internal/httpapi/openapi"
 	"github.com/keyhour/keyhour/server/internal/store"
 	"github.com/keyhour/keyhour/server/test/testserver"
@@ -23,7 +21,7 @@ type tourScenario struct {
 	*testserver.Server
 	listingAgent testserver.User
 	agent        testserver.User
-	buyerID      uuid.UUID
+	buyer        openapi.ClientLink
 	departure    time.Time
 }
 
@@ -35,14 +33,9 @@ func startTourScenario(t *testing.T) tourScenario {
 		Server:       server,
 		listingAgent: server.CreateAgent("Marcus Chen"),
 		agent:        agent,
-		buyerID:      addTourBuyer(agent, "Dana Ortiz", "dana.ortiz@example.com"),
+		buyer:        agent.InviteBuyer("Dana Ortiz"),
 		departure:    testserver.Tomorrow(9, 50),
 	}
-}
-
-func addTourBuyer(agent testserver.User, name, email string) uuid.UUID {
-	response := agent.Post("/clients", testserver.JSON{"name": name, "email": email, "kind": "buyer"})
-	return testserver.DecodeBody[openapi.ClientLink](response).ClientID
 }
 
 func (s tourScenario) createHome(approvalMode store.ApprovalMode, northKm float64) string {
@@ -70,7 +63,7 @@ func (s tourScenario) blockTime(mlsNumber string, start, end time.Time) {
 
 func (s tourScenario) buildBody(stops ...testserver.JSON) testserver.JSON {
 	return testserver.JSON{
-		"buyerClientId": s.buyerID, "departure": s.departure, "startLat": tourStartLat, "startLng": tourStartLng, "stops": stops,
+		"buyerClientId": s.buyer.ClientID, "departure": s.departure, "startLat": tourStartLat, "startLng": tourStartLng, "stops": stops,
 	}
 }
 

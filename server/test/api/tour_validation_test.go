@@ -112,7 +112,7 @@ func TestTourRefusesAStartOnAnotherDate(t *testing.T) {
 
 func TestTourRefusesAnotherAgentsBuyer(t *testing.T) {
 	s := startTourScenario(t)
-	s.buyerID = addTourBuyer(s.listingAgent, "Lee Park", "lee.park@example.com")
+	s.buyer = s.listingAgent.InviteBuyer("Lee Park")
 
 	response := s.agent.Post("/tours", s.buildBody(buildTourStops(s.createHomes("auto", 2)...)...))
 
@@ -132,7 +132,7 @@ func TestTourRefusesAShowingForAnotherBuyer(t *testing.T) {
 	s := startTourScenario(t)
 	deletedTour := s.bookTour(s.createHomes("auto", 2)...)
 	s.agent.Delete(getTourPath(deletedTour)).RequireSuccess()
-	s.buyerID = addTourBuyer(s.agent, "Lee Park", "lee.park@example.com")
+	s.buyer = s.agent.InviteBuyer("Lee Park")
 
 	response := s.agent.Post("/tours", s.buildBody(copyTourStops(deletedTour.Stops)...))
 
