@@ -252,3 +252,16 @@ func TestDeliverySuccessMakesContactReachableAgain(t *testing.T) {
 	assert.Zero(t, scenario.CountRows(`listing_contacts WHERE is_unreachable`))
 	assert.Zero(t, scenario.CountRows(`unreachable_contacts`))
 }
+
+func TestDeliveryFailsAfterTheLastEmailRetry(t *testing.T) {
+	scenario := testserver.StartScenario(t, "auto", withSMSSender(nil))
+	scenario.ExecuteSQL(`UPDATE users SET notify_email = false`)
+	scenario.Emails.FailNextSends(6)
+	bookNoticeScenario(t, scenario).runRetries()
+	scenario.RunJobsAt(scenario.Clock.Now().Add(5 * time.Minute))
+	require.Empty(t, scenario.ListingAgent.ListNotices("contactUnreachable"))
+
+	scenario.RunJobsAt(scenario.Clock.Now().Add(15 * time.Minute))
+
+	assert.Len(t, scenario.ListingAgent.ListNotices("contactUnreachable"), 1)
+}

@@ -111,3 +111,13 @@ func TestReminderOfFeedbackStopsAfterNoShow(t *testing.T) {
 
 	scenario.assertNotified("How did it go?", "showingAgent")
 }
+
+func TestReminderIsNotRetriedInQuietHours(t *testing.T) {
+	scenario := startNoticeScenario(t, "agent")
+	scenario.Emails.FailNextSends(1)
+	scenario.RunJobsAt(testserver.Today(20, 59))
+
+	scenario.RunJobsAt(testserver.Today(21, 0))
+
+	scenario.assertNotified("Request waiting")
+}
