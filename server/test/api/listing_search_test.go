@@ -103,7 +103,7 @@ func TestListingSearchDoesNotCorrectAWordWhoseMatchesAreFilteredOut(t *testing.T
 func TestListingSearchTreatsPatternCharactersAsText(t *testing.T) {
 	_, agent := startListingSearch(t)
 
-	for _, query := range []string{"100%", "%", "_", "1_0", "wal%", "_alden", `malden' | 'concord\`} {
+	for _, query := range []string{"100%", "%", "_", "1_0", "wal%", "_alden", `westwood' | 'concord\`} {
 		assert.Empty(t, searchListingNumbers(agent, "query="+url.QueryEscape(query)), query)
 	}
 }
