@@ -33,7 +33,8 @@ HAVING count(*) = 1;
 -- chr(1114111) is the last code point, so it ends the range of a prefix.
 SELECT * FROM addresses
 WHERE house_number = @house_number AND street >= @street_prefix::text AND street < @street_prefix::text || chr(1114111)
-    AND street || ' ' || locality || ' ' || postal_code LIKE @pattern::text
+    -- concat_ws keeps the planner off addresses_street_index, which is far less selective here.
+    AND concat_ws(' ', street, locality, postal_code) LIKE @pattern::text
 ORDER BY street, postal_code, locality
 LIMIT @row_limit::int;
 
