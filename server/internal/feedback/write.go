@@ -10,7 +10,9 @@ import (
 
 	"github.com/keyhour/keyhour/server/internal/apperror"
 	"github.com/keyhour/keyhour/server/internal/audit"
+	"github.com/keyhour/keyhour/server/internal/event"
 	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/listing"
 	"github.com/keyhour/keyhour/server/internal/notification"
 	"github.com/keyhour/keyhour/server/internal/showing"
 	"github.com/keyhour/keyhour/server/internal/store"
@@ -107,5 +109,17 @@ func (s *Service) updateShared(ctx context.Context, tx pgx.Tx, actor identity.Ac
 	if err := audit.RecordEntry(ctx, tx, actor, entry); err != nil {
 		return err
 	}
+	return s.publishSharingChange(ctx, tx, record)
+}
+
+func (s *Service) publishSharingChange(ctx context.Context, tx pgx.Tx, record showing.Record) error {
+	listingRecord, err := listing.LoadRecord(ctx, tx, record.MLSNumber)
+	if err != nil {
+		return err
+	}
+	if err := event.PublishEvents(ctx, tx, event.NewEnvelope(event.TopicFeedback, record.ID.String(), listingRecord.ManagerIDs...)); err != nil {
+		return err
+	}
+	// The events of a showing include the portal event for its sellers.
 	return s.Notifications.PublishShowingChange(ctx, tx, record.ID)
 }

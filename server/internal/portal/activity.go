@@ -72,9 +72,9 @@ func (s *Service) loadActivities(ctx context.Context, mlsNumbers []string, scope
 	showingsByListing := groupRows(showings, func(row store.ListActivityShowingsRow) string { return row.MLSNumber })
 	feedbackByListing := groupRows(feedback, func(row store.ListActivityFeedbackRow) string { return row.MLSNumber })
 	activities := map[string]Activity{}
-	for _, home := range listings {
-		mlsNumber := home.ListingReference.MLSNumber
-		activities[mlsNumber], err = buildActivity(home, showingsByListing[mlsNumber], feedbackByListing[mlsNumber], now)
+	for _, listingRow := range listings {
+		mlsNumber := listingRow.ListingReference.MLSNumber
+		activities[mlsNumber], err = buildActivity(listingRow, showingsByListing[mlsNumber], feedbackByListing[mlsNumber], now)
 		if err != nil {
 			return nil, err
 		}
@@ -83,9 +83,9 @@ func (s *Service) loadActivities(ctx context.Context, mlsNumbers []string, scope
 }
 
 func buildActivity(
-	home store.ListActivityListingsRow, showings []store.ListActivityShowingsRow, feedback []store.ListActivityFeedbackRow, now time.Time,
+	listingRow store.ListActivityListingsRow, showings []store.ListActivityShowingsRow, feedback []store.ListActivityFeedbackRow, now time.Time,
 ) (Activity, error) {
-	location, err := timezone.LoadLocation(home.ListingReference.TimeZone)
+	location, err := timezone.LoadLocation(listingRow.ListingReference.TimeZone)
 	if err != nil {
 		return Activity{}, err
 	}
@@ -93,8 +93,8 @@ func buildActivity(
 	upcomingShowings, pastShowings := showingsByIsUpcoming[true], showingsByIsUpcoming[false]
 	slices.Reverse(pastShowings)
 	return Activity{
-		Listing:          home.ListingReference,
-		DaysListed:       countDaysListed(home, now.In(location)),
+		Listing:          listingRow.ListingReference,
+		DaysListed:       countDaysListed(listingRow, now.In(location)),
 		Totals:           calculateTotals(showings, len(feedback)),
 		ShowingsPerDay:   countShowingsPerDay(showings, now.In(location)),
 		AverageRatings:   calculateAverageRatings(feedback),

@@ -88,8 +88,8 @@ func TestPortalIsForbiddenToOperators(t *testing.T) {
 	response.RequireError(http.StatusForbidden, "forbidden")
 }
 
-// The invite goes to the listing agent's own email, so only the kind of session stands between the
-// caller and the records in the paths.
+// The invite goes to the listing agent's own email, so the account may use the records in the paths
+// and only the kind of session can cause the refusal.
 func TestPortalSessionIsRefusedOnEveryAgentRoute(t *testing.T) {
 	s := testserver.StartScenario(t, store.ApprovalModeAuto)
 	showing := s.ShowingAgent.BookShowing(s.MLSNumber, testserver.Tomorrow(10, 0))
