@@ -12,6 +12,8 @@ const importBatchSize = 5000
 // ImportReport counts the rows of an import.
 type ImportReport struct {
 	ImportedRowCount int
+	// ChangedAddressCount counts the addresses that were new or had another position.
+	ChangedAddressCount int
 	// Skipped has one entry per reason, in order of first occurrence.
 	Skipped []SkippedRows
 }
@@ -37,10 +39,12 @@ func (s *Service) ImportAddresses(ctx context.Context, source io.Reader, reportP
 		if len(batch) == 0 {
 			return report, file.getReadError()
 		}
-		if _, err := IndexAddresses(ctx, s.Database.Pool, batch); err != nil {
+		changedCount, err := IndexAddresses(ctx, s.Database.Pool, batch)
+		if err != nil {
 			return report, fmt.Errorf("import rows up to line %d: %w", file.lineNumber, err)
 		}
 		report.ImportedRowCount += len(batch)
+		report.ChangedAddressCount += changedCount
 		reportProgress(report.ImportedRowCount)
 	}
 }
