@@ -1,0 +1,39 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+
+import { AppIcon } from '@/components/ui/AppIcon';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Photo } from '@/components/ui/Photo';
+import type { ListingReference } from '@/lib/api/schema';
+
+interface ListingRowProps {
+  listing: Pick<ListingReference, 'address' | 'photo'>;
+  caption?: string;
+  /** Replaces the chevron of a pressable row. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+/** A listing's thumbnail and address on a sunken card. */
+export function ListingRow({ listing, caption, trailing, onPress }: ListingRowProps): ReactElement {
+  return (
+    <Card variant="sunken" onPress={onPress}>
+      <Row gap="md">
+        <Photo uri={listing.photo} size={44} />
+        <Column fill>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {listing.address}
+          </AppText>
+          {Boolean(caption) && (
+            <AppText variant="detail" color="textTertiary">
+              {caption}
+            </AppText>
+          )}
+        </Column>
+        {trailing ?? (onPress && <AppIcon icon={ChevronRight} size={18} color="textTertiary" />)}
+      </Row>
+    </Card>
+  );
+}
