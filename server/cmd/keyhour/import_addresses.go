@@ -58,7 +58,7 @@ func importAddressFile(command *cobra.Command, geocoder *geocode.Service, path s
 }
 
 func printImportReport(output io.Writer, report geocode.ImportReport) {
-	fmt.Fprintf(output, "Rows imported: %d\nAddresses added or moved: %d\n", report.ImportedRowCount, report.ChangedAddressCount)
+	fmt.Fprintf(output, "Rows imported: %d\nNew addresses: %d\n", report.ImportedRowCount, report.AddedAddressCount)
 	for _, skipped := range report.Skipped {
 		fmt.Fprintf(output, "Rows skipped: %d, first on line %d: %s\n", skipped.RowCount, skipped.FirstLineNumber, skipped.Reason)
 	}

@@ -12,8 +12,8 @@ const importBatchSize = 5000
 // ImportReport counts the rows of an import.
 type ImportReport struct {
 	ImportedRowCount int
-	// ChangedAddressCount counts the addresses that were new or had another position.
-	ChangedAddressCount int
+	// AddedAddressCount counts the addresses that were not in the index before.
+	AddedAddressCount int
 	// Skipped has one entry per reason, in order of first occurrence.
 	Skipped []SkippedRows
 }
@@ -39,12 +39,12 @@ func (s *Service) ImportAddresses(ctx context.Context, source io.Reader, reportP
 		if len(batch) == 0 {
 			return report, file.getReadError()
 		}
-		changedCount, err := IndexAddresses(ctx, s.Database.Pool, batch)
+		addedCount, err := IndexAddresses(ctx, s.Database.Pool, batch)
 		if err != nil {
 			return report, fmt.Errorf("import rows up to line %d: %w", file.lineNumber, err)
 		}
 		report.ImportedRowCount += len(batch)
-		report.ChangedAddressCount += changedCount
+		report.AddedAddressCount += addedCount
 		reportProgress(report.ImportedRowCount)
 	}
 }

@@ -7,7 +7,7 @@ import (
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
-// IndexAddresses adds points to the address index, and returns how many were new or moved. It leaves
+// IndexAddresses adds points to the index or moves them, and returns how many were new. It leaves
 // out a point without a city or ZIP code, which could not be told from the same address elsewhere.
 func IndexAddresses(ctx context.Context, db store.DBTX, points []AddressPoint) (int, error) {
 	var columns addressColumns
@@ -18,14 +18,14 @@ func IndexAddresses(ctx context.Context, db store.DBTX, points []AddressPoint) (
 			lats, lngs = append(lats, point.Lat), append(lngs, point.Lng)
 		}
 	}
-	changedCount, err := store.New(db).UpsertAddresses(ctx, store.UpsertAddressesParams{
+	addedCount, err := store.New(db).UpsertAddresses(ctx, store.UpsertAddressesParams{
 		HouseNumbers: columns.houseNumbers, Streets: columns.streets, PostalCodes: columns.postalCodes,
 		Localities: columns.localities, Labels: columns.labels, Lats: lats, Lngs: lngs,
 	})
 	if err != nil {
 		return 0, fmt.Errorf("upsert %d addresses: %w", len(lats), err)
 	}
-	return int(changedCount), nil
+	return addedCount, nil
 }
 
 // LocateAddresses returns each address's position in the index, else the centroid of its ZIP code,

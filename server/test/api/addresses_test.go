@@ -101,11 +101,13 @@ func TestAddressWithoutAMatchIsNeverGuessed(t *testing.T) {
 }
 
 func TestAddressImportCanBeRepeated(t *testing.T) {
-	server, _ := startAddressServer(t)
+	server := testserver.StartServer(t)
 
-	report := importAddresses(t, server, addressFileContent)
+	firstReport := importAddresses(t, server, addressFileContent)
+	secondReport := importAddresses(t, server, addressFileContent)
 
-	assert.Equal(t, geocode.ImportReport{ImportedRowCount: 6}, report)
+	assert.Equal(t, geocode.ImportReport{ImportedRowCount: 6, AddedAddressCount: 5}, firstReport)
+	assert.Equal(t, geocode.ImportReport{ImportedRowCount: 6}, secondReport)
 	assert.Equal(t, 5, server.CountRows("addresses"))
 }
 

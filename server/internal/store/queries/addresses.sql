@@ -1,17 +1,22 @@
--- name: UpsertAddresses :execrows
+-- name: UpsertAddresses :one
 -- Of several rows with one key, the last one counts. The order also prevents deadlocks.
-INSERT INTO addresses (house_number, street, postal_code, locality, label, lat, lng)
-SELECT DISTINCT ON (house_number, street, postal_code, locality) house_number, street, postal_code, locality, label, lat, lng
-FROM (
-    SELECT unnest(@house_numbers::text[]) AS house_number, unnest(@streets::text[]) AS street,
-        unnest(@postal_codes::text[]) AS postal_code, unnest(@localities::text[]) AS locality,
-        unnest(@labels::text[]) AS label, unnest(@lats::float8[]) AS lat, unnest(@lngs::float8[]) AS lng,
-        generate_subscripts(@labels::text[], 1) AS row_index
-) AS input
-ORDER BY house_number, street, postal_code, locality, row_index DESC
-ON CONFLICT (house_number, street, postal_code, locality) DO UPDATE
-SET label = excluded.label, lat = excluded.lat, lng = excluded.lng
-WHERE (addresses.lat, addresses.lng) <> (excluded.lat, excluded.lng);
+-- The result counts the new addresses: xmax is 0 for a row that was inserted rather than updated.
+WITH upserted AS (
+    INSERT INTO addresses (house_number, street, postal_code, locality, label, lat, lng)
+    SELECT DISTINCT ON (house_number, street, postal_code, locality) house_number, street, postal_code, locality, label, lat, lng
+    FROM (
+        SELECT unnest(@house_numbers::text[]) AS house_number, unnest(@streets::text[]) AS street,
+            unnest(@postal_codes::text[]) AS postal_code, unnest(@localities::text[]) AS locality,
+            unnest(@labels::text[]) AS label, unnest(@lats::float8[]) AS lat, unnest(@lngs::float8[]) AS lng,
+            generate_subscripts(@labels::text[], 1) AS row_index
+    ) AS input
+    ORDER BY house_number, street, postal_code, locality, row_index DESC
+    ON CONFLICT (house_number, street, postal_code, locality) DO UPDATE
+    SET label = excluded.label, lat = excluded.lat, lng = excluded.lng
+    WHERE (addresses.lat, addresses.lng) <> (excluded.lat, excluded.lng)
+    RETURNING xmax = 0 AS is_new
+)
+SELECT count(*)::int FROM upserted WHERE is_new;
 
 -- name: LocateAddresses :many
 -- address_number counts from 1. An address with several matches is ambiguous and has no row.
