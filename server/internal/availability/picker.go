@@ -65,6 +65,10 @@ func (s Schedule) ListUnavailableRanges(date time.Time, duration time.Duration, 
 // findReportedViolation returns the violation to report for the first 15 minutes of slot. That is
 // none if those minutes are free and a later part of slot is unavailable by itself.
 func (d *daySchedule) findReportedViolation(slot Interval) violation {
+	slotViolation := d.findViolation(slot)
+	if slotViolation == noViolation {
+		return noViolation
+	}
 	if violation := d.findViolation(NewInterval(slot.Start, pickerStep)); violation != noViolation {
 		return violation
 	}
@@ -73,8 +77,8 @@ func (d *daySchedule) findReportedViolation(slot Interval) violation {
 			return noViolation
 		}
 	}
-	// Each part is free, but the whole slot can still overlap too many consecutive showings.
-	return d.findViolation(slot)
+	// Each part is free, but the whole slot overlaps too many consecutive showings.
+	return slotViolation
 }
 
 // FindNextOpening returns the first start that ListSlots offers on firstDate or later, or nil.

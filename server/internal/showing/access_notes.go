@@ -32,7 +32,7 @@ func (s *Service) GetAccessNotes(ctx context.Context, actor identity.Actor, show
 		if err := record.RequireAction(ActionViewAccessNotes); err != nil {
 			return err
 		}
-		text, err := store.New(tx).GetShowingAccessNotes(ctx, record.MLSNumber)
+		text, err := store.New(tx).GetListingAccessNotes(ctx, record.MLSNumber)
 		if err != nil {
 			return fmt.Errorf("get access notes of listing %s: %w", record.MLSNumber, err)
 		}

@@ -82,3 +82,13 @@ func TestListingBlockByAnOperatorNotifiesTheAgent(t *testing.T) {
 	require.Len(t, emails, 1)
 	assert.Contains(t, emails[0].Text, "blocked a time")
 }
+
+func TestListingBlockBeyondTheLimitIsRefused(t *testing.T) {
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	scenario.ExecuteSQL(`
+		INSERT INTO blocked_times (id, mls_number, start_at, end_at, repeats_weekly, reason)
+		SELECT gen_random_uuid(), $1, $2, $3, false, '' FROM generate_series(1, 200)`,
+		scenario.MLSNumber, testserver.Tomorrow(9, 0), testserver.Tomorrow(10, 0))
+
+	scenario.ListingAgent.Post(scenario.ListingPath+"/blocks", buildNoonBlockInput()).RequireInvalidField("start")
+}

@@ -131,3 +131,13 @@ func TestListingContactIsUnreachableUntilTheirPhoneOrEmailChanges(t *testing.T) 
 	assert.True(t, testserver.DecodeBody[openapi.ListingContact](putOccupantField(scenario, "name", "Liv Grant")).IsUnreachable)
 	assert.False(t, testserver.DecodeBody[openapi.ListingContact](putOccupantField(scenario, "phone", "617 555 0142")).IsUnreachable)
 }
+
+func TestListingContactBeyondTheLimitIsRefused(t *testing.T) {
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	for range 19 {
+		scenario.CreateOccupant(scenario.MLSNumber, "Dana Ortiz")
+	}
+	input := testserver.JSON{"kind": "owner", "name": "Sam Reed", "email": "sam@example.com", "notifyEmail": true}
+
+	scenario.ListingAgent.Post(scenario.ListingPath+"/contacts", input).RequireInvalidField("name")
+}

@@ -73,9 +73,6 @@ FROM history_entries
 WHERE showing_id = ANY(@showing_ids::uuid[])
 ORDER BY sequence_number;
 
--- name: GetShowingAccessNotes :one
-SELECT coalesce((SELECT text FROM access_notes WHERE mls_number = @mls_number), '')::text;
-
 -- name: InsertAccessNoteView :execrows
 INSERT INTO access_note_views (showing_id, user_id) VALUES (@showing_id, @user_id) ON CONFLICT DO NOTHING;
 
