@@ -9,7 +9,8 @@ type Plan struct {
 	Best Route
 	// Alternative is a longer route that has no conflict where Best has some or, failing that, one that
 	// finishes at least 30 minutes earlier without more conflicts. It is nil if there is neither.
-	Alternative *Route
+	Alternative      *Route
+	OriginalDriveMin int
 }
 
 // ScheduleTour returns the route that visits the stops in their original order.
@@ -26,12 +27,13 @@ func ScheduleTour(tour Tour) Route {
 // Time and memory double with each stop, so callers limit their number.
 func OptimizeTour(tour Tour) Plan {
 	p := newPlanner(tour)
-	best := p.findBestRoute()
-	return Plan{Best: best, Alternative: p.findAlternative(best.Cost)}
+	p.remainingDriveMin = p.buildRemainingDrives()
+	original := p.scheduleOrder(p.buildOriginalOrder())
+	best := p.findBestRoute(original)
+	return Plan{Best: best, Alternative: p.findAlternative(original, best.Cost), OriginalDriveMin: original.DriveMin}
 }
 
-func (p *planner) findBestRoute() Route {
-	original := p.scheduleOrder(p.buildOriginalOrder())
+func (p *planner) findBestRoute(original Route) Route {
 	best := original
 	isImprovement := func(cost Cost) bool {
 		return cost.DriveMin <= original.DriveMin && cost.isBetterThan(best.Cost)
@@ -50,13 +52,18 @@ func (p *planner) findBestRoute() Route {
 	return best
 }
 
-func (p *planner) findAlternative(best Cost) *Route {
+func (p *planner) findAlternative(original Route, best Cost) *Route {
 	if best.ConflictCount > 0 {
 		if route := p.searchBestRoute(func(cost Cost) bool { return cost.ConflictCount == 0 }); route != nil {
 			return route
 		}
 	}
-	return p.searchBestRoute(func(cost Cost) bool {
+	finishesEarlier := func(cost Cost) bool {
 		return cost.ConflictCount <= best.ConflictCount && cost.Finish <= best.Finish-alternativeSavingMin
-	})
+	}
+	route := p.searchBestRoute(finishesEarlier)
+	if finishesEarlier(original.Cost) && (route == nil || !route.isBetterThan(original.Cost)) {
+		return &original
+	}
+	return route
 }

@@ -6,10 +6,13 @@ type planner struct {
 	// driveMin[from][to] has a column for each stop, and a row for each stop and for originIndex.
 	driveMin    [][]int
 	originIndex int
+	allStops    stopSet
+	// remainingDriveMin is the result of buildRemainingDrives. Only the exact search needs it.
+	remainingDriveMin [][]int
 }
 
 func newPlanner(tour Tour) *planner {
-	p := &planner{Tour: tour, originIndex: len(tour.Stops)}
+	p := &planner{Tour: tour, originIndex: len(tour.Stops), allStops: 1<<len(tour.Stops) - 1}
 	for _, stop := range tour.Stops {
 		p.driveMin = append(p.driveMin, estimateDrivesFrom(stop.Location, tour.Stops))
 	}

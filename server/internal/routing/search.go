@@ -6,10 +6,14 @@ import (
 )
 
 // stopSet has bit i set if it contains the stop with index i.
-type stopSet uint
+type stopSet int
 
 func (s stopSet) hasStop(stopIndex int) bool {
 	return s&(1<<stopIndex) != 0
+}
+
+func (s stopSet) addStop(stopIndex int) stopSet {
+	return s | 1<<stopIndex
 }
 
 func (s stopSet) removeStop(stopIndex int) stopSet {
@@ -30,14 +34,12 @@ type path struct {
 // same stop have the same continuations, so only the non-dominated ones are kept. The shortest is not
 // enough: a longer path may wait less, and so reach a later stop in time.
 func (p *planner) searchBestRoute(isAcceptable func(Cost) bool) *Route {
-	allStops := stopSet(1)<<len(p.Stops) - 1
-	shortestDriveMin := p.listShortestDrives()
-	pathsBySubset := make([][]path, allStops+1)
+	pathsBySubset := make([][]path, p.allStops+1)
 	pathsBySubset[0] = []path{{Cost: Cost{Finish: p.Departure}, lastIndex: p.originIndex}}
 
 	// Both buffers are reused, which leaves one allocation per subset.
 	var candidates, accepted []path
-	for subset := stopSet(1); subset <= allStops; subset++ {
+	for subset := stopSet(1); subset <= p.allStops; subset++ {
 		accepted = accepted[:0]
 		nextFixedStart := p.findNextFixedStart(subset)
 		for lastIndex := range p.Stops {
@@ -47,14 +49,14 @@ func (p *planner) searchBestRoute(isAcceptable func(Cost) bool) *Route {
 			candidates = p.extendPaths(candidates[:0], pathsBySubset[subset.removeStop(lastIndex)], lastIndex)
 			for _, candidate := range candidates {
 				isChronological := p.Stops[lastIndex].getScheduledStart(candidate.Finish) <= nextFixedStart
-				if isChronological && isAcceptable(p.computeLowerBound(candidate.Cost, subset, shortestDriveMin)) {
+				if isChronological && isAcceptable(p.computeLowerBound(candidate, subset)) {
 					accepted = append(accepted, candidate)
 				}
 			}
 		}
 		pathsBySubset[subset] = slices.Clone(accepted)
 	}
-	return p.scheduleBestPath(pathsBySubset[allStops])
+	return p.scheduleBestPath(pathsBySubset[p.allStops])
 }
 
 // extendPaths continues each of paths to stopIndex and appends the non-dominated results to extended.
@@ -80,39 +82,6 @@ func (p *planner) findNextFixedStart(visited stopSet) int {
 		}
 	}
 	return nextStart
-}
-
-// computeLowerBound returns a cost that dominates every route that begins with visited at cost.
-func (p *planner) computeLowerBound(cost Cost, visited stopSet, shortestDriveMin []int) Cost {
-	bound := cost
-	latestFinish := cost.Finish
-	for stopIndex, driveMin := range shortestDriveMin {
-		if visited.hasStop(stopIndex) {
-			continue
-		}
-		// No stop does better than being visited next, after its shortest drive.
-		stop := &p.Stops[stopIndex]
-		bestCase := cost.addVisit(stop, driveMin)
-		bound.ConflictCount += bestCase.ConflictCount - cost.ConflictCount
-		bound.DriveMin += driveMin
-		bound.Finish += driveMin + ParkingMin + stop.DurationMin
-		latestFinish = max(latestFinish, bestCase.Finish)
-	}
-	bound.Finish = max(bound.Finish, latestFinish)
-	return bound
-}
-
-// listShortestDrives returns the shortest drive to each stop from the origin or any other stop.
-func (p *planner) listShortestDrives() []int {
-	shortestDriveMin := slices.Clone(p.driveMin[p.originIndex])
-	for from := range p.Stops {
-		for to, driveMin := range p.driveMin[from] {
-			if from != to {
-				shortestDriveMin[to] = min(shortestDriveMin[to], driveMin)
-			}
-		}
-	}
-	return shortestDriveMin
 }
 
 func (p *planner) scheduleBestPath(paths []path) *Route {

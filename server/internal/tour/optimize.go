@@ -53,9 +53,8 @@ func clearUnconfirmedStarts(stops []Stop, draft Draft) {
 }
 
 func (i itinerary) optimizeStops() Plan {
-	routingTour := i.buildRoutingTour()
-	routes := routing.OptimizeTour(routingTour)
-	plan := Plan{Route: i.convertRoute(routes.Best), OriginalDriveMin: routing.ScheduleTour(routingTour).DriveMin}
+	routes := routing.OptimizeTour(i.buildRoutingTour())
+	plan := Plan{Route: i.convertRoute(routes.Best), OriginalDriveMin: routes.OriginalDriveMin}
 	if routes.Alternative != nil {
 		plan.Alternative = new(i.convertRoute(*routes.Alternative))
 	}
