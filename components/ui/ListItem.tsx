@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { CONTROL_HEIGHT, SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import type { DisablingProps } from '@/hooks/useIsDisabled';
@@ -12,7 +12,7 @@ import { AppText } from './AppText';
 import { Column } from './Flex';
 import { Touchable } from './Touchable';
 
-export interface ListItemProps extends DisablingProps {
+export interface ListItemProps extends DisablingProps, Pick<ViewProps, 'role' | 'aria-checked'> {
   label: string;
   description?: string;
   value?: string;
@@ -34,7 +34,7 @@ export function ListItem({
   trailing,
   isDestructive = false,
   onPress,
-  ...disablingProps
+  ...touchableProps
 }: ListItemProps): ReactElement {
   const styles = useStyles();
   const content = (
@@ -71,7 +71,7 @@ export function ListItem({
     <Touchable
       aria-label={value ? `${label}, ${value}` : label}
       accessibilityHint={description}
-      {...disablingProps}
+      {...touchableProps}
       onPress={() => onPress()}
       style={styles.row}
     >

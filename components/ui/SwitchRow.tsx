@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
-import { type DisablingProps, useIsDisabled } from '@/hooks/useIsDisabled';
+import type { DisablingProps } from '@/hooks/useIsDisabled';
 import { useColors } from '@/lib/theme';
 
 import { ListItem, type ListItemProps } from './ListItem';
@@ -12,31 +12,29 @@ interface SwitchRowProps
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({
-  value,
-  onChange,
-  disabled,
-  isWrite,
-  ...itemProps
-}: SwitchRowProps): ReactElement {
+/** The whole row is the control, because the platform's switch is under 44 points high. */
+export function SwitchRow({ value, onChange, ...itemProps }: SwitchRowProps): ReactElement {
   const colors = useColors();
-  const isDisabled = useIsDisabled({ disabled, isWrite });
   return (
     <ListItem
       {...itemProps}
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
       trailing={
-        <Switch
-          aria-label={itemProps.label}
-          aria-disabled={isDisabled}
-          disabled={isDisabled}
-          value={value}
-          onValueChange={onChange}
-          hitSlop={10}
-          thumbColor={colors.onFill}
-          trackColor={{ false: colors.inputBorder, true: colors.brandFill }}
-          ios_backgroundColor={colors.inputBorder}
-        />
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={value}
+            thumbColor={colors.onFill}
+            trackColor={{ false: colors.inputBorder, true: colors.brandFill }}
+            ios_backgroundColor={colors.inputBorder}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});

@@ -204,6 +204,16 @@ it('stops a Stepper at its maximum', async () => {
   expect(screen.getByRole('button', { name: 'Increase guests' })).toBeDisabled();
 });
 
+it('toggles a SwitchRow on a press', async () => {
+  await renderControl(false, (value, onChange) => (
+    <SwitchRow label="Email" value={value} onChange={onChange} />
+  ));
+
+  await userEvent.press(await screen.findByRole('switch', { name: 'Email' }));
+
+  expect(screen.getByRole('switch', { name: 'Email' })).toBeChecked();
+});
+
 it('disables a SwitchRow that writes while offline', async () => {
   await renderControl(true, (value, onChange) => (
     <SwitchRow isWrite label="Email" value={value} onChange={onChange} />
