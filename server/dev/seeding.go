@@ -22,7 +22,7 @@ func (s *devServer) seedDatabase(ctx context.Context) error {
 	fmt.Println("Seeding the database...")
 	s.source.SeededAt = s.clock.Now().Truncate(time.Second)
 	s.clock.setTime(s.source.GetHistoryStart())
-	instance, err := s.assembleInstance(slog.New(slog.DiscardHandler), configureSeedingQueue)
+	instance, err := s.assembleInstance(slog.LevelError, slog.New(slog.DiscardHandler), configureSeedingQueue)
 	if err != nil {
 		return err
 	}

@@ -85,7 +85,7 @@ func (s *devServer) loadData(ctx context.Context, seededAt *time.Time, startTime
 	}
 	s.resetClock(startTime)
 
-	if s.instance, err = s.assembleInstance(slog.Default()); err != nil {
+	if s.instance, err = s.assembleInstance(slog.LevelWarn, slog.Default()); err != nil {
 		return err
 	}
 	if err := s.source.FillFeed(); err != nil {
@@ -104,11 +104,11 @@ func (s *devServer) resetClock(startTime time.Time) {
 	s.clock.setTime(startTime)
 }
 
-func (s *devServer) assembleInstance(pushLogger *slog.Logger, queueOptions ...func(*river.Config)) (*app.App, error) {
+func (s *devServer) assembleInstance(logLevel slog.Level, pushLogger *slog.Logger, queueOptions ...func(*river.Config)) (*app.App, error) {
 	dependencies := app.Dependencies{
 		Database: s.database,
 		Clock:    s.clock.Now,
-		Logger:   slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Logger:   slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: logLevel})),
 		Email:    outbox.EmailSender{Outbox: &s.outbox},
 		SMS:      outbox.SMSSender{Outbox: &s.outbox, RejectedPhone: seed.UnreachablePhone},
 		Push: outbox.PushGateway{

@@ -29,6 +29,7 @@ func newSyncMLSCommand() *cobra.Command {
 		},
 	}
 	command.Flags().BoolVar(&options.IsFull, "full", false, "read every record again, and remove those that have left the feed")
+	command.Flags().BoolVar(&options.AllowsMassRemoval, "allow-mass-removal", false, "with --full, remove them even if they are over a tenth of all records")
 	return command
 }
 

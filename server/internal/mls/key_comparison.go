@@ -55,9 +55,15 @@ func (r replicator[Record]) findMissingKeys(ctx context.Context) ([]string, erro
 			return nil, nil
 		}
 	}
-	if len(missingKeys) == storedCount || len(missingKeys) > max(maxMissingCount, storedCount*maxMissingPercent/100) {
-		r.addWarning("the %s key list lacks %d of %d stored keys, which is implausible: none was removed", r.resource, len(missingKeys), storedCount)
+	switch {
+	case len(missingKeys) == storedCount:
+		r.addWarning("the %s key list has none of the %d stored keys, so no record was removed", r.resource, storedCount)
 		return nil, nil
+	case len(missingKeys) > max(maxMissingCount, storedCount*maxMissingPercent/100) && !r.AllowsMassRemoval:
+		r.addWarning("the %s key list lacks %d of %d stored keys, so no record was removed: if the list is correct, "+
+			"run sync-mls --full --allow-mass-removal", r.resource, len(missingKeys), storedCount)
+		return nil, nil
+	default:
+		return missingKeys, nil
 	}
-	return missingKeys, nil
 }

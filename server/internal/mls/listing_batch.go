@@ -24,16 +24,18 @@ func (w listingWrite) isNew() bool {
 
 // listingBatch works out which rows the changes of one page write.
 type listingBatch struct {
-	now             time.Time
-	defaultTimeZone string
-	rowsByKey       map[string]listingRow
-	keysByMLSNumber map[string]string
-	writes          []listingWrite
+	now               time.Time
+	defaultTimeZone   string
+	rowsByKey         map[string]listingRow
+	keysByMLSNumber   map[string]string
+	writes            []listingWrite
+	writeIndexesByKey map[string]int
 }
 
 func newListingBatch(storedRows []store.LockFeedListingsRow, now time.Time, defaultTimeZone string) *listingBatch {
 	batch := &listingBatch{
-		now: now, defaultTimeZone: defaultTimeZone, rowsByKey: map[string]listingRow{}, keysByMLSNumber: map[string]string{},
+		now: now, defaultTimeZone: defaultTimeZone,
+		rowsByKey: map[string]listingRow{}, keysByMLSNumber: map[string]string{}, writeIndexesByKey: map[string]int{},
 	}
 	for _, row := range storedRows {
 		batch.indexRow(listingRow(row))
@@ -68,13 +70,12 @@ func (b *listingBatch) addChange(change listingChange) error {
 
 // addWrite keeps one write per listing, also when a page has several versions of it.
 func (b *listingBatch) addWrite(write listingWrite) {
-	for index := range b.writes {
-		if b.writes[index].row.ListingKey == write.previous.ListingKey {
-			b.writes[index].row = write.row
-			return
-		}
+	index, isWritten := b.writeIndexesByKey[write.previous.ListingKey]
+	if !isWritten {
+		index = len(b.writes)
+		b.writes = append(b.writes, write)
 	}
-	b.writes = append(b.writes, write)
+	b.writes[index].row, b.writeIndexesByKey[write.row.ListingKey] = write.row, index
 }
 
 // findRow also recognizes a listing under a new key, as after a change of vendor, by its MLS number

@@ -16,7 +16,7 @@ const missingAddress = "Address not disclosed"
 type (
 	listingChange = reso.Change[reso.Listing]
 	// listingRow holds the columns that the sync owns.
-	listingRow = store.UpsertFeedListingParams
+	listingRow = store.InsertFeedListingsParams
 )
 
 // buildListingRow applies change to previous, which is the zero value for a new listing.

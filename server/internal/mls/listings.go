@@ -67,7 +67,6 @@ func lockStoredListings(ctx context.Context, tx pgx.Tx, changes []listingChange)
 	return rows, nil
 }
 
-// updateIdentifiers is separate from the upsert, because assigning a key column takes a stronger lock.
 func updateIdentifiers(ctx context.Context, tx pgx.Tx, writes []listingWrite) error {
 	for _, write := range writes {
 		previous, row := write.previous, write.row
@@ -85,17 +84,27 @@ func updateIdentifiers(ctx context.Context, tx pgx.Tx, writes []listingWrite) er
 }
 
 func writeListings(ctx context.Context, tx pgx.Tx, writes []listingWrite) error {
-	rows, mlsNumbers := make([]listingRow, len(writes)), make([]string, len(writes))
-	for index, write := range writes {
-		rows[index], mlsNumbers[index] = write.row, write.row.MLSNumber
+	var mlsNumbers []string
+	var newRows []listingRow
+	var updatedRows []store.UpdateFeedListingParams
+	for _, write := range writes {
+		mlsNumbers = append(mlsNumbers, write.row.MLSNumber)
+		if write.isNew() {
+			newRows = append(newRows, write.row)
+		} else {
+			updatedRows = append(updatedRows, store.UpdateFeedListingParams(write.row))
+		}
 	}
-	if err := store.New(tx).UpsertFeedListing(ctx, rows).Close(); err != nil {
-		return fmt.Errorf("upsert listings: %w", err)
+	if err := store.New(tx).UpdateFeedListing(ctx, updatedRows).Close(); err != nil {
+		return fmt.Errorf("update %d listings: %w", len(updatedRows), err)
+	}
+	if _, err := store.New(tx).InsertFeedListings(ctx, newRows); err != nil {
+		return fmt.Errorf("insert %d listings: %w", len(newRows), err)
 	}
 	if err := listing.AssignFeedManagers(ctx, tx, mlsNumbers); err != nil {
 		return err
 	}
-	return indexAddresses(ctx, tx, rows)
+	return indexAddresses(ctx, tx, writes)
 }
 
 func (r *syncRun) applyStatusChanges(ctx context.Context, tx pgx.Tx, writes []listingWrite) error {

@@ -34,10 +34,10 @@ func locateListings(ctx context.Context, tx pgx.Tx, changes []listingChange) err
 }
 
 // indexAddresses adds the listings that have coordinates from the feed to the address index.
-func indexAddresses(ctx context.Context, tx pgx.Tx, rows []listingRow) error {
+func indexAddresses(ctx context.Context, tx pgx.Tx, writes []listingWrite) error {
 	var points []geocode.AddressPoint
-	for _, row := range rows {
-		if row.Lat != nil && !row.IsLocationApproximate && row.Address != missingAddress {
+	for _, write := range writes {
+		if row := write.row; row.Lat != nil && !row.IsLocationApproximate && row.Address != missingAddress {
 			points = append(points, geocode.AddressPoint{
 				Address:     geocode.Address{Street: row.Address, City: row.City, State: row.State, PostalCode: row.PostalCode},
 				Coordinates: geocode.Coordinates{Lat: *row.Lat, Lng: *row.Lng},

@@ -40,7 +40,9 @@ func (r replicator[Record]) replicateResource(ctx context.Context) error {
 }
 
 func (r replicator[Record]) replicateChanges(ctx context.Context, watermark time.Time) error {
-	for page, err := range r.readPages(ctx, watermark) {
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+	for page, err := range prefetchPages(r.readPages(ctx, watermark)) {
 		if err != nil {
 			return err
 		}

@@ -25,6 +25,8 @@ var ErrSyncRunning = errors.New("another MLS sync is running")
 type SyncOptions struct {
 	// IsFull reads every record and compares keys, instead of reading what changed since the last run.
 	IsFull bool
+	// AllowsMassRemoval lets a key comparison remove more records than is plausible, but never all.
+	AllowsMassRemoval bool
 	// ReportProgress, if set, is called after each stored page.
 	ReportProgress func(resource reso.Resource, readCount int)
 }

@@ -7,8 +7,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"github.com/keyhour/keyhour/server/internal/mls"
 	"github.com/keyhour/keyhour/server/internal/httpapi/openapi"
+	"github.com/keyhour/keyhour/server/internal/mls"
 	"github.com/keyhour/keyhour/server/test/fakemls"
 	"github.com/keyhour/keyhour/server/test/testserver"
 )

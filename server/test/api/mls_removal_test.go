@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"github.com/keyhour/keyhour/server/internal/mls"
 	"github.com/keyhour/keyhour/server/test/fakemls"
 )
 
@@ -65,13 +66,27 @@ func TestMLSEmptyKeyListWithdrawsNothing(t *testing.T) {
 	assert.Len(t, report.Warnings, 1)
 }
 
-func TestMLSImplausiblyShortKeyListWithdrawsNothing(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	s.feed.GenerateRecords(2, 40, s.Clock.Now())
+func (s mlsScenario) syncThenDeleteListings(listingCount, deletedCount int) {
+	s.feed.GenerateRecords(2, listingCount, s.Clock.Now())
 	s.SyncFeed()
-	for index := range 11 {
+	for index := range deletedCount {
 		s.feed.DeleteRecord(fakemls.BuildProperty(index, 0, s.Clock.Now()))
 	}
+}
+
+func TestMLSMassRemovalCanBeAllowed(t *testing.T) {
+	s := startMLSScenario(t, "standard")
+	s.syncThenDeleteListings(40, 11)
+
+	_, err := s.App.MLS.SyncFeed(t.Context(), mls.SyncOptions{IsFull: true, AllowsMassRemoval: true})
+
+	require.NoError(t, err)
+	assert.Equal(t, 11, s.CountRows("listings WHERE is_hidden"))
+}
+
+func TestMLSImplausiblyShortKeyListWithdrawsNothing(t *testing.T) {
+	s := startMLSScenario(t, "standard")
+	s.syncThenDeleteListings(40, 11)
 
 	s.syncNextDay()
 

@@ -1,6 +1,7 @@
 package reso
 
 import (
+	"bytes"
 	"encoding/json"
 	"math"
 	"regexp"
@@ -25,11 +26,13 @@ type text string
 
 func (t *text) UnmarshalJSON(data []byte) error {
 	var value string
-	if json.Unmarshal(data, &value) != nil && unicode.IsDigit(rune(data[0])) {
-		value = string(data)
+	if isPlainString := data[0] == '"' && !bytes.ContainsRune(data, '\\'); isPlainString || unicode.IsDigit(rune(data[0])) {
+		value = strings.Trim(string(data), `"`)
+	} else {
+		_ = json.Unmarshal(data, &value) // Anything but a string leaves value empty.
 	}
-	// PostgreSQL cannot store NUL.
-	*t = text(strings.TrimSpace(strings.ReplaceAll(value, "\x00", "")))
+	// PostgreSQL can store neither NUL nor invalid UTF-8.
+	*t = text(strings.TrimSpace(strings.ToValidUTF8(strings.ReplaceAll(value, "\x00", ""), "\uFFFD")))
 	return nil
 }
 

@@ -50,7 +50,7 @@ ORDER BY mls_number
 FOR NO KEY UPDATE;
 
 -- name: LockFeedListings :many
--- Returns the columns of UpsertFeedListing, in the same order.
+-- This query, InsertFeedListings and UpdateFeedListing have the same columns in the same order.
 SELECT mls_number, listing_key, address, city, state, postal_code, area, search_text, lat, lng, is_location_approximate,
     price, beds, baths, living_area_sq_ft, year_built, description, photos, status, label, is_hidden,
     listing_agent_mls_id, listing_agent_key, co_listing_agent_mls_id, co_listing_agent_key,
@@ -63,7 +63,7 @@ FOR NO KEY UPDATE;
 -- name: UpdateListingIdentifiers :exec
 UPDATE listings SET mls_number = @mls_number, listing_key = @listing_key WHERE listing_key = @previous_listing_key;
 
--- name: UpsertFeedListing :batchexec
+-- name: InsertFeedListings :copyfrom
 INSERT INTO listings (
     mls_number, listing_key, address, city, state, postal_code, area, search_text, lat, lng, is_location_approximate,
     price, beds, baths, living_area_sq_ft, year_built, description, photos, status, label, is_hidden,
@@ -72,35 +72,16 @@ INSERT INTO listings (
 ) VALUES (
     $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15,
     $16, $17, $18, $19, $20, $21, $22, $23, $24, $25, $26, $27, $28, $29
-)
-ON CONFLICT (mls_number) DO UPDATE SET
-    address = excluded.address,
-    city = excluded.city,
-    state = excluded.state,
-    postal_code = excluded.postal_code,
-    area = excluded.area,
-    search_text = excluded.search_text,
-    lat = excluded.lat,
-    lng = excluded.lng,
-    is_location_approximate = excluded.is_location_approximate,
-    price = excluded.price,
-    beds = excluded.beds,
-    baths = excluded.baths,
-    living_area_sq_ft = excluded.living_area_sq_ft,
-    year_built = excluded.year_built,
-    description = excluded.description,
-    photos = excluded.photos,
-    status = excluded.status,
-    label = excluded.label,
-    is_hidden = excluded.is_hidden,
-    listing_agent_mls_id = excluded.listing_agent_mls_id,
-    listing_agent_key = excluded.listing_agent_key,
-    co_listing_agent_mls_id = excluded.co_listing_agent_mls_id,
-    co_listing_agent_key = excluded.co_listing_agent_key,
-    feed_instructions = excluded.feed_instructions,
-    feed_time_zone = excluded.feed_time_zone,
-    listed_at = excluded.listed_at,
-    modified_at = excluded.modified_at;
+);
+
+-- name: UpdateFeedListing :batchexec
+UPDATE listings SET
+    address = $3, city = $4, state = $5, postal_code = $6, area = $7, search_text = $8, lat = $9, lng = $10,
+    is_location_approximate = $11, price = $12, beds = $13, baths = $14, living_area_sq_ft = $15, year_built = $16,
+    description = $17, photos = $18, status = $19, label = $20, is_hidden = $21, listing_agent_mls_id = $22,
+    listing_agent_key = $23, co_listing_agent_mls_id = $24, co_listing_agent_key = $25, feed_instructions = $26,
+    feed_time_zone = $27, listed_at = $28, modified_at = $29
+WHERE mls_number = $1 AND listing_key = $2;
 
 -- name: ListManagersOfFeedListings :many
 SELECT mls_number, user_id FROM listing_managers WHERE mls_number = ANY(@mls_numbers::text[]);
