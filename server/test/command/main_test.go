@@ -1,39 +1,70 @@
-// Package command_test runs the production binary from an empty directory.
+// Package command_test runs the production binary outside the source tree.
 package command_test
 
 import (
+	"context"
 	"log"
-	"os"
+	"net/http/httptest"
 	"os/exec"
 	"path/filepath"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"github.com/keyhour/keyhour/server/test/fakemls"
+	"github.com/keyhour/keyhour/server/test/testbinary"
+	"github.com/keyhour/keyhour/server/test/testsmtp"
 )
 
-var binaryPath string
+const (
+	waitTimeout  = 60 * time.Second
+	pollInterval = 15 * time.Millisecond
+)
+
+var binary testbinary.Binary
 
 func TestMain(m *testing.M) {
-	outputDirectory, err := os.MkdirTemp("", "keyhour")
-	if err != nil {
-		log.Fatalf("create output directory: %v", err)
+	var err error
+	if binary, err = testbinary.BuildBinary(context.Background()); err != nil {
+		log.Fatal(err)
 	}
-	binaryPath = filepath.Join(outputDirectory, "keyhour")
-	if output, err := exec.Command("go", "build", "-buildvcs=false", "-o", binaryPath, "../../cmd/keyhour").CombinedOutput(); err != nil {
-		log.Fatalf("build keyhour: %v\n%s", err, output)
-	}
-	defer os.RemoveAll(outputDirectory)
+	defer binary.Close()
 	m.Run()
 }
 
 // newCommand sets no variable but DATABASE_URL.
 func newCommand(t *testing.T, databaseURL string, arguments ...string) *exec.Cmd {
-	command := exec.CommandContext(t.Context(), binaryPath, arguments...)
-	command.Dir = t.TempDir()
-	command.Env = []string{"DATABASE_URL=" + databaseURL}
-	return command
+	return binary.NewCommand(t.Context(), []string{"DATABASE_URL=" + databaseURL}, arguments...)
+}
+
+// newConfiguredCommand sets every required variable.
+func newConfiguredCommand(t *testing.T, databaseURL string, feed *fakemls.Server, arguments ...string) *exec.Cmd {
+	environment := testbinary.BuildEnvironment(databaseURL, serveFeed(t, feed), testsmtp.StartServer(t).URL)
+	return binary.NewCommand(t.Context(), environment, arguments...)
+}
+
+func serveFeed(t *testing.T, feed *fakemls.Server) (feedURL string) {
+	feedServer := httptest.NewServer(feed)
+	t.Cleanup(feedServer.Close)
+	return feedServer.URL
+}
+
+func startProcess(t *testing.T, command *exec.Cmd) *testbinary.Process {
+	t.Helper()
+	process, err := testbinary.StartProcess(command, filepath.Join(t.TempDir(), "server.log"))
+	require.NoError(t, err)
+	t.Cleanup(process.Kill)
+	return process
+}
+
+func waitForLog(t *testing.T, process *testbinary.Process, expectedText string) string {
+	t.Helper()
+	logText, err := process.WaitForLog(expectedText)
+	require.NoError(t, err)
+	return logText
 }
 
 // requireSuccess returns the standard output of command.

@@ -8,8 +8,10 @@ import (
 	"github.com/keyhour/keyhour/server/internal/config"
 )
 
+// BearerToken is the MLS_TOKEN of the vendors that accept a fixed token.
+const BearerToken = "fake-mls-token"
+
 const (
-	bearerToken       = "fake-mls-token"
 	clientID          = "fake-mls-client"
 	clientSecret      = "fake-mls-secret"
 	originatingSystem = "fakemls"
@@ -17,7 +19,7 @@ const (
 
 // Configure sets the MLS_* settings with which a client reads this feed at rootURL.
 func (s *Server) Configure(settings *config.Config, rootURL string) {
-	settings.MLSURL, settings.MLSVendor, settings.MLSToken = rootURL, s.vendorName, bearerToken
+	settings.MLSURL, settings.MLSVendor, settings.MLSToken = rootURL, s.vendorName, BearerToken
 	if s.rules.requiresClientCredentials {
 		settings.MLSToken = ""
 		settings.MLSClientID, settings.MLSClientSecret, settings.MLSTokenURL = clientID, clientSecret, rootURL+"/token"

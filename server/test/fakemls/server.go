@@ -58,7 +58,7 @@ func NewServer(vendorName string) *Server {
 			"Property": newCollection("ListingKey", rules.cursorField),
 			"Member":   newCollection("MemberKey", rules.cursorField),
 		},
-		validTokens: map[string]bool{bearerToken: !rules.requiresClientCredentials},
+		validTokens: map[string]bool{BearerToken: !rules.requiresClientCredentials},
 	}
 	server.HandleFunc("POST /token", server.issueToken)
 	server.HandleFunc("GET /{resource}", server.newPageHandler(rules.endpoint))
