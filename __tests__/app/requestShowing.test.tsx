@@ -1,0 +1,349 @@
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+
+import { failRoute, getRequests, hangRoute, overrideRoute } from '@/__tests__/support/api/router';
+import { agents } from '@/__tests__/support/api/routes/agents';
+import { listings } from '@/__tests__/support/api/routes/listings';
+import { openSlots, unavailableRanges } from '@/__tests__/support/api/routes/slots';
+import { buildAgent, buildListing, buildShowing } from '@/__tests__/support/builders';
+import { setCurrentTime } from '@/__tests__/support/clock';
+import {
+  fillField,
+  goOffline,
+  pressButton,
+  renderApp,
+  shortenRequestTimeout,
+  waitForPathname,
+} from '@/__tests__/support/renderApp';
+import { setPhoneTimeZone } from '@/__tests__/support/timeZone';
+import type { Listing, SlotReason } from '@/lib/api/schema';
+
+const LISTING_URL = '/listing/73210458';
+const TOMORROW_10_AM = '2027-06-16T14:00:00Z';
+const TOMORROW_NOON = '2027-06-16T16:00:00Z';
+const SUBMIT_LABEL = 'Request Wed, 10:00 – 10:30 AM';
+const createdShowing = buildShowing();
+
+beforeEach(() => {
+  openSlots.push({ start: TOMORROW_10_AM });
+  overrideRoute('post', '/showings', () => createdShowing);
+});
+
+async function renderForm(overrides: Partial<Listing> = {}, url = `${LISTING_URL}/request`) {
+  listings.push(buildListing({ nextOpening: TOMORROW_10_AM, ...overrides }));
+  await renderApp({ url, routes: { '(agent)/showing/[id]/index': () => null } });
+}
+
+function findOption(name: string | RegExp) {
+  return screen.findByRole('radio', { name });
+}
+
+async function selectOption(name: string | RegExp) {
+  await userEvent.press(await findOption(name));
+}
+
+async function openCalendar() {
+  await pressButton('Calendar');
+  return within(await screen.findByLabelText('Choose a day'));
+}
+
+async function waitForRequestBody() {
+  await waitForPathname(`/showing/${createdShowing.id}`);
+  return getRequests('post', '/showings').at(-1)?.body;
+}
+
+function getLastSlotsQuery() {
+  return getRequests('get', '/listings/{mls}/slots').at(-1)?.query;
+}
+
+describe('submitting', () => {
+  test('books the next opening in 3 taps from Listing detail', async () => {
+    await renderForm({}, LISTING_URL);
+
+    await pressButton('Request showing');
+    await selectOption('10:00 AM');
+    await pressButton(SUBMIT_LABEL);
+
+    expect(await waitForRequestBody()).toEqual({
+      mlsNumber: '73210458',
+      start: TOMORROW_10_AM,
+      durationMin: 30,
+    });
+  });
+
+  test('keeps the selected start when the length changes', async () => {
+    await renderForm();
+    await selectOption('10:00 AM');
+
+    await selectOption('45 min');
+    await pressButton('Request Wed, 10:00 – 10:45 AM');
+
+    expect(await waitForRequestBody()).toMatchObject({ start: TOMORROW_10_AM, durationMin: 45 });
+  });
+
+  test('is disabled after moving to another day', async () => {
+    await renderForm();
+    await selectOption('10:00 AM');
+
+    await selectOption('Thursday, June 17');
+
+    expect(await screen.findByRole('button', { name: 'Choose a time' })).toBeDisabled();
+  });
+
+  test('is disabled offline', async () => {
+    await renderForm();
+    await selectOption('10:00 AM');
+
+    await goOffline();
+
+    expect(screen.getByRole('button', { name: SUBMIT_LABEL })).toBeDisabled();
+  });
+
+  test('explains a minimum-notice refusal', async () => {
+    failRoute('post', '/showings', 'minimum_notice');
+    await renderForm();
+    await selectOption('10:00 AM');
+
+    await pressButton(SUBMIT_LABEL);
+
+    expect(await screen.findByText(/inside this listing's minimum notice/)).toBeOnTheScreen();
+  });
+
+  test('refreshes the slots after a refusal', async () => {
+    failRoute('post', '/showings', 'slot_full');
+    await renderForm();
+    await selectOption('10:00 AM');
+    openSlots.splice(0, 1, { start: TOMORROW_NOON });
+
+    await pressButton(SUBMIT_LABEL);
+
+    expect(await findOption('12:00 PM')).not.toBeChecked();
+  });
+
+  test('retries a timed-out request with the same key, although its slot is now taken', async () => {
+    const resumeRoute = hangRoute('post', '/showings');
+    await renderForm();
+    await selectOption('10:00 AM');
+    openSlots.length = 0;
+    const restoreTimeout = shortenRequestTimeout();
+    await pressButton(SUBMIT_LABEL);
+    restoreTimeout();
+    await screen.findByText('No open times on this day');
+    resumeRoute();
+
+    await pressButton('Try again');
+
+    await waitForRequestBody();
+    const keys = getRequests('post', '/showings').map(({ headers }) => headers['idempotency-key']);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+});
+
+describe('the day', () => {
+  test('is today when the next opening has passed', async () => {
+    await renderForm({ nextOpening: '2027-06-10T14:00:00Z' });
+
+    expect(await findOption('Tuesday, June 15')).toBeChecked();
+  });
+
+  test('pressed in the calendar is requested unshifted on a phone west of UTC', async () => {
+    await renderForm();
+    const calendar = await openCalendar();
+
+    await userEvent.press(calendar.getByRole('radio', { name: 'Tuesday, June 15' }));
+
+    await waitFor(() => expect(getLastSlotsQuery()?.date).toBe('2027-06-15'));
+  });
+
+  test('can be at most 60 days ahead', async () => {
+    await renderForm({ nextOpening: '2027-08-02T14:00:00Z' });
+
+    const calendar = await openCalendar();
+
+    expect(calendar.getByRole('radio', { name: 'Saturday, August 14' })).toBeEnabled();
+    expect(calendar.getByRole('radio', { name: 'Sunday, August 15' })).toBeDisabled();
+  });
+
+  test("is the listing's when the phone is already on the next date", async () => {
+    setPhoneTimeZone('Australia/Sydney');
+    setCurrentTime('2027-06-30T23:00:00Z');
+    const lastStart = '2027-07-01T00:30:00Z';
+    openSlots.push({ start: lastStart });
+
+    await renderForm({ timeZone: 'America/Los_Angeles', nextOpening: lastStart });
+
+    expect(await findOption('5:30 PM PDT')).toBeOnTheScreen();
+    expect(await findOption('Wednesday, June 30')).toBeChecked();
+  });
+
+  test('without slots leads to the next opening', async () => {
+    await renderForm();
+    await selectOption('Tuesday, June 15');
+
+    await pressButton('Go to next opening');
+
+    expect(await screen.findByRole('button', { name: SUBMIT_LABEL })).toBeEnabled();
+  });
+
+  test('without slots says when no later day has any', async () => {
+    await renderForm();
+
+    await selectOption('Thursday, June 17');
+
+    expect(await screen.findByText('No later day has an opening either.')).toBeOnTheScreen();
+  });
+
+  test('is named by its date on the button when it is a week or more ahead', async () => {
+    const start = '2027-06-22T14:00:00Z';
+    openSlots.push({ start });
+    await renderForm({ nextOpening: start });
+
+    await selectOption('10:00 AM');
+
+    expect(
+      screen.getByRole('button', { name: 'Request Jun 22, 10:00 – 10:30 AM' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('slots', () => {
+  test.each<[SlotReason, string]>([
+    ['slot_blocked', '12:00 – 2:00 PM is blocked by the listing agent'],
+    ['slot_full', '12:00 – 2:00 PM is fully booked'],
+    ['minimum_notice', '12:00 – 2:00 PM is inside the minimum notice'],
+    ['outside_hours', '12:00 – 2:00 PM is outside showing hours'],
+  ])('explain a range with the reason %s', async (reason, expectedText) => {
+    unavailableRanges.push({ start: TOMORROW_NOON, end: '2027-06-16T18:00:00Z', reason });
+
+    await renderForm();
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('describe past starts as passed', async () => {
+    setCurrentTime('2027-06-16T13:50:00Z');
+    unavailableRanges.push({
+      start: '2027-06-16T13:00:00Z',
+      end: TOMORROW_10_AM,
+      reason: 'minimum_notice',
+    });
+
+    await renderForm();
+
+    expect(await screen.findByText('9:00 – 10:00 AM has passed')).toBeOnTheScreen();
+  });
+
+  test("that overlap the agent's own showing are marked and selectable", async () => {
+    openSlots.push({ start: TOMORROW_NOON, overlapsOwnShowing: true });
+
+    await renderForm();
+
+    expect(await findOption('12:00 PM, Overlaps another of your showings')).toBeEnabled();
+  });
+
+  test('offer a retry after failing to load', async () => {
+    failRoute('get', '/listings/{mls}/slots');
+
+    await renderForm();
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+});
+
+describe('the listing agent', () => {
+  const otherAgent = buildAgent({ name: 'Tom Becker' });
+
+  async function enableBlockOverride() {
+    fireEvent(await screen.findByLabelText('Book over blocked time'), 'valueChange', true);
+  }
+
+  async function searchAgents(query: string) {
+    await pressButton('Showing agent, Me');
+    await fillField('Search agents', query);
+  }
+
+  beforeEach(async () => {
+    agents.push(otherAgent);
+    openSlots.push({ start: TOMORROW_NOON, overridesBlock: true });
+    await renderForm({ isListingAgent: true });
+  });
+
+  test('is offered no blocked slot by default', async () => {
+    await findOption('10:00 AM');
+
+    expect(screen.queryByText('12:00')).toBeNull();
+  });
+
+  test('books over a block after enabling the override', async () => {
+    await enableBlockOverride();
+    await selectOption('12:00 PM, Books over blocked time');
+
+    await pressButton('Book Wed, 12:00 – 12:30 PM');
+
+    expect(await waitForRequestBody()).toMatchObject({ overrideBlock: true });
+  });
+
+  test('sends no override for a slot that is not blocked', async () => {
+    await enableBlockOverride();
+    await findOption(/^12:00 PM/);
+    await selectOption('10:00 AM');
+
+    await pressButton(/^Book Wed/);
+
+    expect(await waitForRequestBody()).not.toHaveProperty('overrideBlock');
+  });
+
+  test('books for another agent', async () => {
+    await searchAgents('tom');
+    await pressButton('Tom Becker');
+    await selectOption('10:00 AM');
+
+    await pressButton(/^Book Wed/);
+
+    expect(await waitForRequestBody()).toMatchObject({ showingAgentId: otherAgent.id });
+  });
+
+  test('can return to booking for themselves', async () => {
+    await searchAgents('tom');
+    await pressButton('Tom Becker');
+
+    await pressButton('Showing agent, Tom Becker');
+    await pressButton('Book for myself instead');
+
+    expect(await screen.findByRole('button', { name: 'Showing agent, Me' })).toBeOnTheScreen();
+  });
+
+  test('is told when no agent matches', async () => {
+    await searchAgents('nobody');
+
+    expect(await screen.findByText(/No agent matches/)).toBeOnTheScreen();
+  });
+});
+
+describe('the screen', () => {
+  test("offers another agent none of the listing agent's options", async () => {
+    await renderForm();
+    await findOption('10:00 AM');
+
+    expect(screen.queryByText(/Book over blocked time|Showing agent/)).toBeNull();
+  });
+
+  test('says why a listing cannot be booked', async () => {
+    await renderForm({ unbookableReason: 'paused' });
+
+    expect(await screen.findByText('Showings paused')).toBeOnTheScreen();
+  });
+
+  test('says when the listing does not exist', async () => {
+    await renderForm({}, '/listing/1/request');
+
+    expect(await screen.findByText('Listing not found')).toBeOnTheScreen();
+  });
+
+  test('shows a placeholder while loading', async () => {
+    hangRoute('get', '/listings/{mls}');
+
+    await renderForm();
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+});

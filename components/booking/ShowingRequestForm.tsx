@@ -1,0 +1,97 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListingRow } from '@/components/listing/ListingRow';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { Column } from '@/components/ui/Flex';
+import { FullBleed } from '@/components/ui/FullBleed';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useShowingRequest } from '@/hooks/useShowingRequest';
+import { useSlotSelection } from '@/hooks/useSlots';
+import type { Agent, Listing, Slot } from '@/lib/api/schema';
+import { joinDetails } from '@/lib/format/text';
+import { formatZoneName } from '@/lib/format/zone';
+
+import { ShowingAgentPicker } from './ShowingAgentPicker';
+import { SlotPicker } from './SlotPicker';
+import { SlotSubmitButton } from './SlotSubmitButton';
+
+interface ShowingRequestFormProps {
+  title: string;
+  listing: Listing;
+}
+
+export function ShowingRequestForm({ title, listing }: ShowingRequestFormProps): ReactElement {
+  const { t } = useTranslation(['booking', 'listing']);
+  const { mlsNumber, timeZone, approvalMode, nextOpening, isListingAgent } = listing;
+  const [showingAgent, setShowingAgent] = useState<Agent>();
+  const [isOverrideOn, setIsOverrideOn] = useState(false);
+  const selection = useSlotSelection({
+    listing,
+    defaultInstant: nextOpening,
+    overrideBlock: isOverrideOn || undefined,
+  });
+  const request = useShowingRequest();
+
+  function submitSlot({ start, overridesBlock }: Slot): void {
+    request.send({
+      mlsNumber,
+      start,
+      durationMin: selection.durationMin,
+      showingAgentId: showingAgent?.id,
+      // Set per slot, so that a block added after the slots loaded is not overridden unseen.
+      overrideBlock: overridesBlock || undefined,
+    });
+  }
+
+  // A request that timed out can have taken its own slot, so the retry does not read the selection.
+  const { failure } = request;
+  const isOtherSlotSelected = selection.slot && selection.slot.start !== failure?.input.start;
+  const failureNotice = failure && !isOtherSlotSelected && (
+    <ErrorNotice error={failure.error} onRetry={() => request.send(failure.input)} />
+  );
+
+  return (
+    <Screen
+      background="surface"
+      header={<StackHeader title={title} />}
+      footer={
+        <ActionBar notice={failureNotice}>
+          <SlotSubmitButton
+            selection={selection}
+            formatLabel={(time) => t(isListingAgent ? 'submit.book' : 'submit.request', { time })}
+            isLoading={request.isSending}
+            onSubmit={submitSlot}
+          />
+        </ActionBar>
+      }
+    >
+      <ScrollContent onRefresh={selection.slotsQuery.refetch}>
+        <Column gap="xs">
+          <ListingRow
+            listing={listing}
+            caption={joinDetails(t(`listing:approval.${approvalMode}`), formatZoneName(timeZone))}
+          />
+          {isListingAgent && (
+            <FullBleed>
+              <ShowingAgentPicker value={showingAgent} onChange={setShowingAgent} />
+              <SwitchRow
+                icon={Ban}
+                label={t('overrideBlock.label')}
+                description={t('overrideBlock.description')}
+                value={isOverrideOn}
+                onChange={setIsOverrideOn}
+              />
+            </FullBleed>
+          )}
+        </Column>
+        <SlotPicker selection={selection} />
+      </ScrollContent>
+    </Screen>
+  );
+}
