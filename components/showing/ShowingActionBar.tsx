@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '@/components/ui/ActionBar';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { useFinishShowingMutation } from '@/hooks/useShowingActions';
+import { getNextStep } from '@/lib/showing/nextStep';
+import { isActionAllowed } from '@/lib/showing/state';
+
+import { RequestButtons } from './RequestButtons';
+import type { ShowingActionProps } from './useShowingSheets';
+
+export function ShowingActionBar({ showing, onOpenSheet }: ShowingActionProps): ReactElement {
+  const { t } = useTranslation('showing');
+  const finishMutation = useFinishShowingMutation(showing.id);
+  const nextStep = getNextStep(showing);
+
+  if (isActionAllowed(showing, 'approve')) {
+    return (
+      <ActionBar>
+        <RequestButtons showing={showing} onOpenSheet={onOpenSheet} />
+      </ActionBar>
+    );
+  }
+  return (
+    <ActionBar>
+      {isActionAllowed(showing, 'cancel') && (
+        <ActionButton
+          isWrite
+          variant="destructive"
+          label={t('actions.cancel')}
+          onPress={() => onOpenSheet('cancel', showing)}
+        />
+      )}
+      {isActionAllowed(showing, 'finish') && (
+        <ActionButton
+          isWrite
+          variant={nextStep ? 'outlined' : 'solid'}
+          label={t('actions.finish')}
+          isLoading={finishMutation.isPending}
+          onPress={finishMutation.mutate}
+        />
+      )}
+      {nextStep && (
+        <ActionButton
+          isWrite={nextStep.isWrite}
+          label={t(`nextStep.${nextStep.name}`)}
+          onPress={() => router.navigate(nextStep.href)}
+        />
+      )}
+    </ActionBar>
+  );
+}

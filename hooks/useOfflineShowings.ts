@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+
+import { GROUP_RULES } from '@/lib/account/access';
+import { useSessionStore } from '@/lib/stores/session';
+
+import { useAccessNotesStorage } from './useAccessNotes';
+import { useShowingsQuery } from './useShowings';
+
+/** A longer list can exceed `MAX_CACHE_LENGTH`, and would then not be saved at all. */
+const MAX_PREFETCHED_SHOWING_COUNT = 300;
+
+/** Downloads what an agent needs without a signal: upcoming showings and their access notes. */
+export function useOfflineShowings(): void {
+  const isAgent = useSessionStore(GROUP_RULES.agent);
+  const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = useShowingsQuery(
+    { view: 'upcoming' },
+    { enabled: isAgent },
+  );
+  const showings = data?.items ?? [];
+  const showingCount = showings.length;
+  const canFetchNextPage = hasNextPage && fetchStatus === 'idle' && !isError;
+
+  useEffect(() => {
+    if (canFetchNextPage && showingCount < MAX_PREFETCHED_SHOWING_COUNT) void fetchNextPage();
+  }, [canFetchNextPage, showingCount, fetchNextPage]);
+
+  useAccessNotesStorage(showings);
+}

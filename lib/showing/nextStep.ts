@@ -1,0 +1,40 @@
+import type { Showing } from '@/lib/api/schema';
+import { getListingHref } from '@/lib/listing/routes';
+
+import { isActionAllowed } from './state';
+
+/** In order of precedence. */
+const LINKED_ACTIONS = [
+  { name: 'reschedule', route: 'reschedule', isWrite: true },
+  { name: 'propose', route: 'propose', isWrite: true },
+  // The form opens offline, where it saves a draft.
+  { name: 'giveFeedback', route: 'feedback', isWrite: false },
+  { name: 'viewFeedback', route: 'feedback', isWrite: false },
+] as const;
+
+interface NextStep {
+  name: (typeof LINKED_ACTIONS)[number]['name'] | 'requestAgain' | 'findListing';
+  href: string;
+  isWrite: boolean;
+}
+
+/** The screen that the main button of Showing detail opens, unless that button is Approve. */
+export function getNextStep(showing: Showing): NextStep | undefined {
+  const { id, status, listing, isShowingAgent } = showing;
+  if (isActionAllowed(showing, 'approve')) return undefined;
+
+  if (isShowingAgent && (status === 'declined' || status === 'cancelled')) {
+    return listing.status === 'active'
+      ? { name: 'requestAgain', href: getListingHref(listing.mlsNumber, 'request'), isWrite: true }
+      : { name: 'findListing', href: '/listings', isWrite: false };
+  }
+  const action = LINKED_ACTIONS.find(({ name }) => isActionAllowed(showing, name));
+  return action && { ...action, href: `/showing/${id}/${action.route}` };
+}
+
+export function hasPrimaryAction(showing: Showing): boolean {
+  const actions = ['approve', 'cancel', 'finish'] as const;
+  return (
+    actions.some((action) => isActionAllowed(showing, action)) || getNextStep(showing) !== undefined
+  );
+}
