@@ -2988,6 +2988,11 @@ components:
           description: Plans times for the given order without reordering.
           type: boolean
           x-go-type-skip-optional-pointer: true
+        keepRequestedTimes:
+          description: >-
+            With `keepOrder`, moves a requested showing only if it cannot be reached in time.
+          type: boolean
+          x-go-type-skip-optional-pointer: true
 
     TourInput:
       type: object
