@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import { apiClient } from '@/lib/api/client';
+import { MAX_PAGE_SIZE } from '@/lib/api/limits';
 import type {
   StopDelayList,
   Tour,
@@ -27,8 +28,6 @@ import type { TourSchedule } from '@/lib/tour/stop';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
-
-const MAX_PAGE_SIZE = 100;
 
 interface TourUpdate {
   tourId: string;

@@ -15,10 +15,10 @@ import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
 import type { Tone } from '@/constants/theme';
 import { useDelayPreviewQuery, useReportTourDelayMutation } from '@/hooks/useTours';
+import { DELAYS_MIN } from '@/lib/api/limits';
 import type { DelayMin, StopDelay, StopDelayEffect } from '@/lib/api/schema';
 import { formatDuration, formatTime } from '@/lib/format/time';
 
-const DELAYS_MIN: DelayMin[] = [5, 10, 15, 30];
 const EFFECT_TONES: Record<StopDelayEffect, Tone> = {
   moved: 'brand',
   lateNotice: 'warning',
