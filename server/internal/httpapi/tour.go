@@ -9,7 +9,8 @@ import (
 )
 
 func (h *Handlers) OptimizeTour(ctx context.Context, request openapi.OptimizeTourRequestObject) (openapi.OptimizeTourResponseObject, error) {
-	plan, err := h.Tours.OptimizeTour(ctx, getActor(ctx), convertTourPlanInput(*request.Body), request.Body.KeepOrder)
+	options := tour.PlanOptions{KeepsOrder: request.Body.KeepOrder, KeepsRequestedTimes: request.Body.KeepRequestedTimes}
+	plan, err := h.Tours.OptimizeTour(ctx, getActor(ctx), convertTourPlanInput(*request.Body), options)
 	if err != nil {
 		return nil, err
 	}

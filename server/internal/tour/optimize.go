@@ -17,10 +17,17 @@ type Plan struct {
 	Alternative *Route
 }
 
-// OptimizeTour returns to an agent the best order of draft, or with keepsOrder its own order, and a
-// start for each stop. Only confirmed times are kept, and a declined or cancelled stop is planned anew.
-// It stores nothing. An invalid draft is InvalidInput.
-func (s *Service) OptimizeTour(ctx context.Context, actor identity.Actor, draft Draft, keepsOrder bool) (Plan, error) {
+// PlanOptions limit what OptimizeTour changes.
+type PlanOptions struct {
+	KeepsOrder bool
+	// KeepsRequestedTimes, with KeepsOrder, moves a requested showing only if it cannot be reached in time.
+	KeepsRequestedTimes bool
+}
+
+// OptimizeTour returns to an agent the best order of draft and a start for each stop. Confirmed times
+// are kept, and a declined or cancelled stop is planned anew. It stores nothing. An invalid draft is
+// InvalidInput.
+func (s *Service) OptimizeTour(ctx context.Context, actor identity.Actor, draft Draft, options PlanOptions) (Plan, error) {
 	if err := actor.RequireAgent(); err != nil {
 		return Plan{}, err
 	}
@@ -33,7 +40,8 @@ func (s *Service) OptimizeTour(ctx context.Context, actor identity.Actor, draft 
 	if err := preview.loadPlanningSchedules(ctx, s.Database.Pool, actor.AgentID, now); err != nil {
 		return Plan{}, err
 	}
-	if keepsOrder {
+	if options.KeepsOrder {
+		preview.prefersRequestedTimes = options.KeepsRequestedTimes
 		route := preview.scheduleStops()
 		return Plan{Route: route, OriginalDriveMin: route.TotalDriveMin}, nil
 	}

@@ -63,6 +63,17 @@ func TestTourOptimizeKeepsTheOrderOnRequest(t *testing.T) {
 	assert.Equal(t, plan.OriginalDriveMin, plan.TotalDriveMin)
 }
 
+func TestTourPreviewCanKeepARequestedTime(t *testing.T) {
+	s := startTourScenario(t)
+	homes := s.createHomes("agent", 2)
+	body := s.buildBody(buildTourStop(homes[0]), bookTourStop(s.agent, homes[1], testserver.Tomorrow(14, 0)))
+	body["keepOrder"], body["keepRequestedTimes"] = true, true
+
+	plan := testserver.DecodeBody[openapi.TourPlan](s.agent.Post("/tours/optimize", body))
+
+	assert.Equal(t, testserver.Tomorrow(14, 0), plan.Stops[1].Start)
+}
+
 func TestTourOptimizeKeepsAConfirmedSlot(t *testing.T) {
 	s := startTourScenario(t)
 	homes := s.createHomes("auto", 2)
