@@ -109,6 +109,7 @@ linters:
             - github.com/keyhour/keyhour/server/internal/apperror
             - github.com/keyhour/keyhour/server/internal/address
             - github.com/keyhour/keyhour/server/internal/contactinfo
+            - github.com/keyhour/keyhour/server/internal/plaintext
             - github.com/keyhour/keyhour/server/internal/secret
             - github.com/keyhour/keyhour/server/internal/timezone
           deny:
@@ -125,6 +126,7 @@ linters:
             - github.com/keyhour/keyhour/server/internal/apperror
             - github.com/keyhour/keyhour/server/internal/address
             - github.com/keyhour/keyhour/server/internal/contactinfo
+            - github.com/keyhour/keyhour/server/internal/plaintext
             - github.com/keyhour/keyhour/server/internal/secret
             - github.com/keyhour/keyhour/server/internal/timezone
           deny:
@@ -136,12 +138,13 @@ linters:
             - github.com/keyhour/keyhour/server/internal/apperror
             - github.com/keyhour/keyhour/server/internal/address
             - github.com/keyhour/keyhour/server/internal/contactinfo
+            - github.com/keyhour/keyhour/server/internal/plaintext
             - github.com/keyhour/keyhour/server/internal/secret
             - github.com/keyhour/keyhour/server/internal/timezone
           deny:
             - pkg: github.com/keyhour/keyhour/server/internal
         base:
-          files: ["**/internal/{apperror,address,contactinfo,secret,timezone}/**", "!$test"]
+          files: ["**/internal/{apperror,address,contactinfo,plaintext,secret,timezone}/**", "!$test"]
           deny:
             - pkg: github.com/keyhour/keyhour/server/internal
 

@@ -12,13 +12,14 @@ import (
 
 	"github.com/keyhour/keyhour/server/internal/audit"
 	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/plaintext"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
 // CreateOperator adds a call center account for the create-operator command. It fails if any account
 // has the normalized email.
 func (s *Service) CreateOperator(ctx context.Context, name, email string) error {
-	name = collapseWhitespace(name)
+	name = plaintext.CollapseWhitespace(name)
 	if name == "" {
 		return errors.New("name is empty")
 	}

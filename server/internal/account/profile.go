@@ -14,6 +14,7 @@ import (
 	"github.com/keyhour/keyhour/server/internal/contactinfo"
 	"github.com/keyhour/keyhour/server/internal/event"
 	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/plaintext"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -123,9 +124,9 @@ func (s *Service) UpdateProfile(ctx context.Context, actor identity.Actor, chang
 func buildProfileUpdate(user store.User, changes ProfileChanges) (store.UpdateUserProfileParams, error) {
 	update := store.UpdateUserProfileParams{
 		ID:          user.ID,
-		Name:        collapseWhitespace(*cmp.Or(changes.Name, &user.Name)),
-		OfficeName:  collapseWhitespace(*cmp.Or(changes.OfficeName, &user.OfficeName)),
-		LicenseNo:   collapseWhitespace(*cmp.Or(changes.LicenseNo, &user.LicenseNo)),
+		Name:        plaintext.CollapseWhitespace(*cmp.Or(changes.Name, &user.Name)),
+		OfficeName:  plaintext.CollapseWhitespace(*cmp.Or(changes.OfficeName, &user.OfficeName)),
+		LicenseNo:   plaintext.CollapseWhitespace(*cmp.Or(changes.LicenseNo, &user.LicenseNo)),
 		NotifyPush:  *cmp.Or(changes.NotifyPush, &user.NotifyPush),
 		NotifyEmail: *cmp.Or(changes.NotifyEmail, &user.NotifyEmail),
 		NotifySMS:   *cmp.Or(changes.NotifySMS, &user.NotifySMS),

@@ -4,13 +4,13 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"github.com/keyhour/keyhour/server/internal/contactinfo"
 	"github.com/keyhour/keyhour/server/internal/event"
+	"github.com/keyhour/keyhour/server/internal/plaintext"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -74,14 +74,10 @@ func (s *Service) ApplyRoster(ctx context.Context, tx pgx.Tx, members []RosterMe
 func normalizeMember(member RosterMember) RosterMember {
 	member.Email, _ = contactinfo.NormalizeEmail(member.Email)
 	member.Phone, _ = contactinfo.NormalizePhone(member.Phone)
-	member.Name = cmp.Or(collapseWhitespace(member.Name), member.MLSAgentID, member.MemberKey)
-	member.OfficeName = collapseWhitespace(member.OfficeName)
-	member.LicenseNo = collapseWhitespace(member.LicenseNo)
+	member.Name = cmp.Or(plaintext.CollapseWhitespace(member.Name), member.MLSAgentID, member.MemberKey)
+	member.OfficeName = plaintext.CollapseWhitespace(member.OfficeName)
+	member.LicenseNo = plaintext.CollapseWhitespace(member.LicenseNo)
 	return member
-}
-
-func collapseWhitespace(text string) string {
-	return strings.Join(strings.Fields(text), " ")
 }
 
 func (s *Service) buildRosterColumns(membersByKey map[string]RosterMember) store.UpsertRosterUsersParams {

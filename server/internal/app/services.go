@@ -28,7 +28,7 @@ func buildServices(settings config.Config, dependencies Dependencies, queue *riv
 		Database: database, Clock: clock, Config: settings, Queue: queue,
 		Logger: dependencies.Logger, Email: dependencies.Email, SMS: dependencies.SMS, Push: dependencies.Push,
 	}
-	services.Geocoder = &geocode.Service{Database: database, Clock: clock}
+	services.Geocoder = &geocode.Service{Database: database}
 	services.Accounts = &account.Service{
 		Database: database, Clock: clock, Config: settings, Queue: queue,
 		Email: dependencies.Email,
@@ -40,7 +40,7 @@ func buildServices(settings config.Config, dependencies Dependencies, queue *riv
 	}
 	services.Tours = &tour.Service{
 		Database: database, Clock: clock,
-		Listings: services.Listings, Showings: services.Showings, Notifications: services.Notifications, Geocoder: services.Geocoder,
+		Showings: services.Showings, Notifications: services.Notifications,
 	}
 	services.MLS = &mls.Service{
 		Database: database, Clock: clock, Config: settings,
@@ -50,16 +50,16 @@ func buildServices(settings config.Config, dependencies Dependencies, queue *riv
 	services.Clients = &client.Service{
 		Database: database, Clock: clock, Config: settings, Queue: queue,
 		Email:    dependencies.Email,
-		Accounts: services.Accounts, Listings: services.Listings, Notifications: services.Notifications,
+		Accounts: services.Accounts, Notifications: services.Notifications,
 	}
 	services.Feedback = &feedback.Service{
 		Database: database, Clock: clock,
-		Listings: services.Listings, Showings: services.Showings, Notifications: services.Notifications,
+		Showings: services.Showings, Notifications: services.Notifications,
 	}
-	services.Portal = &portal.Service{Database: database, Clock: clock, Listings: services.Listings}
+	services.Portal = &portal.Service{Database: database, Clock: clock}
 	services.Inbox = &inbox.Service{
 		Database: database, Clock: clock,
-		Listings: services.Listings, Showings: services.Showings, Notifications: services.Notifications,
+		Showings: services.Showings, Notifications: services.Notifications,
 	}
 	services.Calendar = &calendar.Service{Database: database, Clock: clock, Config: settings}
 	services.Operators = &operator.Service{Database: database, Clock: clock, Notifications: services.Notifications}

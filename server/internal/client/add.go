@@ -12,6 +12,7 @@ import (
 	"github.com/keyhour/keyhour/server/internal/identity"
 	"github.com/keyhour/keyhour/server/internal/listing"
 	"github.com/keyhour/keyhour/server/internal/notification"
+	"github.com/keyhour/keyhour/server/internal/plaintext"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -78,7 +79,7 @@ func normalizeInput(input Input) (Input, error) {
 	if input.Kind == store.ClientKindBuyer && input.MLSNumber != "" {
 		return input, apperror.NewInvalidField("mlsNumber", "Only a seller is linked to a listing.")
 	}
-	input.Name, input.Email = collapseSpaces(input.Name), email
+	input.Name, input.Email = plaintext.CollapseWhitespace(input.Name), email
 	return input, nil
 }
 

@@ -3,7 +3,6 @@ package client
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,6 +13,7 @@ import (
 	"github.com/keyhour/keyhour/server/internal/event"
 	"github.com/keyhour/keyhour/server/internal/identity"
 	"github.com/keyhour/keyhour/server/internal/pagination"
+	"github.com/keyhour/keyhour/server/internal/plaintext"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -44,7 +44,7 @@ func (s *Service) ListLinks(ctx context.Context, actor identity.Actor, filter Fi
 		return pagination.Page[Link]{}, err
 	}
 	links, err := s.Database.ListClientLinks(ctx, store.ListClientLinksParams{
-		AgentID: actor.AgentID, Kind: filter.Kind, MLSNumber: filter.MLSNumber, Query: collapseSpaces(filter.Query),
+		AgentID: actor.AgentID, Kind: filter.Kind, MLSNumber: filter.MLSNumber, Query: plaintext.CollapseWhitespace(filter.Query),
 		AfterName: after.Name, AfterID: after.ID, RowLimit: page.RowLimit(),
 	})
 	if err != nil {
@@ -123,8 +123,4 @@ func getInviteStatus(link Link, now time.Time) store.InviteStatus {
 		return store.InviteStatusExpired
 	}
 	return link.InviteStatus
-}
-
-func collapseSpaces(text string) string {
-	return strings.Join(strings.Fields(text), " ")
 }

@@ -9,7 +9,6 @@ import (
 
 	"github.com/keyhour/keyhour/server/internal/account"
 	"github.com/keyhour/keyhour/server/internal/config"
-	"github.com/keyhour/keyhour/server/internal/listing"
 	"github.com/keyhour/keyhour/server/internal/notification"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
@@ -22,7 +21,6 @@ type Service struct {
 	Queue         *river.Client[pgx.Tx]
 	Email         notification.EmailSender
 	Accounts      *account.Service
-	Listings      *listing.Service
 	Notifications *notification.Service
 }
 

@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"github.com/keyhour/keyhour/server/internal/address"
+	"github.com/keyhour/keyhour/server/internal/plaintext"
 )
 
 const digits = "0123456789"
@@ -67,7 +68,7 @@ func (a Address) formatLocality() string {
 
 // splitStreetAddress returns the house number of text, or "", and the rest without its unit.
 func splitStreetAddress(text string) (houseNumber, remainder string) {
-	text = unitPattern.ReplaceAllString(strings.Join(strings.Fields(text), " "), "")
+	text = unitPattern.ReplaceAllString(plaintext.CollapseWhitespace(text), "")
 	match := houseNumberPattern.FindStringSubmatch(text)
 	if match == nil || ordinalPattern.MatchString(match[1]) {
 		return "", text

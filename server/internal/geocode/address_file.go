@@ -16,6 +16,8 @@ import (
 
 	textencoding "golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
+
+	"github.com/keyhour/keyhour/server/internal/plaintext"
 )
 
 // SkipReason says why a row was not imported.
@@ -119,7 +121,7 @@ func (f *addressFile) splitLine(line string) []string {
 		return nil
 	}
 	for index, field := range fields {
-		fields[index] = strings.Join(strings.Fields(field), " ")
+		fields[index] = plaintext.CollapseWhitespace(field)
 	}
 	return fields
 }

@@ -2,13 +2,10 @@
 package geocode
 
 import (
-	"time"
-
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
 // Service finds coordinates and time zones in the bundled and imported address index.
 type Service struct {
 	Database *store.Database
-	Clock    func() time.Time
 }

@@ -18,7 +18,6 @@ import (
 
 // Handlers implements the operations of the OpenAPI file.
 type Handlers struct {
-	openapi.StrictServerInterface
 	Services
 	Config   config.Config
 	Database *store.Database

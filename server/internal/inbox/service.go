@@ -4,7 +4,6 @@ package inbox
 import (
 	"time"
 
-	"github.com/keyhour/keyhour/server/internal/listing"
 	"github.com/keyhour/keyhour/server/internal/notification"
 	"github.com/keyhour/keyhour/server/internal/showing"
 	"github.com/keyhour/keyhour/server/internal/store"
@@ -14,7 +13,6 @@ import (
 type Service struct {
 	Database      *store.Database
 	Clock         func() time.Time
-	Listings      *listing.Service
 	Showings      *showing.Service
 	Notifications *notification.Service
 }

@@ -7,6 +7,7 @@ import (
 
 	"github.com/keyhour/keyhour/server/internal/apperror"
 	"github.com/keyhour/keyhour/server/internal/contactinfo"
+	"github.com/keyhour/keyhour/server/internal/plaintext"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -32,7 +33,7 @@ func (i ContactInput) buildContact(id uuid.UUID, mlsNumber string) (store.Listin
 		return store.ListingContact{}, apperror.NewInvalidField("email", "Enter an email address such as name@example.com.")
 	}
 	contact := store.ListingContact{
-		ID: id, MLSNumber: mlsNumber, Kind: i.Kind, Name: strings.Join(strings.Fields(i.Name), " "),
+		ID: id, MLSNumber: mlsNumber, Kind: i.Kind, Name: plaintext.CollapseWhitespace(i.Name),
 		Phone: phone, Email: email, NotifySMS: i.NotifySMS, NotifyEmail: i.NotifyEmail, MustConfirm: i.MustConfirm,
 	}
 	return contact, validateChannels(contact)

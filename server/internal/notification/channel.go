@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"strings"
 
+	"github.com/keyhour/keyhour/server/internal/plaintext"
 	"github.com/keyhour/keyhour/server/internal/secret"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
@@ -109,7 +110,7 @@ func (l link) redactError(err error) error {
 
 func (d *delivery) formatSubject() string {
 	subject := joinNonEmpty(" · ", d.Notification.Title, d.Notification.Address)
-	return truncateText(collapseWhitespace(subject), maxSubjectRuneCount)
+	return truncateText(plaintext.CollapseWhitespace(subject), maxSubjectRuneCount)
 }
 
 func (d *delivery) buildPush() Push {

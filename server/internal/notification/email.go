@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"html/template"
 	"strings"
+
+	"github.com/keyhour/keyhour/server/internal/plaintext"
 )
 
 //go:embed email.html
@@ -39,7 +41,7 @@ func BuildEmail(to string, content EmailContent) (Email, error) {
 	if err := emailTemplate.Execute(&html, content); err != nil {
 		return Email{}, fmt.Errorf("render email: %w", err)
 	}
-	return Email{To: to, Subject: collapseWhitespace(content.Subject), Text: renderEmailText(content), HTML: html.String()}, nil
+	return Email{To: to, Subject: plaintext.CollapseWhitespace(content.Subject), Text: renderEmailText(content), HTML: html.String()}, nil
 }
 
 func renderEmailText(content EmailContent) string {
@@ -47,7 +49,7 @@ func renderEmailText(content EmailContent) string {
 	for _, detail := range content.Details {
 		details = append(details, detail.Label+": "+detail.Value)
 	}
-	blocks := append([]string{collapseWhitespace(content.Heading)}, content.Paragraphs...)
+	blocks := append([]string{plaintext.CollapseWhitespace(content.Heading)}, content.Paragraphs...)
 	blocks = append(blocks,
 		content.Code,
 		strings.Join(details, "\n"),

@@ -49,10 +49,6 @@ func joinNonEmpty(separator string, parts ...string) string {
 	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), separator)
 }
 
-func collapseWhitespace(text string) string {
-	return strings.Join(strings.Fields(text), " ")
-}
-
 func truncateText(text string, maxRuneCount int) string {
 	runes := []rune(text)
 	if len(runes) <= maxRuneCount {

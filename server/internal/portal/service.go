@@ -4,7 +4,6 @@ package portal
 import (
 	"time"
 
-	"github.com/keyhour/keyhour/server/internal/listing"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -12,5 +11,4 @@ import (
 type Service struct {
 	Database *store.Database
 	Clock    func() time.Time
-	Listings *listing.Service
 }

@@ -4,8 +4,6 @@ package tour
 import (
 	"time"
 
-	"github.com/keyhour/keyhour/server/internal/geocode"
-	"github.com/keyhour/keyhour/server/internal/listing"
 	"github.com/keyhour/keyhour/server/internal/notification"
 	"github.com/keyhour/keyhour/server/internal/showing"
 	"github.com/keyhour/keyhour/server/internal/store"
@@ -15,8 +13,6 @@ import (
 type Service struct {
 	Database      *store.Database
 	Clock         func() time.Time
-	Listings      *listing.Service
 	Showings      *showing.Service
 	Notifications *notification.Service
-	Geocoder      *geocode.Service
 }
