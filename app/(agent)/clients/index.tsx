@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClientRow } from '@/components/client/ClientRow';
+import { ChoiceChipRow } from '@/components/ui/ChoiceChip';
+import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
+import { Column } from '@/components/ui/Flex';
+import { IconButton } from '@/components/ui/IconButton';
+import { LoadingPlaceholder, PlaceholderBlock } from '@/components/ui/LoadingPlaceholder';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { useClientsQuery } from '@/hooks/useClients';
+import type { ClientKind } from '@/lib/api/schema';
+import { joinDetails } from '@/lib/format/text';
+import { createThemedStyles } from '@/lib/theme';
+
+const KIND_FILTERS = ['all', 'buyer', 'seller'] as const;
+
+export default function ClientsScreen(): ReactElement {
+  const { t } = useTranslation('client');
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const [kindFilter, setKindFilter] = useState<ClientKind | 'all'>('all');
+  const kind = kindFilter === 'all' ? undefined : kindFilter;
+  const clientsQuery = useClientsQuery({ kind, query });
+  const addAction = {
+    label: t('add'),
+    isWrite: true,
+    onPress: () => router.navigate({ pathname: '/clients/new', params: { kind } }),
+  };
+
+  return (
+    <Screen
+      header={
+        <StackHeader title={t('title')} trailing={<IconButton icon={Plus} {...addAction} />} />
+      }
+    >
+      <Column gap="sm" style={styles.filters}>
+        <SearchField
+          label={t('list.search')}
+          placeholder={t('list.searchPlaceholder')}
+          maxLength={100}
+          query={query}
+          onSearch={setQuery}
+        />
+        <ChoiceChipRow
+          label={t('list.filterLabel')}
+          options={KIND_FILTERS.map((value) => ({ value, label: t(`list.filter.${value}`) }))}
+          value={kindFilter}
+          onChange={setKindFilter}
+        />
+      </Column>
+      <PagedList
+        label={t('title')}
+        layout="rows"
+        query={clientsQuery}
+        getKey={(link) => link.id}
+        renderItem={(link) => (
+          <ClientRow link={link} description={joinDetails(t(`kind.${link.kind}`), link.address)} />
+        )}
+        loading={
+          <LoadingPlaceholder repeatCount={6}>
+            <PlaceholderBlock height={56} />
+          </LoadingPlaceholder>
+        }
+        empty={
+          <EmptyPlaceholder
+            icon={query ? SearchX : Users}
+            title={t(query ? 'list.noMatchTitle' : `list.emptyTitle.${kindFilter}`)}
+            message={t(query ? 'list.noMatchMessage' : 'list.emptyMessage')}
+            action={addAction}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  filters: {
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+}));
