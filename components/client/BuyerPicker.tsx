@@ -1,128 +1,25 @@
-import Check from 'lucide-react-native/icons/check';
 import User from 'lucide-react-native/icons/user';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '@/components/ui/ActionButton';
-import { AppIcon } from '@/components/ui/AppIcon';
-import { Avatar } from '@/components/ui/Avatar';
-import { Column } from '@/components/ui/Flex';
 import { ListItem } from '@/components/ui/ListItem';
-import { ModalSheet } from '@/components/ui/ModalSheet';
-import { SearchField } from '@/components/ui/SearchField';
-import { useClientForm } from '@/hooks/useClientForm';
-import { useClientsQuery } from '@/hooks/useClients';
-import type { ClientLink } from '@/lib/api/schema';
+import { useSheet } from '@/hooks/useSheet';
 
-import { AddClientSheet } from './AddClientSheet';
-import { SheetResults } from './SheetResults';
+import { type BuyerChoiceProps, BuyerSheet } from './BuyerSheet';
 
-/** `clientId` is the `buyerClientId` of a showing or tour. */
-export type Buyer = Pick<ClientLink, 'clientId' | 'name'>;
-
-interface BuyerPickerProps {
-  value: Buyer | undefined;
-  /** Receives undefined only if `isOptional`. */
-  onChange: (buyer: Buyer | undefined) => void;
-  isOptional?: boolean;
-}
-
-/** A full-width row that chooses or adds a buyer in a sheet, so the form around it keeps its state. */
-export function BuyerPicker({
-  value,
-  onChange,
-  isOptional = false,
-}: BuyerPickerProps): ReactElement {
+/** A full-width row that shows the buyer and opens `BuyerSheet`. */
+export function BuyerPicker(choiceProps: BuyerChoiceProps): ReactElement {
   const { t } = useTranslation('client');
-  const [openSheet, setOpenSheet] = useState<'choose' | 'add'>();
-  const form = useClientForm({ kind: 'buyer', onAdded: selectBuyer });
-
-  function closeSheet(): void {
-    setOpenSheet(undefined);
-  }
-
-  function selectBuyer(buyer: Buyer | undefined): void {
-    closeSheet();
-    onChange(buyer && { clientId: buyer.clientId, name: buyer.name });
-  }
-
+  const sheet = useSheet();
   return (
     <>
       <ListItem
         icon={User}
-        label={t(isOptional ? 'buyer.optionalLabel' : 'kind.buyer')}
-        value={value?.name ?? t('choose')}
-        onPress={() => setOpenSheet('choose')}
+        label={t(choiceProps.isOptional ? 'buyer.optionalLabel' : 'kind.buyer')}
+        value={choiceProps.value?.name ?? t('choose')}
+        onPress={sheet.open}
       />
-      <ModalSheet isOpen={openSheet === 'choose'} onClose={closeSheet} title={t('buyer.title')}>
-        <BuyerSearch selectedClientId={value?.clientId} onSelect={selectBuyer} />
-        <Column gap="xs">
-          <ActionButton
-            isWrite
-            variant="outlined"
-            icon={UserPlus}
-            label={t('buyer.add')}
-            onPress={() => setOpenSheet('add')}
-          />
-          {isOptional && value && (
-            <ActionButton
-              variant="text"
-              label={t('buyer.clear')}
-              onPress={() => selectBuyer(undefined)}
-            />
-          )}
-        </Column>
-      </ModalSheet>
-      <AddClientSheet
-        isOpen={openSheet === 'add'}
-        onClose={closeSheet}
-        title={t('buyer.add')}
-        form={form}
-      />
+      <BuyerSheet {...sheet.props} {...choiceProps} />
     </>
-  );
-}
-
-interface BuyerSearchProps {
-  selectedClientId: string | undefined;
-  onSelect: (buyer: Buyer) => void;
-}
-
-function BuyerSearch({ selectedClientId, onSelect }: BuyerSearchProps): ReactElement {
-  const { t } = useTranslation('client');
-  const [query, setQuery] = useState('');
-  const buyersQuery = useClientsQuery({ kind: 'buyer', query });
-
-  function renderBuyer(link: ClientLink): ReactElement {
-    const isSelected = link.clientId === selectedClientId;
-    return (
-      <ListItem
-        key={link.id}
-        label={link.name}
-        description={link.email}
-        value={isSelected ? t('buyer.selected') : undefined}
-        leading={<Avatar name={link.name} size={40} />}
-        trailing={isSelected && <AppIcon icon={Check} color="brand" />}
-        onPress={() => onSelect(link)}
-      />
-    );
-  }
-
-  return (
-    <Column gap="sm">
-      <SearchField
-        label={t('buyer.search')}
-        placeholder={t('buyer.searchPlaceholder')}
-        maxLength={100}
-        query={query}
-        onSearch={setQuery}
-      />
-      <SheetResults
-        query={buyersQuery}
-        emptyMessage={t(query ? 'buyer.noMatch' : 'buyer.empty')}
-        renderItem={renderBuyer}
-      />
-    </Column>
   );
 }
