@@ -41,7 +41,14 @@ function startChild(command: string, args: string[], spawnOptions?: SpawnOptions
 
 /** `go run` would not pass a termination signal on to the server. */
 async function buildServer(): Promise<boolean> {
-  const build = startChild('go', ['-C', 'server', 'build', '-o', BINARY_DIRECTORY + path.sep, './dev']);
+  const build = startChild('go', [
+    '-C',
+    'server',
+    'build',
+    '-o',
+    BINARY_DIRECTORY + path.sep,
+    './dev',
+  ]);
   const [exitCode] = await once(build, 'exit');
   return exitCode === 0;
 }

@@ -56,6 +56,7 @@ func runServer(ctx context.Context, options options) error {
 	}
 	defer server.Close()
 	printSummary(server)
+	go server.runScheduler(ctx)
 	return server.instance.Serve(ctx)
 }
 

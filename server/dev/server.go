@@ -6,6 +6,8 @@ import (
 	"log/slog"
 	"net/http/httptest"
 	"os"
+	"slices"
+	"sync"
 	"time"
 
 	"github.com/riverqueue/river"
@@ -32,6 +34,8 @@ type devServer struct {
 	feedServer *httptest.Server
 	outbox     outbox.Outbox
 	instance   *app.App
+	// succeededJobIDs is ahead of river_job, which River updates only four times a second.
+	succeededJobIDs sync.Map
 }
 
 // openServer returns a server on a seeded database, ready to serve.
@@ -118,6 +122,5 @@ func (s *devServer) assembleInstance(logLevel slog.Level, pushLogger *slog.Logge
 	if err := dependencies.ConnectFeed(s.settings); err != nil {
 		return nil, err
 	}
-	useClock := func(queueConfig *river.Config) { queueConfig.Test.Time = &s.clock }
-	return app.New(s.settings, dependencies, append(queueOptions, useClock)...)
+	return app.New(s.settings, dependencies, slices.Insert(queueOptions, 0, s.configureQueue)...)
 }

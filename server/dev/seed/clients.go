@@ -8,17 +8,16 @@ import (
 
 // planClients adds Dana's clients. Chloe's invite is open and Victor's has expired.
 func (s *seeder) planClients() {
-	s.addStep(s.GetHistoryStart(), func() {
-		for _, buyer := range []person{jordan, maya, ben} {
-			s.addBuyer(buyer)
-			s.acceptInvite(buyer)
-		}
-		s.addSeller(jordan, "56 Oakland Ave")
-		s.acceptInvite(jordan)
-		s.addSeller(helen, "42 Lakeview Ave")
-		s.acceptInvite(helen)
-		s.addSeller(victor, "31 Appleton St #2")
-	})
+	start := s.GetHistoryStart()
+	for _, buyer := range []person{jordan, maya, ben} {
+		s.addStep(start, func() { s.addBuyer(buyer) })
+		s.addStep(start, func() { s.acceptInvite(buyer) })
+	}
+	for address, seller := range map[string]person{"56 Oakland Ave": jordan, "42 Lakeview Ave": helen} {
+		s.addStep(start, func() { s.addSeller(seller, address) })
+		s.addStep(start, func() { s.acceptInvite(seller) })
+	}
+	s.addStep(start, func() { s.addSeller(victor, "31 Appleton St #2") })
 	s.addStep(s.now.Add(-26*time.Hour), func() { s.addBuyer(chloe) })
 }
 

@@ -65,7 +65,6 @@ func (s *seeder) findUserID(email string) uuid.UUID {
 
 // findLinkToken returns the token of the latest link under pathPrefix that recipient was sent.
 func (s *seeder) findLinkToken(recipient person, pathPrefix string) string {
-	s.runJobs()
 	for _, message := range s.Outbox.ListMessages(recipient.getEmail()) {
 		for _, link := range message.Links {
 			if _, token, isMatch := strings.Cut(link, pathPrefix); isMatch {

@@ -30,7 +30,7 @@ func (c calendar) listUpcomingShowings() []*showing {
 		{
 			address: "140 Lincoln St", agent: dana, buyer: ben, start: c.addOpenMinutes(450), requestAge: 35 * time.Minute, answer: answerNone,
 			proposedStart: c.addOpenMinutes(510),
-			messages:      []string{"Ben would love to see the yard too.", "The sellers have a plumber in until then. Could you come an hour later?"},
+			messages:      []string{"Ben would love to see the yard too.", "The sellers have a plumber coming then. Would a later time work?"},
 		},
 		{address: "118 Pembroke St", agent: dana, buyer: maya, start: c.getTime(1, 17, 0), durationMin: 45},
 		{address: "8 Sumner Rd", agent: dana, buyer: maya, start: c.getTime(2, 15, 0), requestAge: 5 * time.Hour, declineReason: "The owners have guests that day. Any time after that works."},

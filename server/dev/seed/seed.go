@@ -22,10 +22,9 @@ type Target struct {
 	App      *app.App
 	Database *store.Database
 	Outbox   *outbox.Outbox
-	// AdvanceClock moves the clock of App forward. It starts at Source.GetHistoryStart.
-	AdvanceClock func(time.Time)
-	// RunDueJobs returns when no job is due on that clock.
-	RunDueJobs func(context.Context) error
+	// RunJobsUntil moves the clock of App from Source.GetHistoryStart towards instant, and runs each
+	// job at its time.
+	RunJobsUntil func(ctx context.Context, instant time.Time) error
 }
 
 type step struct {
@@ -68,7 +67,6 @@ func SeedDatabase(ctx context.Context, source Source, target Target) error {
 	s.addStep(s.now.Add(-22*time.Hour), s.syncFinalFeed)
 	s.addStep(s.now.Add(-90*time.Minute), s.markInboxesRead)
 	s.addStep(s.now, s.createLogins)
-	s.addStep(s.now, s.runJobs)
 	return s.runSteps()
 }
 
@@ -78,16 +76,12 @@ func (s *seeder) addStep(at time.Time, run func()) {
 
 func (s *seeder) runSteps() error {
 	slices.SortStableFunc(s.steps, func(a, b step) int { return a.at.Compare(b.at) })
-	for index, step := range s.steps {
-		s.AdvanceClock(step.at)
-		step.run()
-		// Waiting for the queue after every step would take most of the seeding time.
-		if index+1 < len(s.steps) && s.steps[index+1].at.Sub(step.at) > time.Hour {
-			s.runJobs()
-		}
+	for _, step := range s.steps {
+		s.recordError(s.RunJobsUntil(s.ctx, step.at))
 		if s.err != nil {
 			break
 		}
+		step.run()
 	}
 	return s.err
 }
@@ -96,10 +90,6 @@ func (s *seeder) recordError(err error) {
 	if s.err == nil {
 		s.err = err
 	}
-}
-
-func (s *seeder) runJobs() {
-	s.recordError(s.RunDueJobs(s.ctx))
 }
 
 // syncInitialFeed starts every listing as active, so that one can have showings before it is sold.
@@ -129,7 +119,6 @@ func (s *seeder) createLogins() {
 }
 
 func (s *seeder) markInboxesRead() {
-	s.runJobs()
 	for _, agent := range agents {
 		s.sendRequest(agent.getEmail(), "POST /inbox/read", object{}, nil)
 	}

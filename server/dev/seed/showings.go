@@ -116,7 +116,6 @@ func (s *seeder) answerRequest(showing *showing) {
 		s.sendAction(showing, listing.agent, "decision", object{"decision": "no", "reason": showing.declineReason})
 		return
 	}
-	s.runJobs()
 	s.sendAction(showing, listing.agent, "decision", object{"decision": "yes"})
 	for _, contact := range contactsByAddress[showing.address] {
 		if contact.mustConfirm && showing.answer == answerYes {
