@@ -44,8 +44,7 @@ func buildServices(settings config.Config, dependencies Dependencies, queue *riv
 	}
 	services.MLS = &mls.Service{
 		Database: database, Clock: clock, Config: settings,
-		Logger: dependencies.Logger, Feed: dependencies.Feed,
-		Accounts: services.Accounts, Listings: services.Listings, Showings: services.Showings, Geocoder: services.Geocoder,
+		Feed: dependencies.Feed, Accounts: services.Accounts, Showings: services.Showings,
 	}
 	services.Clients = &client.Service{
 		Database: database, Clock: clock, Config: settings, Queue: queue,

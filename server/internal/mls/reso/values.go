@@ -9,6 +9,8 @@ import (
 	"strings"
 	"time"
 	"unicode"
+
+	"github.com/keyhour/keyhour/server/internal/plaintext"
 )
 
 // The types in this file decode any JSON value without an error. A value of the wrong kind reads as
@@ -36,9 +38,8 @@ func (t *text) UnmarshalJSON(data []byte) error {
 	return nil
 }
 
-// toLine collapses white space.
 func (t text) toLine() string {
-	return truncateText(strings.Join(strings.Fields(string(t)), " "), maxLineBytes)
+	return truncateText(plaintext.CollapseWhitespace(string(t)), maxLineBytes)
 }
 
 func (t text) toParagraph() string {
