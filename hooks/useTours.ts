@@ -22,8 +22,7 @@ import type {
 } from '@/lib/api/schema';
 import { i18n } from '@/lib/i18n';
 import { PERSISTED } from '@/lib/query/persistence';
-import { discardDraft } from '@/lib/stores/tourDrafts';
-import { isNewTourId } from '@/lib/tour/draft';
+import { discardDraft, isNewTourId } from '@/lib/stores/tourDrafts';
 import type { TourSchedule } from '@/lib/tour/stop';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
@@ -94,7 +93,10 @@ export function useOptimizeTourMutation(): ApiMutation<TourPlan, TourPlanInput> 
 }
 
 /** Creates or replaces the tour, and discards its draft once the server has it. */
-export function useSaveTourMutation(reporting: 'toast' | 'inline'): ApiMutation<Tour, TourUpdate> {
+export function useSaveTourMutation(options: {
+  reporting?: 'inline';
+  successMessage?: string;
+}): ApiMutation<Tour, TourUpdate> {
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: ({ tourId, body }: TourUpdate, idempotencyKey) =>
@@ -106,7 +108,7 @@ export function useSaveTourMutation(reporting: 'toast' | 'inline'): ApiMutation<
       cacheTour(queryClient, tour);
       discardDraft(tourId);
     },
-    reporting,
+    ...options,
   });
 }
 
@@ -115,7 +117,7 @@ export function useDeleteTourMutation(id: string): ApiMutation<void> {
     mutationFn: () => apiClient.delete('/tours/{id}', { path: { id } }),
     invalidates: ['tours', 'showings'],
     onSuccess: () => discardDraft(id),
-    successMessage: i18n.t('tour:builder.deleted'),
+    successMessage: i18n.t('tour:delete.done'),
   });
 }
 

@@ -13,8 +13,8 @@ import { QueryView } from '@/components/ui/QueryView';
 import { useSheet } from '@/hooks/useSheet';
 import { useToursQuery } from '@/hooks/useTours';
 import type { ListingReference } from '@/lib/api/schema';
-import { storeDraft, useNewTourDrafts } from '@/lib/stores/tourDrafts';
-import { addListingStop, createEmptyDraft, createNewTourId } from '@/lib/tour/draft';
+import { getNewTourId, storeDraft, useNewTourDrafts } from '@/lib/stores/tourDrafts';
+import { addListingStop, createEmptyDraft } from '@/lib/tour/draft';
 
 import { DraftOption, SavedTourOption, type TourOptionProps } from './TourOptions';
 
@@ -46,7 +46,7 @@ function TourOptionList(optionProps: TourOptionProps): ReactElement {
   );
 
   function startTour(): void {
-    const tourId = createNewTourId();
+    const tourId = getNewTourId();
     storeDraft(tourId, addListingStop(createEmptyDraft(), optionProps.listing));
     optionProps.onAdded();
     router.navigate(`/tour/${tourId}`);

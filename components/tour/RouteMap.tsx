@@ -7,7 +7,7 @@ import type { ListingReference } from '@/lib/api/schema';
 
 const ORIGIN_MARKER_ID = 'origin';
 
-interface RouteMapProps extends Pick<StreetMapProps, 'isInteractive' | 'style'> {
+interface RouteMapProps extends Pick<StreetMapProps, 'isInteractive' | 'bottomInset' | 'style'> {
   /** In route order. A listing without coordinates keeps its number and has no pin. */
   stops: { listing: ListingReference; tone?: MapMarker['tone'] }[];
   origin?: Coordinate;

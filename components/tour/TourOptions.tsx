@@ -11,7 +11,6 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { useShowingsQuery } from '@/hooks/useShowings';
 import { useSaveTourMutation } from '@/hooks/useTours';
 import type { ListingReference, Tour } from '@/lib/api/schema';
-import { formatRelativeDate } from '@/lib/format/date';
 import { joinDetails } from '@/lib/format/text';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { i18n } from '@/lib/i18n';
@@ -23,11 +22,11 @@ import {
   createDraftFromTour,
   createStop,
   findStop,
-  getTourTimeZone,
   MAX_STOP_COUNT,
   type TourDraft,
 } from '@/lib/tour/draft';
 import { buildInputWithStop, linkShowing } from '@/lib/tour/input';
+import { describeDraft, getDraftTitle } from '@/lib/tour/summary';
 
 export interface TourOptionProps {
   listing: ListingReference;
@@ -44,7 +43,7 @@ export function DraftOption({ tourId, draft, listing, onAdded }: DraftOptionProp
   function addStop(): void {
     storeDraft(tourId, addListingStop(draft, listing));
     playSuccessHaptic();
-    announceAddedStop(draft);
+    showToast('success', getAddedMessage(draft));
     onAdded();
   }
 
@@ -59,19 +58,14 @@ interface SavedTourOptionProps extends TourOptionProps {
 export function SavedTourOption({ tour, listing, onAdded }: SavedTourOptionProps): ReactElement {
   const storedDraft = useStoredDraft(tour.id);
   const showingsQuery = useShowingsQuery({ role: 'showingAgent', mlsNumber: listing.mlsNumber });
-  const saveMutation = useSaveTourMutation('toast');
   const draft = createDraftFromTour(tour);
+  const saveMutation = useSaveTourMutation({ successMessage: getAddedMessage(draft) });
 
   function addStop(): void {
     const stop = linkShowing(createStop(listing), draft, showingsQuery.data?.items ?? []);
     saveMutation.mutate(
       { tourId: tour.id, body: buildInputWithStop(tour, stop) },
-      {
-        onSuccess: () => {
-          announceAddedStop(draft);
-          onAdded();
-        },
-      },
+      { onSuccess: onAdded },
     );
   }
 
@@ -88,8 +82,8 @@ export function SavedTourOption({ tour, listing, onAdded }: SavedTourOptionProps
   );
 }
 
-function announceAddedStop(previousDraft: TourDraft): void {
-  showToast('success', i18n.t('tour:add.added', { number: previousDraft.stops.length + 1 }));
+function getAddedMessage(previousDraft: TourDraft): string {
+  return i18n.t('tour:add.added', { number: previousDraft.stops.length + 1 });
 }
 
 interface OptionRowProps {
@@ -104,12 +98,8 @@ function OptionRow({ draft, listing, isDraft, isLoading, onPress }: OptionRowPro
   const { t } = useTranslation('tour');
   const colors = useColors();
   const content = {
-    label: draft.buyer ? t('tourFor', { name: draft.buyer.name }) : t('draftTour'),
-    description: joinDetails(
-      formatRelativeDate(draft.date, getTourTimeZone(draft)),
-      t('stopCount', { count: draft.stops.length }),
-      isDraft && t('builder.unsavedDraft'),
-    ),
+    label: getDraftTitle(draft),
+    description: joinDetails(describeDraft(draft), isDraft && t('unsaved.draft.label')),
     leading: <Photo uri={draft.stops[0]?.listing.photo} size={44} />,
   };
 

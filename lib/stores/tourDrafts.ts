@@ -1,5 +1,7 @@
 import { createAccountStore } from '@/lib/account/createAccountStore';
-import { isNewTourId, type TourDraft } from '@/lib/tour/draft';
+import type { TourDraft } from '@/lib/tour/draft';
+
+const NEW_TOUR_ID_PREFIX = 'new-';
 
 interface TourDraftState {
   /** New tours, and unsaved changes to saved tours, by tour id. */
@@ -7,6 +9,20 @@ interface TourDraftState {
 }
 
 const useTourDraftStore = createAccountStore<TourDraftState>('tour-drafts', { drafts: {} });
+
+/**
+ * Returns the id that the next new tour has until it is saved. It stays the same until a draft is
+ * stored under it, so a double tap opens one screen.
+ */
+export function getNewTourId(): string {
+  let number = 1;
+  while (getStoredDraft(NEW_TOUR_ID_PREFIX + number)) number += 1;
+  return NEW_TOUR_ID_PREFIX + number;
+}
+
+export function isNewTourId(tourId: string): boolean {
+  return tourId.startsWith(NEW_TOUR_ID_PREFIX);
+}
 
 export function useStoredDraft(tourId: string): TourDraft | undefined {
   return useTourDraftStore(({ drafts }) => drafts[tourId]);

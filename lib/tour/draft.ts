@@ -1,16 +1,14 @@
-import { randomUUID } from 'expo-crypto';
-
 import type { Coordinate } from '@/lib/adapters/types';
-import type { ListingReference, Showing, Tour, TourStop } from '@/lib/api/schema';
+import type { ClientLink, ListingReference, Showing, Tour, TourStop } from '@/lib/api/schema';
 import { addDays } from '@/lib/format/date';
-import { getPhoneTimeZone, getToday, toInstant, toLocalTime } from '@/lib/format/zone';
+import { getPhoneTimeZone, getToday, MINUTE_MS, toInstant, toLocalTime } from '@/lib/format/zone';
 
 import { isTimeMoved } from './stop';
 
 export const MIN_STOP_COUNT = 2;
 export const MAX_STOP_COUNT = 12;
+export const DEPARTURE_STEP_MIN = 5;
 
-const NEW_TOUR_ID_PREFIX = 'new';
 const DEFAULT_DEPARTURE_MINUTE = 9 * 60 + 30;
 const DEFAULT_DURATION_MIN = 30;
 /** How long before a booked showing the tour departs, if it would otherwise depart after it. */
@@ -25,7 +23,7 @@ export type DraftStop = Pick<TourStop, 'listing' | 'durationMin' | 'showingId'>;
 
 /** What the agent has entered. The server plans the times from it. */
 export interface TourDraft {
-  buyer?: { id: string; name: string };
+  buyer?: Pick<ClientLink, 'clientId' | 'name'>;
   /** `YYYY-MM-DD`. Like `departureMinute`, it is in the zone of the first stop. */
   date: string;
   departureMinute: number;
@@ -33,15 +31,6 @@ export interface TourDraft {
   stops: DraftStop[];
   /** True until Optimize, which may move requested showings to close the gaps between them. */
   keepRequestedTimes: boolean;
-}
-
-/** Returns the id that a tour has in routes and in the draft store until it is saved. */
-export function createNewTourId(): string {
-  return `${NEW_TOUR_ID_PREFIX}-${randomUUID()}`;
-}
-
-export function isNewTourId(tourId: string): boolean {
-  return tourId.startsWith(NEW_TOUR_ID_PREFIX);
 }
 
 export function createEmptyDraft(): TourDraft {
@@ -56,7 +45,7 @@ export function createEmptyDraft(): TourDraft {
 export function createDraftFromTour(tour: Tour): TourDraft {
   const { date, minuteOfDay } = toLocalTime(tour.departure, getTourTimeZone(tour));
   return {
-    buyer: { id: tour.buyerClientId, name: tour.buyerName },
+    buyer: { clientId: tour.buyerClientId, name: tour.buyerName },
     date,
     departureMinute: minuteOfDay,
     origin: { lat: tour.startLat, lng: tour.startLng, address: tour.startAddress },
@@ -78,11 +67,19 @@ export function getDeparture(draft: TourDraft): string {
   return toInstant(localTime, getTourTimeZone(draft));
 }
 
+/** For today, also moves a departure that has passed to the next mark of `DEPARTURE_STEP_MIN`. */
+export function setDate(draft: TourDraft, date: string): TourDraft {
+  const stepMs = DEPARTURE_STEP_MIN * MINUTE_MS;
+  const earliest = toLocalTime(Math.ceil(Date.now() / stepMs) * stepMs, getTourTimeZone(draft));
+  const earliestMinute = earliest.date === date ? earliest.minuteOfDay : 0;
+  return { ...draft, date, departureMinute: Math.max(draft.departureMinute, earliestMinute) };
+}
+
 export function findStop<Stop extends DraftStop>(
-  stops: Stop[],
+  stops: Stop[] | undefined,
   mlsNumber: string | undefined,
 ): Stop | undefined {
-  return stops.find(({ listing }) => listing.mlsNumber === mlsNumber);
+  return stops?.find(({ listing }) => listing.mlsNumber === mlsNumber);
 }
 
 export function createStop(listing: ListingReference): DraftStop {
@@ -97,7 +94,8 @@ export function addListingStop(draft: TourDraft, listing: ListingReference): Tou
 export function addShowingStop(draft: TourDraft, showing: Showing): TourDraft {
   const { id, listing, durationMin, start, buyerClientId, buyerName } = showing;
   const startMinute = toLocalTime(start, listing.timeZone).minuteOfDay;
-  const buyer = buyerClientId && buyerName ? { id: buyerClientId, name: buyerName } : undefined;
+  const buyer =
+    buyerClientId && buyerName ? { clientId: buyerClientId, name: buyerName } : undefined;
   return {
     ...draft,
     buyer: draft.buyer ?? buyer,

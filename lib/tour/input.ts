@@ -37,7 +37,7 @@ export function linkShowing(stop: DraftStop, draft: TourDraft, showings: Showing
         mlsNumber === stop.listing.mlsNumber &&
         toLocalTime(start, listing.timeZone).date === draft.date &&
         tourId === undefined &&
-        (buyerClientId === undefined || buyerClientId === draft.buyer?.id),
+        (buyerClientId === undefined || buyerClientId === draft.buyer?.clientId),
     );
   return { ...stop, showingId: stop.showingId ?? showing?.id };
 }
@@ -61,7 +61,7 @@ export function buildTourInput(
 ): TourInput | undefined {
   if (!draft.buyer || !draft.origin) return undefined;
   return {
-    buyerClientId: draft.buyer.id,
+    buyerClientId: draft.buyer.clientId,
     departure: getDeparture(draft),
     startLat: draft.origin.lat,
     startLng: draft.origin.lng,

@@ -1,5 +1,5 @@
-import type { TourConflict, TourPlan, TourStop } from '@/lib/api/schema';
-import { formatDuration } from '@/lib/format/time';
+import type { Showing, TourConflict, TourPlan, TourStop } from '@/lib/api/schema';
+import { formatDayAndTime, formatDuration, formatTime } from '@/lib/format/time';
 import { i18n } from '@/lib/i18n';
 
 /** Stops in order with their times, from a saved tour or a preview. */
@@ -29,4 +29,35 @@ export function describeConflict(
   part: 'label' | 'reason',
 ): string {
   return i18n.t(`tour:conflict.${reason}.${part}`, { duration: formatDuration(lateMin) });
+}
+
+export function getStopTone(stop: TourStop | undefined): 'brand' | 'error' {
+  return stop?.conflict ? 'error' : 'brand';
+}
+
+export function describeDroppedStop({ showingStatus, start, listing }: TourStop): string {
+  if (showingStatus === 'declined' || showingStatus === 'cancelled') {
+    return i18n.t(`tour:dropped.${showingStatus}`, { time: formatTime(start, listing.timeZone) });
+  }
+  return i18n.t('tour:dropped.moved', { time: formatDayAndTime(start, listing.timeZone) });
+}
+
+/** Returns the booked stop that the agent is at, or drives to next. */
+export function findNextStop(
+  stops: TourStop[],
+  showings: Showing[],
+  nowMs: number,
+): TourStop | undefined {
+  const finishedIds = showings.filter(({ finishedAt }) => finishedAt).map(({ id }) => id);
+  return stops.find(
+    ({ showingId, end }) =>
+      showingId && !finishedIds.includes(showingId) && Date.parse(end) > nowMs,
+  );
+}
+
+export function isSameSchedule(first: TourSchedule, second: TourSchedule): boolean {
+  return first.stops.every(({ mlsNumber, start }, index) => {
+    const other = second.stops[index];
+    return other?.mlsNumber === mlsNumber && Date.parse(other.start) === Date.parse(start);
+  });
 }

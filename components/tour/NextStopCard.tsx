@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Grid } from '@/components/ui/Grid';
+import { Photo } from '@/components/ui/Photo';
+import { Touchable } from '@/components/ui/Touchable';
+import { useNow } from '@/hooks/useNow';
+import { useSheet } from '@/hooks/useSheet';
+import { useShowingsQuery } from '@/hooks/useShowings';
+import type { Tour } from '@/lib/api/schema';
+import { openDirections } from '@/lib/directions';
+import { joinDetails } from '@/lib/format/text';
+import { formatTimeRange } from '@/lib/format/time';
+import { useColors } from '@/lib/theme';
+import { findNextStop } from '@/lib/tour/stop';
+
+import { TourDelaySheet } from './TourDelaySheet';
+
+interface NextStopCardProps {
+  tour: Tour;
+}
+
+/** Where to go now, on the day of the tour. */
+export function NextStopCard({ tour }: NextStopCardProps): ReactElement | null {
+  const { t } = useTranslation('tour');
+  const colors = useColors();
+  const nowMs = useNow();
+  const delaySheet = useSheet();
+  const showingsQuery = useShowingsQuery({ role: 'showingAgent', date: tour.date });
+  const stop = findNextStop(tour.stops, showingsQuery.data?.items ?? [], nowMs);
+  if (!stop) return null;
+  const { listing } = stop;
+
+  return (
+    <Card variant="sunken" gap="md" style={{ backgroundColor: colors.brandTint }}>
+      <Touchable onPress={() => router.navigate(`/showing/${stop.showingId}`)}>
+        <Row gap="md">
+          <Photo uri={listing.photo} size={44} />
+          <Column fill>
+            <AppText variant="caption" weight="semibold" color="brand">
+              {joinDetails(
+                t(Date.parse(stop.start) > nowMs ? 'stop.next' : 'stop.current'),
+                formatTimeRange(stop, listing.timeZone),
+              )}
+            </AppText>
+            <AppText variant="heading">{listing.address}</AppText>
+          </Column>
+          <AppIcon icon={ChevronRight} size={18} color="brand" />
+        </Row>
+      </Touchable>
+      <Grid>
+        <ActionButton
+          isWrite
+          isCompact
+          variant="outlined"
+          icon={Timer}
+          label={t('delay.title')}
+          onPress={delaySheet.open}
+        />
+        <ActionButton
+          isCompact
+          icon={Navigation}
+          label={t('directions')}
+          onPress={() => openDirections(listing)}
+        />
+      </Grid>
+      <TourDelaySheet {...delaySheet.props} tourId={tour.id} />
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppIcon } from '@/components/ui/AppIcon';
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/Flex';
+import { RADII } from '@/constants/theme';
+import { useIsDisabled } from '@/hooks/useIsDisabled';
+import type { TourEditor } from '@/hooks/useTourEditor';
+import { createThemedStyles } from '@/lib/theme';
+
+import { TimelineRow } from './TimelineRow';
+
+interface OriginRowProps {
+  editor: TourEditor;
+  onPress: () => void;
+}
+
+export function OriginRow({ editor, onPress }: OriginRowProps): ReactElement {
+  const { t } = useTranslation('tour');
+  const styles = useStyles();
+  const isDisabled = useIsDisabled({ isWrite: true, disabled: !editor.isEditable });
+  const { origin, stops } = editor.draft;
+
+  return (
+    <TimelineRow
+      marker={<View style={styles.dot} />}
+      hasConnector={stops.length > 0}
+      nextDriveMin={editor.schedule?.stops[0]?.driveMin}
+      onPress={isDisabled ? undefined : onPress}
+    >
+      <Row>
+        <Column fill>
+          <AppText variant="caption" color="textTertiary">
+            {t('origin.title')}
+          </AppText>
+          <AppText variant="bodyStrong" color={origin ? 'text' : 'brand'}>
+            {origin ? (origin.address ?? t('origin.phoneLocation')) : t('origin.choose')}
+          </AppText>
+        </Column>
+        {!isDisabled && <AppIcon icon={ChevronRight} size={18} color="textTertiary" />}
+      </Row>
+    </TimelineRow>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  dot: { width: 14, height: 14, borderRadius: RADII.pill, backgroundColor: colors.text },
+}));

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+
+import type { TourAlternative, TourPlan, TourPlanInput } from '@/lib/api/schema';
+import { getStoredDraft, useStoredDraft } from '@/lib/stores/tourDrafts';
+import { applyOptimizedOrder, type TourDraft } from '@/lib/tour/draft';
+import { isSameSchedule } from '@/lib/tour/stop';
+
+import type { TourEditor } from './useTourEditor';
+import { useOptimizeTourMutation } from './useTours';
+
+export interface TourOptimizer {
+  optimize: (input: TourPlanInput) => void;
+  acceptAlternative: (alternative: TourAlternative) => void;
+  isPending: boolean;
+  /** The last result, until the agent changes the draft. */
+  plan: TourPlan | undefined;
+}
+
+export function useTourOptimizer(
+  editor: TourEditor,
+  onError: (error: Error) => void,
+): TourOptimizer {
+  const { tourId, tour, draft, hasChanges } = editor;
+  const storedDraft = useStoredDraft(tourId);
+  const optimizeMutation = useOptimizeTourMutation();
+  const [result, setResult] = useState<{ plan: TourPlan; storedDraft?: TourDraft }>();
+
+  function applyPlan(plan: TourPlan): void {
+    const isAlreadySaved = tour && !hasChanges && isSameSchedule(plan, tour);
+    if (!isAlreadySaved) editor.setDraft(applyOptimizedOrder(draft, plan.stops));
+    setResult({ plan, storedDraft: getStoredDraft(tourId) });
+  }
+
+  function optimize(input: TourPlanInput): void {
+    optimizeMutation.mutate(input, {
+      onSuccess: (plan) => {
+        // A plan for an earlier draft would undo what the agent changed while it was loading.
+        if (getStoredDraft(tourId) === storedDraft) applyPlan(plan);
+      },
+      onError,
+    });
+  }
+
+  function acceptAlternative(alternative: TourAlternative): void {
+    if (result) applyPlan({ ...alternative, originalDriveMin: result.plan.originalDriveMin });
+  }
+
+  return {
+    optimize,
+    acceptAlternative,
+    isPending: optimizeMutation.isPending,
+    plan: result?.storedDraft === storedDraft ? result?.plan : undefined,
+  };
+}
