@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { GROUP_RULES } from '@/lib/account/access';
 import { apiClient } from '@/lib/api/client';
 import { MAX_PAGE_SIZE } from '@/lib/api/limits';
 import type {
@@ -22,6 +23,7 @@ import type {
 } from '@/lib/api/schema';
 import { i18n } from '@/lib/i18n';
 import { PERSISTED } from '@/lib/query/persistence';
+import { useSessionStore } from '@/lib/stores/session';
 import { discardDraft, isNewTourId } from '@/lib/stores/tourDrafts';
 import type { TourSchedule } from '@/lib/tour/stop';
 
@@ -33,7 +35,7 @@ interface TourUpdate {
   body: TourInput;
 }
 
-export const tourKeys = {
+const tourKeys = {
   list: (view: TourView) => ['tours', 'list', view] as const,
   details: ['tours', 'detail'] as const,
   detail: (id: string) => ['tours', 'detail', id] as const,
@@ -48,7 +50,7 @@ function cacheTour(queryClient: QueryClient, tour: Tour): void {
 }
 
 /** The upcoming view also caches each of its tours, so that all of them open offline. */
-export function useToursQuery(view: TourView): PagedQuery<TourPage> {
+export function useToursQuery(view: TourView, { enabled = true } = {}): PagedQuery<TourPage> {
   const queryClient = useQueryClient();
   const limit = view === 'upcoming' ? MAX_PAGE_SIZE : undefined;
   return usePagedQuery({
@@ -58,8 +60,14 @@ export function useToursQuery(view: TourView): PagedQuery<TourPage> {
       if (view === 'upcoming') page.items.forEach((tour) => cacheTour(queryClient, tour));
       return page;
     },
+    enabled,
     ...PERSISTED,
   });
+}
+
+/** Downloads an agent's upcoming tours without waiting for the Tours tab to be opened. */
+export function useOfflineTours(): void {
+  useToursQuery('upcoming', { enabled: useSessionStore(GROUP_RULES.agent) });
 }
 
 /** Stays disabled for the id of a tour that has never been saved. */

@@ -53,6 +53,7 @@ export function FullTourMap({ editor }: FullTourMapProps): ReactElement {
         isInteractive
         editor={editor}
         bottomInset={cardOffset + cardHeight}
+        selectedIndex={stopIndex}
         onStopPress={selectStop}
         style={styles.map}
       />

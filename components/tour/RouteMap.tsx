@@ -11,11 +11,18 @@ interface RouteMapProps extends Pick<StreetMapProps, 'isInteractive' | 'bottomIn
   /** In route order. A listing without coordinates keeps its number and has no pin. */
   stops: { listing: ListingReference; tone?: MapMarker['tone'] }[];
   origin?: Coordinate;
+  selectedIndex?: number;
   onStopPress?: (mlsNumber: string) => void;
 }
 
 /** Numbered pins, joined by a line in the order of the tour. */
-export function RouteMap({ stops, origin, onStopPress, ...mapProps }: RouteMapProps): ReactElement {
+export function RouteMap({
+  stops,
+  origin,
+  selectedIndex,
+  onStopPress,
+  ...mapProps
+}: RouteMapProps): ReactElement {
   const { t } = useTranslation('tour');
   const { StreetMap } = useAdapters();
 
@@ -23,7 +30,8 @@ export function RouteMap({ stops, origin, onStopPress, ...mapProps }: RouteMapPr
     const { mlsNumber, address, lat, lng } = listing;
     if (lat === undefined || lng === undefined) return [];
     const number = index + 1;
-    return [{ id: mlsNumber, title: t('map.pin', { number, address }), lat, lng, number, tone }];
+    const title = t('map.pin', { number, address });
+    return [{ id: mlsNumber, title, lat, lng, number, tone, isSelected: index === selectedIndex }];
   });
   if (origin) {
     const { lat, lng } = origin;

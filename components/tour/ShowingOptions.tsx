@@ -10,8 +10,8 @@ import type { TourEditor } from '@/hooks/useTourEditor';
 import { formatRelativeDate } from '@/lib/format/date';
 import { joinDetails } from '@/lib/format/text';
 import { formatTimeRange } from '@/lib/format/time';
+import { isShowingActive } from '@/lib/showing/state';
 import { getTourTimeZone } from '@/lib/tour/draft';
-import { isActiveShowing } from '@/lib/tour/input';
 
 import { StopOption } from './StopOption';
 
@@ -23,7 +23,7 @@ interface ShowingOptionsProps {
 export function ShowingOptions({ editor }: ShowingOptionsProps): ReactElement | null {
   const { t } = useTranslation('tour');
   const { draft, showingsQuery } = editor;
-  const showings = showingsQuery.data?.items.filter(isActiveShowing) ?? [];
+  const showings = showingsQuery.data?.items.filter(isShowingActive) ?? [];
   if (showings.length === 0 && !showingsQuery.error) return null;
   const day = formatRelativeDate(draft.date, getTourTimeZone(draft));
 

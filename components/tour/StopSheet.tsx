@@ -17,6 +17,7 @@ import type { TourEditor } from '@/hooks/useTourEditor';
 import { DURATIONS_MIN } from '@/lib/api/limits';
 import { openDirections } from '@/lib/directions';
 import { formatDuration } from '@/lib/format/time';
+import { getListingHref } from '@/lib/listing/routes';
 import { showToast } from '@/lib/toast';
 import { type DraftStop, findStop, removeStop, setStopDuration } from '@/lib/tour/draft';
 import { hasFixedTime } from '@/lib/tour/stop';
@@ -63,7 +64,7 @@ export function StopSheet({ editor, mlsNumber, onClose }: StopSheetProps): React
         <ActionTile
           icon={House}
           label={t('stop.listing')}
-          onPress={() => openRoute(`/listing/${encodeURIComponent(listing.mlsNumber)}`)}
+          onPress={() => openRoute(getListingHref(listing.mlsNumber))}
         />
       </Grid>
       {editor.isEditable && (

@@ -15,6 +15,7 @@ import { useTourActions } from '@/hooks/useTourActions';
 import type { TourEditor } from '@/hooks/useTourEditor';
 import type { Tour } from '@/lib/api/schema';
 import { useStoredDraft } from '@/lib/stores/tourDrafts';
+import { createThemedStyles } from '@/lib/theme';
 
 import { DeleteTourButton } from './DeleteTourButton';
 import { DroppedStopCard } from './DroppedStopCard';

@@ -14,22 +14,24 @@ export function SvgStreetMap({
   label,
   markers,
   route = [],
+  bottomInset = 0,
   onMarkerPress,
   style,
 }: StreetMapProps): ReactElement {
   const colors = useColors();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const region = fitRegion([...markers, ...route]);
+  const visibleHeight = height - bottomInset;
   const longitudeScale = Math.cos((region.latitude * Math.PI) / 180);
   const pointsPerDegree = Math.min(
     width / (region.longitudeDelta * longitudeScale),
-    height / region.latitudeDelta,
+    visibleHeight / region.latitudeDelta,
   );
 
   function projectCoordinate({ lat, lng }: Coordinate): { left: number; top: number } {
     return {
       left: width / 2 + (lng - region.longitude) * longitudeScale * pointsPerDegree,
-      top: height / 2 - (lat - region.latitude) * pointsPerDegree,
+      top: visibleHeight / 2 - (lat - region.latitude) * pointsPerDegree,
     };
   }
 

@@ -20,7 +20,13 @@ interface MapPinProps {
 export function MapPin({ marker }: MapPinProps): ReactElement {
   if (marker.kind === 'start') return <View style={[styles.pin, styles.start]} />;
   return (
-    <View style={[styles.pin, { backgroundColor: PIN_COLORS[marker.tone ?? 'brand'] }]}>
+    <View
+      style={[
+        styles.pin,
+        marker.isSelected && styles.selected,
+        { backgroundColor: PIN_COLORS[marker.tone ?? 'brand'] },
+      ]}
+    >
       {marker.number === undefined ? (
         <House size={16} color={LIGHT_COLORS.onFill} />
       ) : (
@@ -42,6 +48,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: LIGHT_COLORS.onFill,
   },
+  selected: { width: 48, height: 48, borderWidth: 4 },
   start: { width: 20, height: 20, backgroundColor: LIGHT_COLORS.text },
   number: { fontFamily: FONT_FAMILIES.bold, fontSize: 13, color: LIGHT_COLORS.onFill },
 });

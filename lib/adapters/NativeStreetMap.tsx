@@ -18,6 +18,7 @@ export function NativeStreetMap({
   markers,
   route = [],
   isInteractive = false,
+  bottomInset = 0,
   onMarkerPress,
   style,
 }: StreetMapProps): ReactElement {
@@ -32,7 +33,7 @@ export function NativeStreetMap({
   useEffect(() => {
     if (!isReady) return;
     mapRef.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
-  }, [isReady, latitude, longitude, latitudeDelta, longitudeDelta]);
+  }, [isReady, bottomInset, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   return (
     <View style={[{ backgroundColor: colors.sunken }, style]}>
@@ -41,6 +42,7 @@ export function NativeStreetMap({
         accessibilityLabel={label}
         provider={hasGoogleMaps ? PROVIDER_GOOGLE : undefined}
         initialRegion={region}
+        mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
         userInterfaceStyle={schemeName}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
@@ -64,6 +66,7 @@ export function NativeStreetMap({
             accessibilityLabel={marker.title}
             coordinate={{ latitude: marker.lat, longitude: marker.lng }}
             anchor={{ x: 0.5, y: 0.5 }}
+            zIndex={marker.isSelected ? 1 : 0}
             onPress={() => onMarkerPress?.(marker.id)}
           >
             <MapPin marker={marker} />

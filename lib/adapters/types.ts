@@ -14,6 +14,8 @@ export interface MapMarker extends Coordinate {
   kind?: 'start' | 'stop';
   number?: number;
   tone?: 'brand' | 'error' | 'neutral';
+  /** Enlarges the pin and puts it in front. */
+  isSelected?: boolean;
 }
 
 export interface StreetMapProps {
@@ -24,6 +26,8 @@ export interface StreetMapProps {
   route?: Coordinate[];
   /** Allows panning and zooming. Leave it off inside a scroll view. */
   isInteractive?: boolean;
+  /** The height of a card over the map. The markers and the provider's logo stay above it. */
+  bottomInset?: number;
   onMarkerPress?: (markerId: string) => void;
   style?: StyleProp<ViewStyle>;
 }

@@ -7,6 +7,7 @@ import type {
   TourStopInput,
 } from '@/lib/api/schema';
 import { toLocalTime } from '@/lib/format/zone';
+import { isShowingActive } from '@/lib/showing/state';
 
 import {
   type DraftStop,
@@ -21,17 +22,13 @@ import { isDeclinedOrCancelled } from './stop';
 /** The server plans a start for a stop that has none. */
 type SavedStop = DraftStop & Partial<Pick<TourStop, 'start'>>;
 
-export function isActiveShowing({ status }: Showing): boolean {
-  return status === 'requested' || status === 'confirmed';
-}
-
 /**
  * Gives `stop` the showing that the agent has already booked there for the draft's day and buyer.
  * Without it, "Request all" would book the home a second time.
  */
 export function linkShowing(stop: DraftStop, draft: TourDraft, showings: Showing[]): DraftStop {
   const showing = showings
-    .filter(isActiveShowing)
+    .filter(isShowingActive)
     .find(
       ({ mlsNumber, start, listing, tourId, buyerClientId }) =>
         mlsNumber === stop.listing.mlsNumber &&
