@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCreateBlockMutation, usePreviewBlockMutation } from '@/hooks/useBlocks';
+import { useDraft } from '@/hooks/useDraft';
+import type { BlockedTimeInput, Showing } from '@/lib/api/schema';
+import { playErrorHaptic } from '@/lib/haptics';
+import { createBlockDraft, toBlockInput } from '@/lib/manage/blockDraft';
+
+import { BlockFields } from './BlockFields';
+import { FormBody } from './FormBody';
+import { OverlapSheet } from './OverlapSheet';
+import type { SettingsProps } from './settingsProps';
+
+/** Saves a block at once if it overlaps no showing, and otherwise asks which ones to cancel. */
+export function BlockForm({ settings: { mlsNumber, timeZone } }: SettingsProps): ReactElement {
+  const { t } = useTranslation('manage');
+  const { draft, updateDraft, hasChanges } = useDraft(createBlockDraft(timeZone));
+  const [overlap, setOverlap] = useState<{ block: BlockedTimeInput; showings: Showing[] }>();
+  const previewMutation = usePreviewBlockMutation(mlsNumber);
+  const createMutation = useCreateBlockMutation(mlsNumber);
+  const currentMutation = previewMutation.isSuccess ? createMutation : previewMutation;
+
+  function submitBlock(): void {
+    const block = toBlockInput(draft, timeZone);
+    createMutation.reset();
+    previewMutation.mutate(block, {
+      onSuccess: ({ items: showings }) => {
+        if (showings.length > 0) setOverlap({ block, showings });
+        else createMutation.mutate(block);
+      },
+      onError: playErrorHaptic,
+    });
+  }
+
+  return (
+    <FormBody
+      submitLabel={t('blocks.submit')}
+      onSubmit={submitBlock}
+      mutation={currentMutation}
+      hasChanges={hasChanges}
+      isSaved={createMutation.isSuccess}
+    >
+      <BlockFields
+        draft={draft}
+        timeZone={timeZone}
+        errors={currentMutation.fieldErrors}
+        onChange={updateDraft}
+      />
+      {overlap && (
+        <OverlapSheet
+          {...overlap}
+          mutation={createMutation}
+          onClose={() => setOverlap(undefined)}
+        />
+      )}
+    </FormBody>
+  );
+}

@@ -1,0 +1,46 @@
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { TextField } from '@/components/ui/TextField';
+import { useSendListingUpdateMutation } from '@/hooks/useListingUpdates';
+
+import { FormBody } from './FormBody';
+import type { SettingsProps } from './settingsProps';
+
+const MAX_UPDATE_LENGTH = 2000;
+
+export function ListingUpdateForm({ settings }: SettingsProps): ReactElement {
+  const { t } = useTranslation('manage');
+  const [text, setText] = useState('');
+  const mutation = useSendListingUpdateMutation(settings.mlsNumber);
+  const hasNoRecipients = mutation.data?.recipientCount === 0;
+
+  return (
+    <FormBody
+      submitLabel={t('update.submit')}
+      onSubmit={() => mutation.mutate({ text })}
+      mutation={mutation}
+      hasChanges={text.trim() !== ''}
+      isSaved={mutation.isSuccess && !hasNoRecipients}
+    >
+      {hasNoRecipients ? (
+        <Notice tone="warning" icon={TriangleAlert} message={t('update.noRecipients')} />
+      ) : (
+        <Notice tone="brand" icon={Megaphone} message={t('update.audience')} />
+      )}
+      <TextField
+        multiline
+        autoComplete="off"
+        label={t('update.field')}
+        placeholder={t('update.placeholder')}
+        characterLimit={MAX_UPDATE_LENGTH}
+        value={text}
+        onChangeText={setText}
+        error={mutation.fieldErrors.text}
+      />
+    </FormBody>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ListingSettings } from '@/lib/api/schema';
+
+export interface SettingsProps {
+  settings: ListingSettings;
+}

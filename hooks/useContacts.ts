@@ -1,0 +1,36 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { apiClient } from '@/lib/api/client';
+import type { ListingContact, ListingContactInput, ListingContactList } from '@/lib/api/schema';
+
+import { type ApiMutation, useApiMutation } from './useApiMutation';
+
+export function useContactsQuery(mls: string): UseQueryResult<ListingContactList> {
+  return useQuery({
+    queryKey: ['listings', 'contacts', mls],
+    queryFn: ({ signal }) => apiClient.get('/listings/{mls}/contacts', { path: { mls }, signal }),
+  });
+}
+
+/** Replaces the contact with `id`, or creates one if `id` is undefined. */
+export function useSaveContactMutation(
+  mls: string,
+  id: string | undefined,
+): ApiMutation<ListingContact, ListingContactInput> {
+  return useApiMutation({
+    mutationFn: (body) =>
+      id
+        ? apiClient.put('/listings/{mls}/contacts/{id}', { path: { mls, id }, body })
+        : apiClient.post('/listings/{mls}/contacts', { path: { mls }, body }),
+    invalidates: ['listings', 'showings'],
+    reporting: 'inline',
+  });
+}
+
+export function useDeleteContactMutation(mls: string): ApiMutation<void, string> {
+  return useApiMutation({
+    mutationFn: (id) => apiClient.delete('/listings/{mls}/contacts/{id}', { path: { mls, id } }),
+    invalidates: ['listings', 'showings'],
+    reporting: 'inline',
+  });
+}
