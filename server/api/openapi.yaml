@@ -2608,8 +2608,8 @@ components:
 
     LiveEvent:
       description: >-
-        `push` carries a title and a body for a local notification. The other topics name data
-        that changed.
+        `push` carries a kind, a title and a body for a local notification. The other topics name
+        data that changed.
       type: object
       required: [topic]
       properties:
@@ -2620,6 +2620,7 @@ components:
             `showing`, `message`, `feedback` and `push`.
           type: string
           x-go-type-skip-optional-pointer: true
+        kind: { $ref: "#/components/schemas/NoticeKind" }
         title: { $ref: "#/components/schemas/Text" }
         body: { $ref: "#/components/schemas/Text" }
 
