@@ -4,6 +4,7 @@ import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import type { ShowingInput, SlotReason } from '@/lib/api/schema';
 import { showToast } from '@/lib/toast';
 
+import { useBookingNotificationPrompt } from './useNotificationPermission';
 import { useRequestShowingMutation } from './useShowings';
 
 const SLOT_REASONS: SlotReason[] = [
@@ -23,8 +24,10 @@ interface ShowingRequest {
 }
 
 export function useShowingRequest(): ShowingRequest {
+  const promptForNotifications = useBookingNotificationPrompt();
   const { mutate, isPending, isSuccess, error, variables } = useRequestShowingMutation({
     reporting: 'inline',
+    onSuccess: promptForNotifications,
   });
 
   function send(input: ShowingInput): void {

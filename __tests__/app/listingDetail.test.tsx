@@ -214,12 +214,12 @@ describe('actions', () => {
     expect(screen.queryByRole('button', { name: 'Request showing' })).toBeNull();
   });
 
-  test('Request showing is disabled offline', async () => {
+  test.each(['Request showing', 'Add to tour'])('%j is disabled offline', async (name) => {
     await renderLoadedListing();
 
     await goOffline();
 
-    expect(screen.getByRole('button', { name: 'Request showing' })).toBeDisabled();
+    expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 });
 

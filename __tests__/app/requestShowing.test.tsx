@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/
 
 import { failRoute, getRequests, hangRoute, overrideRoute } from '@/__tests__/support/api/router';
 import { agents } from '@/__tests__/support/api/routes/agents';
+import { buildClientLink, clientLinks } from '@/__tests__/support/api/routes/clients';
 import { listings } from '@/__tests__/support/api/routes/listings';
 import { openSlots, unavailableRanges } from '@/__tests__/support/api/routes/slots';
 import { buildAgent, buildListing, buildShowing } from '@/__tests__/support/builders';
@@ -41,6 +42,14 @@ async function selectOption(name: string | RegExp) {
   await userEvent.press(await findOption(name));
 }
 
+async function selectBuyer() {
+  const buyer = buildClientLink({ name: 'Dana Ortiz' });
+  clientLinks.push(buyer);
+  await pressButton(/^Buyer/);
+  await pressButton(buyer.name);
+  return buyer;
+}
+
 async function openCalendar() {
   await pressButton('Calendar');
   return within(await screen.findByLabelText('Choose a day'));
@@ -68,6 +77,16 @@ describe('submitting', () => {
       start: TOMORROW_10_AM,
       durationMin: 30,
     });
+  });
+
+  test('includes the selected buyer', async () => {
+    await renderForm();
+    const buyer = await selectBuyer();
+    await selectOption('10:00 AM');
+
+    await pressButton(SUBMIT_LABEL);
+
+    expect(await waitForRequestBody()).toMatchObject({ buyerClientId: buyer.clientId });
   });
 
   test('keeps the selected start when the length changes', async () => {
@@ -300,6 +319,17 @@ describe('the listing agent', () => {
     await pressButton(/^Book Wed/);
 
     expect(await waitForRequestBody()).toMatchObject({ showingAgentId: otherAgent.id });
+  });
+
+  test("sends no buyer with another agent's showing", async () => {
+    await selectBuyer();
+    await searchAgents('tom');
+    await pressButton('Tom Becker');
+    await selectOption('10:00 AM');
+
+    await pressButton(/^Book Wed/);
+
+    expect(await waitForRequestBody()).not.toHaveProperty('buyerClientId');
   });
 
   test('can return to booking for themselves', async () => {

@@ -9,11 +9,10 @@ import { ModalSheet } from '@/components/ui/ModalSheet';
 import { Section } from '@/components/ui/Section';
 import { SPACING } from '@/constants/theme';
 import { useSheet } from '@/hooks/useSheet';
+import { HORIZON_DAYS } from '@/lib/api/limits';
 import { addDays, formatDate } from '@/lib/format/date';
 
 import { DayStrip } from './DayStrip';
-
-const HORIZON_DAYS = 60;
 
 interface DaySelectorProps {
   /** The current date in the listing's time zone. */

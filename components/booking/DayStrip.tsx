@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ChoiceTile } from '@/components/ui/ChoiceTile';
 import { FullBleed } from '@/components/ui/FullBleed';
@@ -22,7 +21,6 @@ interface DayStripProps {
 export function DayStrip({ minDate, maxDate, value, onChange }: DayStripProps): ReactElement {
   const { t } = useTranslation('booking');
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
 
   const dayCount = countDaysBetween(minDate, maxDate) + 1;
@@ -32,8 +30,10 @@ export function DayStrip({ minDate, maxDate, value, onChange }: DayStripProps): 
   const scrollX = Math.max(selectedTileX - (windowWidth - tileWidth) / 2, 0);
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: scrollX, animated: !isMotionReduced });
-  }, [scrollX, isMotionReduced]);
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+      scrollRef.current?.scrollTo({ x: scrollX, animated: !isMotionReduced }),
+    );
+  }, [scrollX]);
 
   return (
     <FullBleed>

@@ -1,7 +1,10 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { BuyerPicker } from '@/components/client/BuyerPicker';
+import type { Buyer } from '@/components/client/BuyerSheet';
 import { ListingRow } from '@/components/listing/ListingRow';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -16,6 +19,7 @@ import { useSlotSelection } from '@/hooks/useSlots';
 import type { Agent, Listing, Slot } from '@/lib/api/schema';
 import { joinDetails } from '@/lib/format/text';
 import { formatZoneName } from '@/lib/format/zone';
+import { createThemedStyles } from '@/lib/theme';
 
 import { ShowingAgentPicker } from './ShowingAgentPicker';
 import { SlotPicker } from './SlotPicker';
@@ -28,7 +32,9 @@ interface ShowingRequestFormProps {
 
 export function ShowingRequestForm({ title, listing }: ShowingRequestFormProps): ReactElement {
   const { t } = useTranslation(['booking', 'listing']);
+  const styles = useStyles();
   const { mlsNumber, timeZone, approvalMode, nextOpening, isListingAgent } = listing;
+  const [buyer, setBuyer] = useState<Buyer>();
   const [showingAgent, setShowingAgent] = useState<Agent>();
   const [isOverrideOn, setIsOverrideOn] = useState(false);
   const selection = useSlotSelection({
@@ -43,6 +49,7 @@ export function ShowingRequestForm({ title, listing }: ShowingRequestFormProps):
       mlsNumber,
       start,
       durationMin: selection.durationMin,
+      buyerClientId: showingAgent ? undefined : buyer?.clientId,
       showingAgentId: showingAgent?.id,
       // Set per slot, so that a block added after the slots loaded is not overridden unseen.
       overrideBlock: overridesBlock || undefined,
@@ -61,21 +68,31 @@ export function ShowingRequestForm({ title, listing }: ShowingRequestFormProps):
       background="surface"
       header={<StackHeader title={title} />}
       footer={
-        <ActionBar notice={failureNotice}>
-          <SlotSubmitButton
-            selection={selection}
-            formatLabel={(time) => t(isListingAgent ? 'submit.book' : 'submit.request', { time })}
-            isLoading={request.isSending}
-            onSubmit={submitSlot}
-          />
-        </ActionBar>
+        <>
+          {!showingAgent && (
+            <View style={styles.buyer}>
+              <BuyerPicker isOptional value={buyer} onChange={setBuyer} />
+            </View>
+          )}
+          <ActionBar notice={failureNotice}>
+            <SlotSubmitButton
+              selection={selection}
+              formatLabel={(time) => t(isListingAgent ? 'submit.book' : 'submit.request', { time })}
+              isLoading={request.isSending}
+              onSubmit={submitSlot}
+            />
+          </ActionBar>
+        </>
       }
     >
       <ScrollContent onRefresh={selection.slotsQuery.refetch}>
         <Column gap="xs">
           <ListingRow
             listing={listing}
-            caption={joinDetails(t(`listing:approval.${approvalMode}`), formatZoneName(timeZone))}
+            caption={joinDetails(
+              t(isListingAgent ? 'listing:yourListing' : `listing:approval.${approvalMode}`),
+              formatZoneName(timeZone),
+            )}
           />
           {isListingAgent && (
             <FullBleed>
@@ -95,3 +112,8 @@ export function ShowingRequestForm({ title, listing }: ShowingRequestFormProps):
     </Screen>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  // The negative margin merges the row's bottom border with the top border of the action bar.
+  buyer: { marginBottom: -1, borderTopWidth: 1, borderTopColor: colors.divider },
+}));

@@ -10,13 +10,11 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import type { SlotSelection } from '@/hooks/useSlots';
-import type { DurationMin } from '@/lib/api/schema';
+import { DURATIONS_MIN } from '@/lib/api/limits';
 
 import { DaySelector } from './DaySelector';
 import { SLOT_COLUMN_COUNT } from './SlotGrid';
 import { SlotTimeline } from './SlotTimeline';
-
-const DURATIONS_MIN: DurationMin[] = [15, 30, 45, 60];
 
 interface SlotPickerProps {
   /** The result of `useSlotSelection`. */

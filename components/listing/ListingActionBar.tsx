@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddToTourButton } from '@/components/tour/AddToTourButton';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { ActionButton } from '@/components/ui/ActionButton';
 import type { Listing } from '@/lib/api/schema';
@@ -41,6 +42,7 @@ export function ListingActionBar({ listing }: ListingActionBarProps): ReactEleme
 
   return (
     <ActionBar>
+      <AddToTourButton listing={listing} />
       <ActionButton isWrite label={t('actions.request')} onPress={openRequestForm} />
     </ActionBar>
   );

@@ -9,7 +9,6 @@ import { StyleSheet } from 'react-native';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
-import { SPACING } from '@/constants/theme';
 import type { ListingSummary } from '@/lib/api/schema';
 import { formatDollars, formatNumber } from '@/lib/format/number';
 
@@ -35,7 +34,7 @@ export function ListingFacts({ listing, headlineVariant }: ListingFactsProps): R
         <ListingStatusChip listing={listing} />
       </Row>
       {hasFacts && (
-        <Row wrap gap="xs" style={styles.facts}>
+        <Row wrap gap="md">
           {beds !== undefined && (
             <Fact
               icon={BedDouble}
@@ -73,6 +72,5 @@ export function Fact({ icon, text, numberOfLines }: FactProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  facts: { columnGap: SPACING.md },
   fact: { flexShrink: 1 },
 });
