@@ -67,7 +67,7 @@ func printImportReport(output io.Writer, report geocode.ImportReport) {
 func auditImport(ctx context.Context, geocoder *geocode.Service, path string) error {
 	return geocoder.Database.RunTransaction(ctx, func(tx pgx.Tx) error {
 		return audit.RecordEntry(ctx, tx, identity.System, audit.Entry{
-			Action: audit.AddressesImport, EntityID: filepath.Base(path), At: geocoder.Clock(),
+			Action: audit.AddressesImport, EntityID: filepath.Base(path), At: time.Now(),
 		})
 	})
 }
