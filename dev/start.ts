@@ -8,17 +8,36 @@ const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const BINARY_DIRECTORY = path.join(ROOT_DIRECTORY, 'server', 'bin');
 /** The start of the last line that the dev server prints before it serves. */
 const READY_PREFIX = 'Keyhour dev server:';
+const USAGE =
+  'Usage: npm run dev -- [--browser] [--reset] [--photos DIRECTORY] [--clock INSTANT] [--port PORT]';
 
-const { values: options } = parseArgs({
-  options: {
-    browser: { type: 'boolean' },
-    reset: { type: 'boolean' },
-    photos: { type: 'string' },
-    clock: { type: 'string' },
-    /** Expo's port. The server's is part of HTTP_ADDRESS. */
-    port: { type: 'string' },
-  },
-});
+interface Options {
+  browser?: boolean;
+  reset?: boolean;
+  photos?: string;
+  clock?: string;
+  /** Expo's port. The server's is part of HTTP_ADDRESS. */
+  port?: string;
+}
+
+function parseOptions(): Options {
+  try {
+    return parseArgs({
+      options: {
+        browser: { type: 'boolean' },
+        reset: { type: 'boolean' },
+        photos: { type: 'string' },
+        clock: { type: 'string' },
+        port: { type: 'string' },
+      },
+    }).values;
+  } catch (error) {
+    process.stderr.write(`${(error as Error).message}\n${USAGE}\n`);
+    process.exit(2);
+  }
+}
+
+const options = parseOptions();
 // Only a phone needs the server to be reachable from the network.
 const httpAddress = process.env.HTTP_ADDRESS || (options.browser ? 'localhost:8080' : ':8080');
 
