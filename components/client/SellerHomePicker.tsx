@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListingRow } from '@/components/listing/ListingRow';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/FieldError';
 import { Column } from '@/components/ui/Flex';
 import { ListItem } from '@/components/ui/ListItem';
 import { ModalSheet } from '@/components/ui/ModalSheet';
@@ -49,11 +50,7 @@ export function SellerHomePicker({ value, onChange, error }: SellerHomePickerPro
           onPress={sheet.open}
         />
       )}
-      {error !== undefined && (
-        <AppText role="alert" variant="detail" color="error">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
       <ModalSheet {...sheet.props} title={t('home.choose')}>
         <HomeSearch onChange={selectListing} />
       </ModalSheet>

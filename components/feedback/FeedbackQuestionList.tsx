@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
-import { MAX_COMMENT_LENGTH, QUESTIONS } from '@/lib/feedback/questions';
+import { formatScale, MAX_COMMENT_LENGTH, QUESTIONS } from '@/lib/feedback/questions';
 import { formatNumber } from '@/lib/format/number';
 
 /** A read-only card of the questions that a showing agent answers. */
@@ -13,10 +13,7 @@ export function FeedbackQuestionList(): ReactElement {
   const rows = [
     ...QUESTIONS.map((question) => ({
       title: t(`questions.${question}.title`),
-      detail: t('scale', {
-        low: t(`questions.${question}.low`),
-        high: t(`questions.${question}.high`),
-      }),
+      detail: formatScale(question),
     })),
     {
       title: t('comments.label'),

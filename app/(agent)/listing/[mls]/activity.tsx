@@ -1,0 +1,60 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActivityPlaceholder } from '@/components/activity/ActivityPlaceholder';
+import { ActivityReport } from '@/components/activity/ActivityReport';
+import { ListingRow } from '@/components/listing/ListingRow';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useListingActivityQuery } from '@/hooks/useListingActivity';
+import { joinDetails } from '@/lib/format/text';
+import { formatDaysListed } from '@/lib/portal/labels';
+
+export default function ListingActivityScreen(): ReactElement {
+  const { t } = useTranslation('portal');
+  const { mls } = useLocalSearchParams<{ mls: string }>();
+  const activityQuery = useListingActivityQuery(mls);
+  const feedbackFooter = (
+    <>
+      <ActionButton
+        isCompact
+        variant="outlined"
+        label={t('activity.shareFeedback')}
+        onPress={() => router.navigate(`/listing/${mls}/feedback`)}
+      />
+      <AppText variant="caption" color="textTertiary" align="center">
+        {t('activity.includesHidden')}
+      </AppText>
+    </>
+  );
+
+  return (
+    <Screen header={<StackHeader title={t('activity.title')} />}>
+      <QueryView
+        query={activityQuery}
+        notFoundTitle={t('activity.notFound')}
+        loading={<ActivityPlaceholder />}
+      >
+        {(activity) => (
+          <ScrollContent gap="md" onRefresh={activityQuery.refetch}>
+            <ListingRow
+              listing={activity.listing}
+              caption={joinDetails(activity.listing.city, formatDaysListed(activity))}
+            />
+            <ActivityReport activity={activity} feedbackFooter={feedbackFooter} />
+            <ActionButton
+              variant="outlined"
+              label={t('activity.openShowings')}
+              onPress={() => router.navigate(`/listing/${mls}/showings`)}
+            />
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RouteMap } from '@/components/tour/RouteMap';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { AppText } from '@/components/ui/AppText';
+import { IconAvatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Touchable } from '@/components/ui/Touchable';
+import type { BuyerTour } from '@/lib/api/schema';
+import { joinDetails } from '@/lib/format/text';
+import { formatTourDate, formatTourSummary } from '@/lib/portal/labels';
+
+import { BuyerStopList } from './BuyerStopList';
+
+interface BuyerTourCardProps {
+  tour: BuyerTour;
+  /** Also shows the map and the stops. */
+  isExpanded?: boolean;
+}
+
+export function BuyerTourCard({ tour, isExpanded = false }: BuyerTourCardProps): ReactElement {
+  const { t } = useTranslation('portal');
+  const date = formatTourDate(tour);
+  const summary = formatTourSummary(tour);
+
+  return (
+    <Card isFlush>
+      <Touchable
+        aria-label={joinDetails(t('tour.title'), date, summary)}
+        onPress={() => router.navigate(`/portal/tour/${tour.id}`)}
+      >
+        <Row gap="md" style={styles.padded}>
+          <IconAvatar icon={Route} />
+          <Column fill>
+            <AppText variant="bodyStrong">{date}</AppText>
+            <AppText variant="detail" color="textTertiary">
+              {summary}
+            </AppText>
+          </Column>
+          <AppIcon icon={ChevronRight} size={18} color="textTertiary" />
+        </Row>
+        {isExpanded && <RouteMap stops={tour.stops} style={styles.map} />}
+      </Touchable>
+      {isExpanded && (
+        <View style={styles.padded}>
+          <BuyerStopList stops={tour.stops} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: { padding: 14 },
+  map: { height: 170, pointerEvents: 'none' },
+});

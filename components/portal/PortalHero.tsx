@@ -1,0 +1,55 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Column } from '@/components/ui/Flex';
+import { Photo } from '@/components/ui/Photo';
+import { useScreenInsets } from '@/components/ui/ScreenInsets';
+import { BRAND_GRADIENT, MIN_TOUCH_TARGET, SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { joinDetails } from '@/lib/format/text';
+import { formatDaysListed } from '@/lib/portal/labels';
+import { isSellerView, type PortalView } from '@/lib/portal/views';
+
+/** Below the status bar. Large text can make the hero taller. */
+export const HERO_HEIGHT = 180;
+
+interface PortalHeroProps {
+  view: PortalView;
+}
+
+/** The seller's home, or the brand gradient for a buyer and for a home without a photo. */
+export function PortalHero({ view }: PortalHeroProps): ReactElement {
+  const { t } = useTranslation('portal');
+  const insets = useScreenInsets();
+  const activity = isSellerView(view) ? view.activity : undefined;
+  const photo = activity?.listing.photo;
+  const titles = (
+    <Column justify="flex-end" style={[styles.titles, { marginTop: insets.top }]}>
+      <AppText variant="detail" weight="medium" color="onFill">
+        {activity
+          ? joinDetails(t('seller.caption'), formatDaysListed(activity))
+          : t('buyer.caption', { name: view.agent.name })}
+      </AppText>
+      <AppText role="heading" variant="title" color="onFill" maxFontSizeMultiplier={1.5}>
+        {activity?.listing.address ?? t('buyer.title')}
+      </AppText>
+    </Column>
+  );
+
+  if (!photo) return <LinearGradient {...BRAND_GRADIENT}>{titles}</LinearGradient>;
+  return (
+    <Photo uri={photo} shade="both">
+      {titles}
+    </Photo>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: {
+    minHeight: HERO_HEIGHT,
+    padding: SCREEN_MARGIN,
+    paddingTop: MIN_TOUCH_TARGET + SPACING.lg,
+  },
+});
