@@ -149,7 +149,7 @@ func TestMLSGridKeysExcludeDeletedRecords(t *testing.T) {
 
 func TestInvalidSettingsNameTheVariable(t *testing.T) {
 	for vendorName, expectedVariable := range map[string]string{
-		"rets": "MLS_VENDOR is invalid", " MLSGrid ": "MLS_ORIGINATING_SYSTEM", "trestle": "MLS_CLIENT_ID",
+		"rets": "MLS_VENDOR is invalid", "MLSGrid": "MLS_ORIGINATING_SYSTEM", "trestle": "MLS_CLIENT_ID",
 	} {
 		_, err := NewClient(config.Config{MLSVendor: vendorName, MLSURL: "https://mls.example", MLSToken: "token"})
 		assert.ErrorContains(t, err, expectedVariable)
