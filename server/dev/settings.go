@@ -24,21 +24,29 @@ func loadSettings(environment map[string]string) (config.Config, error) {
 		return settings, fmt.Errorf("HTTP_ADDRESS is invalid: %w", err)
 	}
 	if host == "" || net.ParseIP(host).IsUnspecified() {
-		host = findLANHost()
+		addresses, err := net.InterfaceAddrs()
+		if err != nil {
+			return settings, fmt.Errorf("list network addresses: %w", err)
+		}
+		host = selectLANHost(addresses)
 	}
 	settings.PublicURL = strings.TrimRight(cmp.Or(environment["PUBLIC_URL"], "http://"+net.JoinHostPort(host, port)), "/")
 	return settings, nil
 }
 
-// findLANHost returns the address at which a phone reaches this machine, or localhost if there is none.
-func findLANHost() string {
-	addresses, _ := net.InterfaceAddrs()
+// selectLANHost returns the IPv4 address at which a phone reaches this machine, preferring a private one.
+func selectLANHost(addresses []net.Addr) string {
+	host := "localhost"
 	for _, address := range addresses {
-		if network, ok := address.(*net.IPNet); ok && network.IP.To4() != nil && network.IP.IsPrivate() {
-			return network.IP.String()
+		network, ok := address.(*net.IPNet)
+		if !ok || network.IP.To4() == nil || !network.IP.IsGlobalUnicast() {
+			continue
+		}
+		if host = network.IP.String(); network.IP.IsPrivate() {
+			break
 		}
 	}
-	return "localhost"
+	return host
 }
 
 func checkAddressIsFree(ctx context.Context, address string) error {
