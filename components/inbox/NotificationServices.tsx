@@ -1,0 +1,8 @@
+import { useLocalNotifications, usePushRegistration } from '@/hooks/useLocalNotifications';
+
+/** Runs the push channel of a signed-in agent. An operator acting for one does not mount it. */
+export function NotificationServices(): null {
+  useLocalNotifications();
+  usePushRegistration();
+  return null;
+}

@@ -1,0 +1,54 @@
+import { focusManager } from '@tanstack/react-query';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useAdapters } from '@/lib/adapters/context';
+import { apiClient } from '@/lib/api/client';
+import type { LiveEvent } from '@/lib/api/schema';
+import { getNoticeHref } from '@/lib/inbox/routes';
+import { getInstallationId } from '@/lib/installation';
+import { addLiveEventListener } from '@/lib/realtime/events';
+import { useIsOffline } from '@/lib/stores/connectivity';
+
+import { useApiMutation } from './useApiMutation';
+import { useNotificationPermission } from './useNotificationPermission';
+
+/** Shows each `push` event as a local notification, and opens its screen on a tap. */
+export function useLocalNotifications(): void {
+  const { notifications } = useAdapters();
+  const permission = useNotificationPermission();
+  const pathname = usePathname();
+
+  const showNotification = useEffectEvent(({ id, kind, title = '', body = '' }: LiveEvent) => {
+    const href = id ? getNoticeHref(id, kind) : '/inbox';
+    const isThreadOnScreen = kind === 'message' && href === pathname && focusManager.isFocused();
+    if (permission !== 'granted' || isThreadOnScreen) return;
+    void notifications.show({ title, body, href });
+  });
+
+  useEffect(
+    () =>
+      addLiveEventListener((event) => {
+        if (event.topic === 'push') showNotification(event);
+      }),
+    [],
+  );
+
+  useEffect(() => notifications.addTapListener((href) => router.navigate(href)), [notifications]);
+}
+
+/** Registers this installation with the push gateway, once it can show notifications. */
+export function usePushRegistration(): void {
+  const permission = useNotificationPermission();
+  const isOffline = useIsOffline();
+  const { mutate, isSuccess } = useApiMutation({
+    mutationFn: async () =>
+      apiClient.put('/me/push-token', { body: { token: await getInstallationId() } }),
+    reporting: 'silent',
+  });
+  const registerInstallation = useEffectEvent(() => mutate());
+
+  useEffect(() => {
+    if (permission === 'granted' && !isOffline && !isSuccess) registerInstallation();
+  }, [permission, isOffline, isSuccess]);
+}
