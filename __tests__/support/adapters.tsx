@@ -17,6 +17,7 @@ function createDevice() {
     notificationPermission: 'undetermined' as PermissionState,
     /** What the user answers when asked for the notification permission. */
     notificationPromptAnswer: 'granted' as PermissionState,
+    areSettingsOpen: false,
     shownNotifications: [] as LocalNotification[],
     notificationTapListeners: new Set<(href: string) => void>(),
   };
@@ -66,6 +67,9 @@ export function createTestAdapters(apiUrl: string): Adapters {
       requestPermission: async () => {
         device.notificationPermission = device.notificationPromptAnswer;
         return device.notificationPermission;
+      },
+      openSettings: async () => {
+        device.areSettingsOpen = true;
       },
       show: async (notification) => void device.shownNotifications.push(notification),
       addTapListener: (listener) => {

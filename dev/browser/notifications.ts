@@ -9,6 +9,7 @@ function toPermissionState(permission: NotificationPermission): PermissionState 
 export const browserNotifications: LocalNotifications = {
   getPermission: async () => toPermissionState(Notification.permission),
   requestPermission: async () => toPermissionState(await Notification.requestPermission()),
+  openSettings: async () => alert("Allow notifications in the browser's site settings."),
   show: async ({ title, body, href }) => {
     const notification = new Notification(title, { body });
     notification.addEventListener('click', () =>

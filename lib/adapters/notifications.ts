@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { i18n } from '@/lib/i18n';
 
@@ -58,6 +58,7 @@ function addTapListener(listener: (href: string) => void): () => void {
 export const nativeNotifications: LocalNotifications = {
   getPermission,
   requestPermission,
+  openSettings: () => Linking.openSettings(),
   show,
   addTapListener,
 };

@@ -59,6 +59,8 @@ export interface LocalNotification {
 export interface LocalNotifications {
   getPermission: () => Promise<PermissionState>;
   requestPermission: () => Promise<PermissionState>;
+  /** Opens the system settings in which a denied permission can be granted. */
+  openSettings: () => Promise<void>;
   show: (notification: LocalNotification) => Promise<void>;
   /** Also reports the tap that launched the app. Returns a function that removes `listener`. */
   addTapListener: (listener: (href: string) => void) => () => void;
