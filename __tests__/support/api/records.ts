@@ -22,6 +22,11 @@ export function findRecord<Item>(records: Item[], isMatch: (record: Item) => boo
   return record;
 }
 
+/** Removes the matching record, or answers the request with 404. */
+export function removeRecord<Item>(records: Item[], isMatch: (record: Item) => boolean) {
+  records.splice(records.indexOf(findRecord(records, isMatch)), 1);
+}
+
 export function getPage<Item>(records: Item[], query: { cursor?: string; limit?: string }) {
   const startIndex = Number(query.cursor ?? 0);
   const endIndex = startIndex + Number(query.limit ?? DEFAULT_PAGE_SIZE);

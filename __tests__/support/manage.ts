@@ -1,0 +1,44 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import type { ListingSettings } from '@/lib/api/schema';
+
+import { getRequests } from './api/router';
+import { listings } from './api/routes/listings';
+import { buildListingSettings, listingSettings } from './api/routes/listingSettings';
+import { buildListing } from './builders';
+import { renderApp } from './renderApp';
+
+export const MANAGE_URL = '/listing/73210458/manage';
+
+/** Opens Manage listing for 64 Standish St. */
+export async function renderManage(
+  overrides: Partial<ListingSettings> = {},
+  options: Parameters<typeof renderApp>[0] = {},
+) {
+  const unbookableReason = overrides.paused ? 'paused' : undefined;
+  listings.push(buildListing({ isListingAgent: true, unbookableReason }));
+  listingSettings.push(buildListingSettings(overrides));
+  await renderApp({ url: MANAGE_URL, ...options });
+}
+
+export async function selectOption(name: string) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function toggleSwitch(name: string) {
+  await userEvent.press(await screen.findByRole('switch', { name }));
+}
+
+/** Returns the body of the first request that changes the settings. */
+export function waitForSettingsChange() {
+  return waitFor(() => {
+    const [request] = getRequests('patch', '/listings/{mls}/settings');
+    expect(request).toBeDefined();
+    return request?.body;
+  });
+}
+
+/** The `details` of an `invalid_input` response that names one field. */
+export function buildFieldError(field: string, message: string) {
+  return { message, fields: { [field]: message } };
+}
