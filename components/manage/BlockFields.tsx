@@ -13,8 +13,8 @@ import { TimePickerSheet } from '@/components/ui/TimePicker';
 import { useSheet } from '@/hooks/useSheet';
 import type { FieldErrors } from '@/lib/api/schema';
 import { formatDayAndTime } from '@/lib/format/time';
-import { formatZoneName, getToday } from '@/lib/format/zone';
-import { type BlockDraft, toBlockInput } from '@/lib/manage/blockDraft';
+import { formatZoneName, getToday, getZoneLabel } from '@/lib/format/zone';
+import { type BlockDraft, moveBlockStart, toBlockInput } from '@/lib/manage/blockDraft';
 import { formatBlockDays } from '@/lib/manage/blockText';
 
 import { RowError } from './RowError';
@@ -32,6 +32,8 @@ export function BlockFields({ draft, timeZone, errors, onChange }: BlockFieldsPr
   const { t } = useTranslation('manage');
   const { isAllDay, repeatsWeekly } = draft;
   const { start, end } = toBlockInput(draft, timeZone);
+  const zoneNote =
+    getZoneLabel(start, timeZone) && t('blocks.zone', { zone: formatZoneName(timeZone) });
 
   return (
     <>
@@ -46,7 +48,7 @@ export function BlockFields({ draft, timeZone, errors, onChange }: BlockFieldsPr
         </AppText>
       </Column>
       <FullBleed>
-        <ListSection footnote={t('blocks.zone', { zone: formatZoneName(timeZone) })}>
+        <ListSection footnote={zoneNote}>
           <SwitchRow
             label={t('blocks.allDay')}
             description={isAllDay ? formatBlockDays({ start, end }, timeZone) : undefined}
@@ -58,7 +60,7 @@ export function BlockFields({ draft, timeZone, errors, onChange }: BlockFieldsPr
               label={t('blocks.start')}
               value={formatDayAndTime(start, timeZone)}
               minuteOfDay={draft.startMinute}
-              onChange={(startMinute) => onChange({ startMinute })}
+              onChange={(startMinute) => onChange(moveBlockStart(draft, startMinute))}
             />
           )}
           <RowError message={errors.start} />

@@ -3,7 +3,9 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/ui/AppText';
 import { ChoiceGrid } from '@/components/ui/ChoiceTile';
+import { Column } from '@/components/ui/Flex';
 import { FullBleed } from '@/components/ui/FullBleed';
 import { ListSection } from '@/components/ui/ListSection';
 import { PhoneField } from '@/components/ui/MaskedField';
@@ -33,12 +35,15 @@ export function ContactFields({
   const { t } = useTranslation('manage');
   return (
     <>
-      <ChoiceGrid
-        label={t('contacts.kind')}
-        options={CONTACT_KINDS.map((value) => ({ value, label: t(`contacts.${value}`) }))}
-        value={values.kind}
-        onChange={(kind) => onChange({ kind })}
-      />
+      <Column gap="sm">
+        <AppText variant="label">{t('contacts.kind')}</AppText>
+        <ChoiceGrid
+          label={t('contacts.kind')}
+          options={CONTACT_KINDS.map((value) => ({ value, label: t(`contacts.${value}`) }))}
+          value={values.kind}
+          onChange={(kind) => onChange({ kind })}
+        />
+      </Column>
       <TextField
         label={t('contacts.name')}
         autoComplete="off"

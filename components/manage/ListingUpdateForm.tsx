@@ -26,11 +26,6 @@ export function ListingUpdateForm({ settings }: SettingsProps): ReactElement {
       hasChanges={text.trim() !== ''}
       isSaved={mutation.isSuccess && !hasNoRecipients}
     >
-      {hasNoRecipients ? (
-        <Notice tone="warning" icon={TriangleAlert} message={t('update.noRecipients')} />
-      ) : (
-        <Notice tone="brand" icon={Megaphone} message={t('update.audience')} />
-      )}
       <TextField
         multiline
         autoComplete="off"
@@ -41,6 +36,11 @@ export function ListingUpdateForm({ settings }: SettingsProps): ReactElement {
         onChangeText={setText}
         error={mutation.fieldErrors.text}
       />
+      {hasNoRecipients ? (
+        <Notice tone="warning" icon={TriangleAlert} message={t('update.noRecipients')} />
+      ) : (
+        <Notice tone="brand" icon={Megaphone} message={t('update.audience')} />
+      )}
     </FormBody>
   );
 }

@@ -8,6 +8,7 @@ import { ChoiceGrid } from '@/components/ui/ChoiceTile';
 import { Column, Row } from '@/components/ui/Flex';
 import type { Showing } from '@/lib/api/schema';
 import { formatDayAndTimeRange } from '@/lib/format/time';
+import { createThemedStyles } from '@/lib/theme';
 
 interface OverlapCardProps {
   showing: Showing;
@@ -18,6 +19,7 @@ interface OverlapCardProps {
 /** A showing inside a new block, with the choice to keep or cancel it. */
 export function OverlapCard({ showing, shouldCancel, onChange }: OverlapCardProps): ReactElement {
   const { t } = useTranslation('manage');
+  const styles = useStyles();
   const { name } = showing.showingAgent;
   const time = formatDayAndTimeRange(showing, showing.listing.timeZone);
   const options = [
@@ -26,9 +28,11 @@ export function OverlapCard({ showing, shouldCancel, onChange }: OverlapCardProp
   ];
 
   return (
-    <Card variant="sunken" gap="md">
+    <Card variant="sunken" gap="md" style={shouldCancel && styles.cancelledCard}>
       <Column accessible gap="xs">
-        <AppText variant="bodyStrong">{time}</AppText>
+        <AppText variant="bodyStrong" style={shouldCancel && styles.cancelledTime}>
+          {time}
+        </AppText>
         <Row wrap>
           <ShowingStatusChip status={showing.status} />
           <AppText variant="detail" color="textSecondary">
@@ -45,3 +49,8 @@ export function OverlapCard({ showing, shouldCancel, onChange }: OverlapCardProp
     </Card>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  cancelledCard: { backgroundColor: colors.errorTint },
+  cancelledTime: { color: colors.error, textDecorationLine: 'line-through' },
+}));

@@ -38,7 +38,6 @@ export function TextSettingForm({ settings, name }: TextSettingFormProps): React
       hasChanges={text !== savedText}
       isSaved={mutation.isSuccess}
     >
-      <Notice tone="brand" icon={AUDIENCE_ICONS[name]} message={t(`${name}.audience`)} />
       <TextField
         {...FIELD_PROPS[name]}
         multiline
@@ -49,6 +48,7 @@ export function TextSettingForm({ settings, name }: TextSettingFormProps): React
         onChangeText={setEditedText}
         error={mutation.fieldErrors[name]}
       />
+      <Notice tone="brand" icon={AUDIENCE_ICONS[name]} message={t(`${name}.audience`)} />
     </FormBody>
   );
 }

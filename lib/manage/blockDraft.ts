@@ -2,6 +2,10 @@ import type { BlockedTimeInput } from '@/lib/api/schema';
 import { addDays } from '@/lib/format/date';
 import { getToday, toInstant } from '@/lib/format/zone';
 
+const MINUTES_PER_DAY = 24 * 60;
+const DEFAULT_START_MINUTE = 12 * 60;
+const DEFAULT_DURATION_MIN = 120;
+
 /** A block as the form holds it: calendar dates and minutes after midnight in the listing's zone. */
 export interface BlockDraft {
   firstDate: string;
@@ -20,12 +24,21 @@ export function createBlockDraft(timeZone: string): BlockDraft {
     firstDate: tomorrow,
     // A complete range makes the first tap on the calendar start a new one.
     lastDate: tomorrow,
-    startMinute: 12 * 60,
-    endMinute: 14 * 60,
+    startMinute: DEFAULT_START_MINUTE,
+    endMinute: DEFAULT_START_MINUTE + DEFAULT_DURATION_MIN,
     isAllDay: false,
     repeatsWeekly: false,
     reason: '',
   };
+}
+
+/** Moves the end of a one-day block too, if `startMinute` would reach it. */
+export function moveBlockStart(draft: BlockDraft, startMinute: number): BlockDraft {
+  const { firstDate, lastDate = firstDate, endMinute } = draft;
+  const reachesEnd = firstDate === lastDate && endMinute !== 0 && startMinute >= endMinute;
+  if (!reachesEnd) return { ...draft, startMinute };
+  const movedEnd = startMinute + DEFAULT_DURATION_MIN;
+  return { ...draft, startMinute, endMinute: movedEnd < MINUTES_PER_DAY ? movedEnd : 0 };
 }
 
 export function toBlockInput(draft: BlockDraft, timeZone: string): BlockedTimeInput {

@@ -29,6 +29,8 @@ export default function ManageListingScreen(): ReactElement {
         <ScrollContent
           padding="vertical"
           gap="xl"
+          // Pausing adds a notice at the top, which would move the switch away from the finger.
+          maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
           onRefresh={() => queryClient.invalidateQueries({ queryKey: ['listings'] })}
         >
           <Column gap="lg" style={styles.cards}>

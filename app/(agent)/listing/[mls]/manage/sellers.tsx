@@ -8,7 +8,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 export default function SellerListScreen(): ReactElement {
   const { t } = useTranslation('manage');
   return (
-    <ManageScreen title={t('sellers.title')}>
+    <ManageScreen title={t('sellers.label')}>
       {(settings) => (
         <ScrollContent padding="vertical">
           <SellerSection mlsNumber={settings.mlsNumber} />
