@@ -5,11 +5,12 @@ import { useSessionStore } from '@/lib/stores/session';
 
 import { useAccessNotesStorage } from './useAccessNotes';
 import { useShowingsQuery } from './useShowings';
+import { useShowingTimeRefetch } from './useShowingTimeRefetch';
 
 /** A longer list can exceed `MAX_CACHE_LENGTH`, and would then not be saved at all. */
 const MAX_PREFETCHED_SHOWING_COUNT = 300;
 
-/** Downloads what an agent needs without a signal: upcoming showings and their access notes. */
+/** Keeps a current copy of an agent's upcoming showings and their access notes on the phone. */
 export function useOfflineShowings(): void {
   const isAgent = useSessionStore(GROUP_RULES.agent);
   const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = useShowingsQuery(
@@ -25,4 +26,5 @@ export function useOfflineShowings(): void {
   }, [canFetchNextPage, showingCount, fetchNextPage]);
 
   useAccessNotesStorage(showings);
+  useShowingTimeRefetch(data?.items);
 }

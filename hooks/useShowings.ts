@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { apiClient } from '@/lib/api/client';
+import { MAX_PAGE_SIZE } from '@/lib/api/limits';
 import type {
   Showing,
   ShowingInput,
@@ -14,12 +15,11 @@ import type {
   ShowingRole,
   ShowingView,
 } from '@/lib/api/schema';
+import { replacePagedItem } from '@/lib/query/pages';
 import { PERSISTED } from '@/lib/query/persistence';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
-
-const MAX_PAGE_SIZE = 100;
 
 export interface ShowingFilters {
   view?: ShowingView;
@@ -109,14 +109,7 @@ function cacheShowing(queryClient: QueryClient, showing: Showing): void {
   queryClient.setQueryData(showingKeys.detail(showing.id), showing);
   queryClient.setQueriesData<InfiniteData<ShowingPage>>(
     { queryKey: showingKeys.lists, type: 'active' },
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({
-          ...page,
-          items: page.items.map((item) => (item.id === showing.id ? showing : item)),
-        })),
-      },
+    (list) => replacePagedItem(list, showing),
   );
 }
 

@@ -12,10 +12,17 @@ import { Screen } from '@/components/ui/Screen';
 import { RADII, SPACING } from '@/constants/theme';
 import { useConfirmationLinkQuery } from '@/hooks/useConfirmationLink';
 import { isNotFound } from '@/lib/api/errors';
+import { getAccountScope, useSessionStore } from '@/lib/stores/session';
 
 /** An owner's or occupant's link. The token is its only credential. */
 export default function OccupantConfirmScreen(): ReactElement {
   const { token } = useLocalSearchParams<{ token: string }>();
+  // No guard remounts a public route, and a mounted query stays bound to the previous scope's cache.
+  const scope = useSessionStore(getAccountScope);
+  return <ConfirmationLinkView key={`${scope}.${token}`} token={token} />;
+}
+
+function ConfirmationLinkView({ token }: { token: string }): ReactElement {
   const query = useConfirmationLinkQuery(token);
   return (
     <Screen background="surface" header={<ConfirmationHeader />}>
@@ -31,7 +38,7 @@ export default function OccupantConfirmScreen(): ReactElement {
               onRefresh={query.refetch}
             >
               {state === 'pending' ? (
-                showing && <ConfirmationQuestion key={token} token={token} showing={showing} />
+                showing && <ConfirmationQuestion token={token} showing={showing} />
               ) : (
                 <ConfirmationOutcome state={state} decision={decision} showing={showing} />
               )}

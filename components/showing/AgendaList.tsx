@@ -10,6 +10,7 @@ import { formatShowingDay } from '@/lib/showing/text';
 
 import { EmptyAgenda } from './EmptyAgenda';
 import { FeedbackDueCard } from './FeedbackDueCard';
+import { MovedRowGuard } from './MovedRowGuard';
 import { NeedsAnswerCard } from './NeedsAnswerCard';
 import { ShowingCard } from './ShowingCard';
 import { useShowingSheets } from './useShowingSheets';
@@ -39,10 +40,15 @@ export function AgendaList({ role }: AgendaListProps): ReactElement {
   // A section that arrived late would move an Approve button under the user's finger.
   const isReady = upcomingQuery.data && !queries.some((query) => query.isLoading);
 
-  function renderRow({ section, showing, hiddenCount }: AgendaRow): ReactElement {
+  function renderRow({ section, showing, hiddenCount }: AgendaRow, index: number): ReactElement {
     if (section === 'upcoming') return <ShowingCard showing={showing} />;
-    if (section === 'needsAnswer')
-      return <NeedsAnswerCard showing={showing} onOpenSheet={openSheet} />;
+    if (section === 'needsAnswer') {
+      return (
+        <MovedRowGuard index={index}>
+          <NeedsAnswerCard showing={showing} onOpenSheet={openSheet} />
+        </MovedRowGuard>
+      );
+    }
     return (
       <>
         <FeedbackDueCard showing={showing} />

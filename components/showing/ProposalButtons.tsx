@@ -28,6 +28,7 @@ export function ProposalButtons({ showing, proposal }: ProposalProps): ReactElem
           isCompact
           variant="outlined"
           label={t(canWithdraw ? 'proposal.withdraw' : 'proposal.decline')}
+          aria-label={t(canWithdraw ? 'proposal.withdraw' : 'proposal.declineLabel')}
           disabled={acceptMutation.isPending}
           isLoading={rejectMutation.isPending}
           onPress={() => rejectMutation.mutate({ expectedStart: proposal.start })}
@@ -37,6 +38,7 @@ export function ProposalButtons({ showing, proposal }: ProposalProps): ReactElem
         <ApprovalButton
           isCompact
           label={t('proposal.accept')}
+          aria-label={t('proposal.acceptLabel')}
           subject={{ ...proposal, listing: showing.listing }}
           mutation={acceptMutation}
         />

@@ -1,17 +1,20 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconAvatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { formatDayAndTimeRange } from '@/lib/format/time';
+import { SPACING } from '@/constants/theme';
+import { formatDay, formatTimeRange } from '@/lib/format/time';
 
 import { ProposalButtons, type ProposalProps } from './ProposalButtons';
 
 export function ProposalCard({ showing, proposal }: ProposalProps): ReactElement {
   const { t } = useTranslation('showing');
+  const { timeZone } = showing.listing;
   return (
     <Card gap="md">
       <Row accessible gap="md" align="flex-start">
@@ -22,9 +25,10 @@ export function ProposalCard({ showing, proposal }: ProposalProps): ReactElement
               ? t('proposal.ownTitle')
               : t('proposal.otherTitle', { name: proposal.proposerName })}
           </AppText>
-          <AppText variant="heading">
-            {formatDayAndTimeRange(proposal, showing.listing.timeZone)}
-          </AppText>
+          <Row wrap style={styles.time}>
+            <AppText variant="heading">{formatDay(proposal.start, timeZone)},</AppText>
+            <AppText variant="heading">{formatTimeRange(proposal, timeZone)}</AppText>
+          </Row>
           <AppText variant="detail" color="textTertiary">
             {t('proposal.hint')}
           </AppText>
@@ -34,3 +38,8 @@ export function ProposalCard({ showing, proposal }: ProposalProps): ReactElement
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Wraps after the day, never inside the time.
+  time: { columnGap: SPACING.xs, rowGap: 0 },
+});

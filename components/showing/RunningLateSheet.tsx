@@ -1,18 +1,27 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TourDelaySheet } from '@/components/tour/TourDelaySheet';
 import { ChoiceGrid } from '@/components/ui/ChoiceTile';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { useReportLateMutation } from '@/hooks/useShowingActions';
+import { DELAYS_MIN } from '@/lib/api/limits';
 import type { DelayMin } from '@/lib/api/schema';
 import { formatDuration } from '@/lib/format/time';
 
 import type { ShowingSheetProps } from './sheetProps';
 
-const DELAYS_MIN: DelayMin[] = [5, 10, 15, 30];
-
+/** A delay on a tour also affects the later stops, which the tour's own sheet previews. */
 export function RunningLateSheet({ showing, onClose }: ShowingSheetProps): ReactElement {
+  return showing.tourId ? (
+    <TourDelaySheet isOpen onClose={onClose} tourId={showing.tourId} showingId={showing.id} />
+  ) : (
+    <ShowingDelaySheet showing={showing} onClose={onClose} />
+  );
+}
+
+function ShowingDelaySheet({ showing, onClose }: ShowingSheetProps): ReactElement {
   const { t } = useTranslation('showing');
   const [delayMin, setDelayMin] = useState<DelayMin>(10);
   const mutation = useReportLateMutation(showing.id);

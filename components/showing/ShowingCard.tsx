@@ -18,8 +18,9 @@ import { getActiveDelay } from '@/lib/showing/state';
 
 import { ShowingStatusChip } from './ShowingStatusChip';
 
-/** Below this window width, divided by the font scale, the text needs the photo's space. */
+// Window widths divided by the font scale. Below them, the text needs the photo's space.
 const MIN_WIDTH_FOR_PHOTO = 280;
+const MIN_WIDTH_FOR_LARGE_PHOTO = 360;
 
 interface ShowingCardProps {
   showing: Showing;
@@ -29,6 +30,8 @@ interface ShowingCardProps {
 export const ShowingCard = memo(function ShowingCard({ showing }: ShowingCardProps): ReactElement {
   const { t } = useTranslation('showing');
   const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
+  const isNarrow = scaledWidth < MIN_WIDTH_FOR_LARGE_PHOTO;
   const { listing, start, status, isNoShow } = showing;
   const { clock, period, zoneLabel } = getTimeParts(start, listing.timeZone);
   const delayMin = getActiveDelay(showing);
@@ -51,14 +54,16 @@ export const ShowingCard = memo(function ShowingCard({ showing }: ShowingCardPro
       onPress={() => router.navigate(`/showing/${showing.id}`)}
       style={styles.card}
     >
-      <Row gap="md">
+      <Row gap={isNarrow ? 'sm' : 'md'}>
         <Column align="center" style={styles.time}>
           <AppText variant="heading">{clock}</AppText>
           <AppText variant="caption" color="textTertiary">
             {zoneLabel ? `${period} ${zoneLabel}` : period}
           </AppText>
         </Column>
-        {width / fontScale >= MIN_WIDTH_FOR_PHOTO && <Photo uri={listing.photo} size={64} />}
+        {scaledWidth >= MIN_WIDTH_FOR_PHOTO && (
+          <Photo uri={listing.photo} size={isNarrow ? 48 : 64} />
+        )}
         <Column fill gap="xs">
           <AppText variant="bodyStrong" numberOfLines={2}>
             {listing.address}

@@ -43,7 +43,7 @@ export function ShowingDetails({ showing, onOpenSheet }: ShowingActionProps): Re
 export function ShowingDetailsPlaceholder(): ReactElement {
   return (
     <LoadingPlaceholder>
-      <PlaceholderBlock height={232} radius={RADII.card} />
+      <PlaceholderBlock height={250} radius={RADII.card} />
       <Grid>
         <PlaceholderBlock height={62} />
         <PlaceholderBlock height={62} />

@@ -52,7 +52,8 @@ export function ShowingNotices({ showing }: ShowingNoticesProps): ReactElement {
           message={t('unreachable.message')}
           action={{
             label: t('unreachable.action'),
-            onPress: () => router.navigate(getListingHref(listing.mlsNumber, 'manage')),
+            onPress: () =>
+              router.navigate(`${getListingHref(listing.mlsNumber, 'manage')}/contacts`),
           }}
         />
       )}

@@ -8,16 +8,18 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionTile } from '@/components/ui/ActionTile';
 import { Grid } from '@/components/ui/Grid';
+import { useNow } from '@/hooks/useNow';
 import { openDirections } from '@/lib/directions';
 import { dialPhone } from '@/lib/links';
-import { getOtherAgent, isActionAllowed } from '@/lib/showing/state';
+import { getOtherAgent, isActionAllowed, isOnLaterDay } from '@/lib/showing/state';
 
 import type { ShowingActionProps } from './useShowingSheets';
 
 export function ShowingShortcuts({ showing, onOpenSheet }: ShowingActionProps): ReactElement {
   const { t } = useTranslation('showing');
+  const nowMs = useNow();
   const phone = getOtherAgent(showing)?.phone;
-  const canReportLate = isActionAllowed(showing, 'reportLate');
+  const canReportLate = isActionAllowed(showing, 'reportLate') && !isOnLaterDay(showing, nowMs);
   return (
     <Grid>
       <ActionTile

@@ -1,5 +1,7 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +12,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Photo } from '@/components/ui/Photo';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/theme';
+import { BRAND_GRADIENT, SPACING } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import type { Showing } from '@/lib/api/schema';
 import { formatDollars } from '@/lib/format/number';
@@ -20,6 +22,12 @@ import { getListingHref } from '@/lib/listing/routes';
 import { describeTiming, formatShowingDay } from '@/lib/showing/text';
 
 import { ShowingStatusChip } from './ShowingStatusChip';
+
+/** Grows with the caption, so that every line of a long address has contrast. */
+const CAPTION_GRADIENT = {
+  colors: ['rgba(18, 3, 46, 0)', 'rgba(18, 3, 46, 0.62)', 'rgba(18, 3, 46, 0.84)'],
+  locations: [0, 0.45, 1],
+} as const;
 
 interface ShowingSummaryCardProps {
   showing: Showing;
@@ -35,8 +43,8 @@ export function ShowingSummaryCard({ showing }: ShowingSummaryCardProps): ReactE
         aria-label={t('detail.viewListing', { address })}
         onPress={() => router.navigate(getListingHref(showing.mlsNumber))}
       >
-        <Photo uri={photo} shade="bottom" style={styles.photo}>
-          <Row style={styles.caption}>
+        <Photo uri={photo} fallback={<BrandBackdrop />} style={styles.photo}>
+          <LinearGradient {...CAPTION_GRADIENT} style={styles.caption}>
             <Column fill>
               <AppText variant="lead" color="onFill">
                 {address}
@@ -46,7 +54,7 @@ export function ShowingSummaryCard({ showing }: ShowingSummaryCardProps): ReactE
               </AppText>
             </Column>
             <AppIcon icon={ChevronRight} color="onFill" />
-          </Row>
+          </LinearGradient>
         </Photo>
       </Touchable>
       <Row accessible wrap justify="space-between" style={styles.schedule}>
@@ -64,9 +72,25 @@ export function ShowingSummaryCard({ showing }: ShowingSummaryCardProps): ReactE
   );
 }
 
+function BrandBackdrop(): ReactElement {
+  return (
+    <LinearGradient {...BRAND_GRADIENT} style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      <AppIcon icon={House} size={32} color="onFill" />
+    </LinearGradient>
+  );
+}
+
 const styles = StyleSheet.create({
-  photo: { minHeight: 160, justifyContent: 'flex-end', paddingTop: 2 * SPACING.huge },
-  caption: { paddingHorizontal: 14, paddingBottom: SPACING.md },
+  photo: { minHeight: 176, justifyContent: 'flex-end', paddingTop: 72 },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingTop: SPACING.huge,
+    paddingHorizontal: 14,
+    paddingBottom: SPACING.md,
+  },
+  backdrop: { padding: 14 },
   schedule: { padding: 14 },
   time: { flexShrink: 1 },
 });

@@ -27,6 +27,8 @@ interface PhotoProps {
   contentFit?: 'cover' | 'contain';
   /** Darkens an edge, behind white text or the status bar. */
   shade?: keyof typeof SHADE_COLORS;
+  /** Replaces the house icon of a missing photo. */
+  fallback?: ReactNode;
   /** Rendered over the photo. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -39,6 +41,7 @@ export function Photo({
   size,
   contentFit = 'cover',
   shade,
+  fallback,
   children,
   style,
 }: PhotoProps): ReactElement {
@@ -72,7 +75,7 @@ export function Photo({
           aria-hidden={label === undefined}
           style={[StyleSheet.absoluteFill, styles.fallback]}
         >
-          <AppIcon icon={House} size={size ? size * 0.42 : 48} color="brand" />
+          {fallback ?? <AppIcon icon={House} size={size ? size * 0.42 : 48} color="brand" />}
         </View>
       )}
       {shade && (

@@ -28,16 +28,20 @@ export function buildAgenda(
   sections: AgendaSections,
   { role, isFeedbackExpanded }: AgendaOptions,
 ): AgendaRow[] {
-  const needsAnswer = filterByRole(sections.needsAnswer, role).filter(isAwaitingOwnAnswer);
-  const needsAnswerIds = new Set(needsAnswer.map(({ id }) => id));
+  // `needsAnswer` has requests only. Proposed times are found among the upcoming showings.
+  const unansweredById = new Map(
+    filterByRole([...sections.upcoming, ...sections.needsAnswer], role)
+      .filter(isAwaitingOwnAnswer)
+      .map((showing) => [showing.id, showing]),
+  );
   const feedbackDue = filterByRole(sections.feedbackDue, role).filter((showing) =>
     isActionAllowed(showing, 'giveFeedback'),
   );
   const upcoming = filterByRole(sections.upcoming, role).filter(
-    ({ id }) => !needsAnswerIds.has(id),
+    ({ id }) => !unansweredById.has(id),
   );
   return [
-    ...buildRows('needsAnswer', needsAnswer),
+    ...buildRows('needsAnswer', [...unansweredById.values()]),
     ...buildRows(
       'feedbackDue',
       feedbackDue,

@@ -1,4 +1,5 @@
 import type { Agent, Showing, ShowingAction } from '@/lib/api/schema';
+import { toLocalTime } from '@/lib/format/zone';
 
 export function isActionAllowed(showing: Showing, action: ShowingAction): boolean {
   return showing.allowedActions.includes(action);
@@ -10,6 +11,10 @@ export function isAwaitingOwnAnswer(showing: Showing): boolean {
 
 export function isShowingActive({ status }: Showing): boolean {
   return status === 'requested' || status === 'confirmed';
+}
+
+export function isOnLaterDay({ start, listing: { timeZone } }: Showing, nowMs: number): boolean {
+  return toLocalTime(start, timeZone).date > toLocalTime(nowMs, timeZone).date;
 }
 
 /** The reported delay in minutes, while the agent is still expected. */
