@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import type { ShowingInput, SlotReason } from '@/lib/api/schema';
-import { showToast } from '@/lib/toast';
+import { hideToast, showToast } from '@/lib/toast';
 
 import { useBookingNotificationPrompt } from './useNotificationPermission';
 import { useRequestShowingMutation } from './useShowings';
@@ -31,6 +31,8 @@ export function useShowingRequest(): ShowingRequest {
   });
 
   function send(input: ShowingInput): void {
+    // The toast of an earlier refusal would stay on top of the new showing.
+    hideToast();
     mutate(input, {
       onSuccess: ({ id }) => router.replace(`/showing/${id}`),
       onError: (failure) => {

@@ -9,3 +9,7 @@ export function showToast(type: ToastType, message: string): void {
   Toast.show({ type, text1: message, visibilityTime: VISIBILITY_MS[type] });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { failRoute, getRequests, hangRoute, overrideRoute } from '@/__tests__/support/api/router';
 import { agents } from '@/__tests__/support/api/routes/agents';
@@ -138,16 +138,29 @@ describe('submitting', () => {
     expect(await findOption('12:00 PM')).not.toBeChecked();
   });
 
-  test('retries a timed-out request with the same key, although its slot is now taken', async () => {
+  test('can be retried after a timeout', async () => {
     const resumeRoute = hangRoute('post', '/showings');
     await renderForm();
     await selectOption('10:00 AM');
-    openSlots.length = 0;
     const restoreTimeout = shortenRequestTimeout();
     await pressButton(SUBMIT_LABEL);
+    await screen.findByText(/taking too long/);
     restoreTimeout();
-    await screen.findByText('No open times on this day');
     resumeRoute();
+
+    await pressButton('Try again');
+
+    expect(await waitForRequestBody()).toMatchObject({ start: TOMORROW_10_AM });
+  });
+
+  test('retries with the same key when a failed request has taken its own slot', async () => {
+    const restoreRoute = failRoute('post', '/showings', 'unavailable');
+    await renderForm();
+    await selectOption('10:00 AM');
+    openSlots.length = 0;
+    await pressButton(SUBMIT_LABEL);
+    await screen.findByText('No open times on this day');
+    restoreRoute();
 
     await pressButton('Try again');
 
@@ -272,7 +285,7 @@ describe('the listing agent', () => {
   const otherAgent = buildAgent({ name: 'Tom Becker' });
 
   async function enableBlockOverride() {
-    fireEvent(await screen.findByLabelText('Book over blocked time'), 'valueChange', true);
+    await userEvent.press(await screen.findByRole('switch', { name: 'Book over blocked time' }));
   }
 
   async function searchAgents(query: string) {

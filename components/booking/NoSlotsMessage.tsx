@@ -1,11 +1,9 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
-import { IconAvatar } from '@/components/ui/Avatar';
 import { Column } from '@/components/ui/Flex';
 import { SPACING } from '@/constants/theme';
 import { formatDayAndTime } from '@/lib/format/time';
@@ -25,7 +23,6 @@ export function NoSlotsMessage({
 
   return (
     <Column align="center" gap="md" style={styles.container}>
-      <IconAvatar icon={CalendarX} size={56} />
       <Column gap="xs">
         <AppText role="heading" variant="lead" align="center">
           {t('noSlots.title')}
@@ -50,6 +47,6 @@ export function NoSlotsMessage({
 }
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: SPACING.md },
+  container: { paddingTop: SPACING.sm },
   button: { paddingHorizontal: SPACING.xl },
 });

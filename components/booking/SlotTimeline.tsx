@@ -24,13 +24,6 @@ export function SlotTimeline({
 }: SlotTimelineProps): ReactElement {
   return (
     <Column gap="md">
-      {slotList.items.length === 0 && (
-        <NoSlotsMessage
-          nextOpening={slotList.nextOpening}
-          timeZone={timeZone}
-          onSelect={onSelect}
-        />
-      )}
       {buildTimeline(slotList, timeZone).map((entry) =>
         'reason' in entry ? (
           <UnavailableNotice key={entry.start} range={entry} timeZone={timeZone} />
@@ -43,6 +36,13 @@ export function SlotTimeline({
             onSelect={onSelect}
           />
         ),
+      )}
+      {slotList.items.length === 0 && (
+        <NoSlotsMessage
+          nextOpening={slotList.nextOpening}
+          timeZone={timeZone}
+          onSelect={onSelect}
+        />
       )}
     </Column>
   );

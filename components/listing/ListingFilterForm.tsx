@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { ChoiceGrid } from '@/components/ui/ChoiceTile';
+import { Row } from '@/components/ui/Flex';
 import { Grid } from '@/components/ui/Grid';
 import { Section } from '@/components/ui/Section';
+import type { ChoiceGroupProps } from '@/components/ui/Selectable';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import type { ListingSort, ListingStatus } from '@/lib/api/schema';
 import { formatDollars } from '@/lib/format/number';
@@ -81,36 +84,51 @@ export function ListingFilterForm({
           onChange={setMinBeds}
         />
       </Section>
-      <Section title={t('filters.status')}>
-        <ChoiceGrid
-          label={t('filters.status')}
-          gap="xs"
-          columnCount={3}
-          options={[
-            { value: undefined, label: t('filters.any'), 'aria-label': t('filters.anyStatus') },
-            ...STATUSES.map((value) => ({ value, label: t(`status.${value}`) })),
-          ]}
-          value={status}
-          onChange={setStatus}
-        />
-      </Section>
-      <Section title={t('filters.sort')}>
-        <ChoiceGrid
-          label={t('filters.sort')}
-          gap="xs"
-          options={[
-            { value: undefined, label: t('sort.newest') },
-            ...PRICE_SORTS.map((value) => ({ value, label: t(`sort.${value}`) })),
-          ]}
-          value={sort}
-          onChange={setSort}
-        />
-      </Section>
+      <ChipSection
+        label={t('filters.status')}
+        options={[
+          { value: undefined, label: t('filters.anyStatus') },
+          ...STATUSES.map((value) => ({ value, label: t(`status.${value}`) })),
+        ]}
+        value={status}
+        onChange={setStatus}
+      />
+      <ChipSection
+        label={t('filters.sort')}
+        options={[
+          { value: undefined, label: t('sort.newest') },
+          ...PRICE_SORTS.map((value) => ({ value, label: t(`sort.${value}`) })),
+        ]}
+        value={sort}
+        onChange={setSort}
+      />
       <Grid gap="md">
         <ActionButton variant="outlined" label={t('filters.reset')} onPress={() => onApply({})} />
         <ActionButton label={t('filters.apply')} onPress={submitFilters} />
       </Grid>
     </>
+  );
+}
+
+function ChipSection<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceGroupProps<Value>): ReactElement {
+  return (
+    <Section title={label}>
+      <Row wrap gap="xs" role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <ChoiceChip
+            key={option.label}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </Section>
   );
 }
 
