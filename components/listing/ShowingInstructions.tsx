@@ -7,8 +7,8 @@ import { Section } from '@/components/ui/Section';
 import { FactTile } from '@/components/ui/ValueTiles';
 import { useNow } from '@/hooks/useNow';
 import type { Listing } from '@/lib/api/schema';
-import { formatDayAndTime, formatDuration, formatHour } from '@/lib/format/time';
-import { getZoneLabel } from '@/lib/format/zone';
+import { formatDayAndTime, formatDuration } from '@/lib/format/time';
+import { formatShowingHours } from '@/lib/listing/hours';
 
 interface ShowingInstructionsProps {
   listing: Listing;
@@ -35,18 +35,14 @@ export function ShowingInstructions({ listing }: ShowingInstructionsProps): Reac
 function RuleTiles({ listing }: ShowingInstructionsProps): ReactElement {
   const { t } = useTranslation('listing');
   const nowMs = useNow();
-  const { approvalMode, openHour, closeHour, minNoticeMin, nextOpening, timeZone } = listing;
-  const isOpenAllDay = closeHour - openHour === 24;
+  const { approvalMode, minNoticeMin, nextOpening, timeZone } = listing;
   // A listing from the offline cache can be days old.
   const isOpeningStale = nextOpening !== undefined && Date.parse(nextOpening) < nowMs;
 
   return (
     <Grid columnCount={2}>
       <FactTile label={t('instructions.approval')} value={t(`approval.${approvalMode}`)} />
-      <FactTile
-        label={t('instructions.hours')}
-        value={isOpenAllDay ? t('instructions.allDay') : formatHours(listing, nowMs)}
-      />
+      <FactTile label={t('instructions.hours')} value={formatShowingHours(listing)} />
       <FactTile
         label={t('instructions.notice')}
         value={minNoticeMin > 0 ? formatDuration(minNoticeMin) : t('instructions.noNotice')}
@@ -61,11 +57,4 @@ function RuleTiles({ listing }: ShowingInstructionsProps): ReactElement {
       )}
     </Grid>
   );
-}
-
-/** "9 AM – 6 PM", or "9 AM – 6 PM PDT" on a phone in another zone. */
-function formatHours({ openHour, closeHour, timeZone }: Listing, nowMs: number): string {
-  const hours = `${formatHour(openHour)} – ${formatHour(closeHour)}`;
-  const zoneLabel = getZoneLabel(nowMs, timeZone);
-  return zoneLabel ? `${hours} ${zoneLabel}` : hours;
 }
