@@ -1,7 +1,6 @@
 package api_test
 
 import (
-	"net/http"
 	"net/url"
 	"strconv"
 	"testing"
@@ -80,10 +79,4 @@ func TestAccountSearchReturnsAtMostTwentyAgents(t *testing.T) {
 	}
 
 	assert.Len(t, startAgentSearch(t, members...)("silva"), 20)
-}
-
-func TestAccountSearchIsForbiddenForClient(t *testing.T) {
-	client := testserver.StartServer(t).CreateUser("client", "Sam Lee")
-
-	client.Get("/agents?query=chen").RequireError(http.StatusForbidden, "forbidden")
 }

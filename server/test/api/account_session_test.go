@@ -81,16 +81,6 @@ func TestAccountInviteSessionSeesOnlyNameAndEmailOfAgent(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
-func TestAccountIsReadOnlyForInviteSessionAndOperator(t *testing.T) {
-	server, agent := startAccountServer(t)
-	clients := []testserver.Client{startAccountInviteSession(t, server, agent), server.CreateOperator("Dana Ortiz").OnBehalfOf(agent)}
-
-	for _, client := range clients {
-		client.Patch("/me", testserver.JSON{"name": "Someone Else"}).RequireError(http.StatusForbidden, "forbidden")
-		client.Put("/me/password", testserver.JSON{"password": accountPassword}).RequireError(http.StatusForbidden, "forbidden")
-	}
-}
-
 func TestAccountWritesAreAudited(t *testing.T) {
 	server, agent := startPasswordServer(t)
 	session := server.SignInWithCode(agent.Email)

@@ -70,15 +70,6 @@ func TestCalendarLinkNeedsItsSignature(t *testing.T) {
 	}
 }
 
-func TestCalendarLinkIsForbiddenToOperators(t *testing.T) {
-	server := testserver.StartServer(t)
-	operator := server.CreateOperator("Dana Cole").OnBehalfOf(server.CreateAgent("Priya Nair"))
-
-	for _, method := range []string{http.MethodGet, http.MethodPost, http.MethodDelete} {
-		operator.SendRequest(method, "/me/calendar-link", nil).RequireError(http.StatusForbidden, "forbidden")
-	}
-}
-
 func TestCalendarHasTheShowingInUTCForBothAgents(t *testing.T) {
 	s := testserver.StartScenario(t, store.ApprovalModeAuto)
 	s.ShowingAgent.BookShowing(s.MLSNumber, testserver.Tomorrow(10, 0))

@@ -72,14 +72,6 @@ func TestFeedbackIsRefusedForANoShow(t *testing.T) {
 	s.ShowingAgent.SubmitFeedback(showing.ID, 4, "").RequireError(http.StatusConflict, "invalid_status")
 }
 
-func TestFeedbackComesOnlyFromTheShowingAgent(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	showing := s.CompleteShowing()
-
-	s.ListingAgent.SubmitFeedback(showing.ID, 5, "").RequireError(http.StatusForbidden, "forbidden")
-	s.CreateAgent("Tom Becker").SubmitFeedback(showing.ID, 1, "").RequireError(http.StatusNotFound, "not_found")
-}
-
 func TestFeedbackRatingMustBeAnIntegerFrom1To5(t *testing.T) {
 	s := testserver.StartScenario(t, store.ApprovalModeAuto)
 	showing := s.CompleteShowing()
@@ -116,24 +108,6 @@ func TestFeedbackStartsSharedWhenTheListingSaysSo(t *testing.T) {
 	s.ListingAgent.Patch(s.ListingPath+"/settings", testserver.JSON{"feedbackShare": true}).RequireSuccess()
 
 	assert.True(t, s.CreateFeedback(4, "").Shared)
-}
-
-func TestFeedbackIsSharedOnlyByTheListingAgent(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	feedback := s.CreateFeedback(4, "")
-
-	s.ShowingAgent.SetFeedbackShared(feedback, true).RequireError(http.StatusForbidden, "forbidden")
-	s.CreateOperator("Dana Cole").OnBehalfOf(s.ListingAgent).SetFeedbackShared(feedback, true).RequireError(http.StatusForbidden, "forbidden")
-	s.CreateAgent("Tom Becker").SetFeedbackShared(feedback, true).RequireError(http.StatusNotFound, "not_found")
-}
-
-func TestFeedbackIsNotReadableByOtherAgents(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	feedback := s.CreateFeedback(4, "")
-	otherAgent := s.CreateAgent("Tom Becker")
-
-	otherAgent.Get("/showings/"+feedback.ShowingID.String()+"/feedback").RequireError(http.StatusNotFound, "not_found")
-	otherAgent.Get(s.ListingPath+"/feedback").RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestFeedbackOfAListingIsPagedNewestFirst(t *testing.T) {

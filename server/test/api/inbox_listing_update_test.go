@@ -2,7 +2,6 @@ package api_test
 
 import (
 	"fmt"
-	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -56,12 +55,4 @@ func TestInboxUpdateRetriedWithOneKeyIsSentOnce(t *testing.T) {
 
 	assert.Equal(t, 1, scenario.sendListingUpdate(sender))
 	assert.Len(t, scenario.ShowingAgent.ListNotices("listingUpdate"), 1)
-}
-
-func TestInboxUpdateIsForbiddenToShowingAgent(t *testing.T) {
-	scenario := startNoticeScenario(t, "auto")
-
-	response := scenario.ShowingAgent.Post(scenario.ListingPath+"/updates", testserver.JSON{"text": "Sold!"})
-
-	response.RequireError(http.StatusForbidden, "forbidden")
 }

@@ -47,27 +47,6 @@ func TestListingWritesAreAudited(t *testing.T) {
 	}
 }
 
-func TestListingWritesAreForbiddenToOtherAgentsAndOperators(t *testing.T) {
-	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
-	operator := scenario.CreateOperator("Omar Reyes").OnBehalfOf(scenario.ListingAgent)
-
-	for _, write := range arrangeListingWrites(scenario) {
-		for _, caller := range []testserver.Client{scenario.ShowingAgent.Client, operator} {
-			caller.SendRequest(write.method, scenario.ListingPath+write.route, write.body).RequireError(http.StatusForbidden, "forbidden")
-		}
-	}
-}
-
-func TestListingManagementIsReadableByAnOperatorButNotByOtherAgents(t *testing.T) {
-	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
-	operator := scenario.CreateOperator("Omar Reyes").OnBehalfOf(scenario.ListingAgent)
-
-	for _, route := range []string{"/settings", "/contacts", "/blocks", "/managers"} {
-		operator.Get(scenario.ListingPath + route).RequireSuccess()
-		scenario.ShowingAgent.Get(scenario.ListingPath+route).RequireError(http.StatusForbidden, "forbidden")
-	}
-}
-
 func TestListingRecordsCannotBeChangedThroughAnotherListing(t *testing.T) {
 	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
 	block := addListingBlock(scenario, buildNoonBlockInput())

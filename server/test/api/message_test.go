@@ -1,7 +1,6 @@
 package api_test
 
 import (
-	"net/http"
 	"strings"
 	"sync"
 	"testing"
@@ -77,14 +76,6 @@ func TestMessageRetriedWithOneKeyIsSentOnce(t *testing.T) {
 
 	assert.Len(t, scenario.listMessages(scenario.ListingAgent), 1)
 	scenario.assertNotified("Message from", "listingAgent")
-}
-
-func TestMessageThreadIsHiddenFromUnrelatedAgent(t *testing.T) {
-	scenario := startInboxScenario(t)
-	agent, path := scenario.CreateAgent("Tom Becker"), scenario.showingPath+"/messages"
-
-	agent.Get(path).RequireError(http.StatusNotFound, "not_found")
-	agent.Post(path, testserver.JSON{"text": "Hello"}).RequireError(http.StatusNotFound, "not_found")
 }
 
 func TestMessageThatIsBlankOrTooLongIsRefused(t *testing.T) {

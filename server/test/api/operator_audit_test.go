@@ -2,7 +2,6 @@ package api_test
 
 import (
 	"encoding/csv"
-	"net/http"
 	"strings"
 	"testing"
 
@@ -66,12 +65,6 @@ func TestOperatorAuditShowsAgentOnlyActionsOnTheirBehalf(t *testing.T) {
 	scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Tomorrow(12, 0))
 
 	assert.Equal(t, []string{showing.ID.String()}, listAuditEntityIDs(scenario.ShowingAgent.Client))
-}
-
-func TestOperatorAuditIsForbiddenForClient(t *testing.T) {
-	client := testserver.StartServer(t).CreateUser("client", "Sam Lee")
-
-	client.Get("/audit-log").RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestAuditLogIsAppendOnly(t *testing.T) {

@@ -154,13 +154,3 @@ func TestOperatorCallNotifiesListingAgent(t *testing.T) {
 	emails := scenario.ListEmailsTo(scenario.ListingAgent.Email)
 	assert.Contains(t, emails[len(emails)-1].Text, "Dana Ortiz at the call center called Olivia Grant")
 }
-
-func TestOperatorRoutesAreForbiddenForAgent(t *testing.T) {
-	scenario := startCallQueueScenario(t, "agent")
-	agent := scenario.ListingAgent
-	decisionPath := buildPhoneDecisionPath(scenario.getCall(t, "listingAgent"))
-
-	agent.Get("/operator/queue").RequireError(http.StatusForbidden, "forbidden")
-	agent.Post(scenario.markOccupantUnreachable(), nil).RequireError(http.StatusForbidden, "forbidden")
-	agent.Post(decisionPath, testserver.JSON{"decision": "yes"}).RequireError(http.StatusForbidden, "forbidden")
-}

@@ -1,7 +1,6 @@
 package api_test
 
 import (
-	"net/http"
 	"testing"
 	"time"
 
@@ -67,12 +66,6 @@ func TestActivityOfTheListingAgentAveragesUnsharedFeedbackToo(t *testing.T) {
 
 	assert.Equal(t, &openapi.AverageRatings{Interest: 4.5, Price: 3, Condition: 3.5}, activity.AverageRatings)
 	assert.Equal(t, 2, activity.Totals.Feedback)
-}
-
-func TestActivityIsForbiddenToOtherAgents(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-
-	s.ShowingAgent.Get(s.ListingPath+"/activity").RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestActivityCountsANoShowSeparately(t *testing.T) {

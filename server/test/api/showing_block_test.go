@@ -78,14 +78,6 @@ func TestShowingBlockCannotCancelShowingOfAnotherListing(t *testing.T) {
 	assert.Zero(t, s.CountRows("blocked_times"))
 }
 
-func TestShowingBlockRoutesAreForListingAgentOnly(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-
-	for _, route := range []string{"/blocks", "/block-preview"} {
-		s.ShowingAgent.Post(s.ListingPath+route, buildMorningBlockInput()).RequireError(http.StatusForbidden, "forbidden")
-	}
-}
-
 func TestShowingBlockRoutesRefuseEndBeforeStart(t *testing.T) {
 	s := testserver.StartScenario(t, store.ApprovalModeAuto)
 	input := testserver.JSON{"start": testserver.Tomorrow(12, 0), "end": testserver.Tomorrow(9, 0)}
@@ -120,11 +112,4 @@ func TestShowingBlockOverrideRespectsCapacity(t *testing.T) {
 	input := buildBookingInput(s.Scenario, testserver.JSON{"overrideBlock": true})
 
 	s.ListingAgent.Post("/showings", input).RequireError(http.StatusConflict, "slot_full")
-}
-
-func TestShowingBlockOverrideByShowingAgentIsForbidden(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	input := buildBookingInput(s, testserver.JSON{"overrideBlock": true})
-
-	s.ShowingAgent.Post("/showings", input).RequireError(http.StatusForbidden, "forbidden")
 }

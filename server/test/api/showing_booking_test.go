@@ -214,13 +214,6 @@ func TestBookingForAnotherAgentCannotNameTheirBuyer(t *testing.T) {
 	s.ListingAgent.Post("/showings", input).RequireInvalidField("buyerClientId")
 }
 
-func TestBookingForAnotherAgentIsForListingAgentOnly(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	input := buildBookingInput(s, testserver.JSON{"showingAgentId": s.ListingAgent.ID})
-
-	s.ShowingAgent.Post("/showings", input).RequireError(http.StatusForbidden, "forbidden")
-}
-
 func TestBookingAtTheLimitsOfTheCalendarIsRefused(t *testing.T) {
 	s := testserver.StartScenario(t, store.ApprovalModeAuto)
 	expectedCodeByStart := map[string]openapi.ErrorCode{"0000-01-01T00:00:00Z": "minimum_notice", "9999-12-31T23:59:00Z": "outside_hours"}

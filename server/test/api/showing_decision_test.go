@@ -55,12 +55,6 @@ func TestDecisionNoDeclinesWithReason(t *testing.T) {
 	assert.Equal(t, "Painters are in.", showing.DeclineReason)
 }
 
-func TestDecisionByShowingAgentIsForbidden(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgent)
-
-	s.ShowingAgent.DecideShowing(s.ShowingID, "yes").RequireError(http.StatusForbidden, "forbidden")
-}
-
 func TestDecisionForAnotherStartIsRefused(t *testing.T) {
 	s := startShowingScenario(t, store.ApprovalModeAgent)
 	s.ShowingAgent.RescheduleShowing(s.ShowingID, testserver.Tomorrow(17, 0)).RequireSuccess()

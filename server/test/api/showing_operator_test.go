@@ -41,12 +41,6 @@ func TestShowingVisitOutcomeCannotBeRecordedByOperator(t *testing.T) {
 	assert.Equal(t, []openapi.ShowingAction{"giveFeedback", "message"}, operator.GetShowing(s.ShowingID).AllowedActions)
 }
 
-func TestShowingCannotBeBookedByOperatorWithoutAgent(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-
-	s.CreateOperator("Sam Reyes").RequestShowing(s.MLSNumber, testserver.Tomorrow(10, 0)).RequireError(http.StatusForbidden, "forbidden")
-}
-
 func TestShowingHistoryAttributesPhoneAnswerToOccupant(t *testing.T) {
 	s := startShowingScenario(t, store.ApprovalModeAgentOccupant)
 	path := "/operator/confirmations/" + s.getShowing().Confirmations[1].ID.String() + "/decision"

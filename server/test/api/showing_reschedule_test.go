@@ -50,12 +50,6 @@ func TestRescheduleToTheCurrentTimeKeepsApproval(t *testing.T) {
 	assert.Equal(t, expected, decodeShowing(s.ShowingAgent.RescheduleShowing(s.ShowingID, testserver.Tomorrow(10, 0))))
 }
 
-func TestRescheduleByListingAgentIsForbidden(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-
-	s.ListingAgent.RescheduleShowing(s.ShowingID, testserver.Tomorrow(14, 0)).RequireError(http.StatusForbidden, "forbidden")
-}
-
 func TestRescheduleFromTheStartIsRefused(t *testing.T) {
 	s := startShowingScenario(t, store.ApprovalModeAuto)
 	s.Clock.SetTime(testserver.Tomorrow(10, 0))

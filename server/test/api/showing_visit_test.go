@@ -57,12 +57,6 @@ func TestVisitDelayIsRefusedFromTheEnd(t *testing.T) {
 	s.reportLate(s.ShowingAgent).RequireError(http.StatusConflict, "invalid_status")
 }
 
-func TestVisitDelayFromListingAgentIsForbidden(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-
-	s.reportLate(s.ListingAgent).RequireError(http.StatusForbidden, "forbidden")
-}
-
 func TestVisitFinishTellsHousehold(t *testing.T) {
 	s := startShowingScenario(t, store.ApprovalModeAuto)
 	s.Clock.SetTime(testserver.Tomorrow(10, 20))

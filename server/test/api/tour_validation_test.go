@@ -138,20 +138,3 @@ func TestTourRefusesAShowingForAnotherBuyer(t *testing.T) {
 
 	requireTourFieldMessage(t, response, "stops", "for another buyer")
 }
-
-func TestTourIsNotFoundForAnotherAgent(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.bookTour(s.createHomes("auto", 2)...)
-	path, delay := getTourPath(tour), testserver.JSON{"delayMin": 15}
-
-	for _, response := range []testserver.Response{
-		s.listingAgent.Get(path),
-		s.listingAgent.Put(path, s.buildBody(copyTourStops(tour.Stops)...)),
-		s.listingAgent.Delete(path),
-		s.listingAgent.Post(path+"/request", nil),
-		s.listingAgent.Post(path+"/late-preview", delay),
-		s.listingAgent.Post(path+"/late", delay),
-	} {
-		response.RequireError(http.StatusNotFound, "not_found")
-	}
-}

@@ -5,7 +5,6 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"github.com/keyhour/keyhour/server/internal/app"
@@ -37,12 +36,9 @@ func (s *Server) SyncFeed() mls.Report {
 func (s *Server) SignInMember(member fakemls.Record) User {
 	s.t.Helper()
 	var userID uuid.UUID
-	var email, token string
+	var email string
 	row := s.Database.Pool.QueryRow(s.t.Context(), `SELECT id, email FROM users WHERE member_key = $1`, member["MemberKey"])
 	require.NoError(s.t, row.Scan(&userID, &email))
-	require.NoError(s.t, s.Database.RunTransaction(s.t.Context(), func(tx pgx.Tx) (err error) {
-		token, err = s.App.Accounts.CreateSession(s.t.Context(), tx, userID, store.SignInMethodPassword)
-		return err
-	}))
+	token := s.CreateSession(userID, store.SignInMethodPassword)
 	return User{Client: s.NewClient().WithToken(token), ID: userID, Email: email, Token: token}
 }

@@ -56,12 +56,19 @@ func (s *Server) CreateUser(role store.UserRole, name string) User {
 	user := User{ID: uuid.New(), Name: name, Email: buildEmail(name), Phone: generatePhone()}
 	s.ExecuteSQL(`INSERT INTO users (id, role, name, email, phone, created_at) VALUES ($1, $2, $3, $4, $5, $6)`,
 		user.ID, role, name, user.Email, user.Phone, s.Clock.Now())
-	require.NoError(s.t, s.Database.RunTransaction(s.t.Context(), func(tx pgx.Tx) (err error) {
-		user.Token, err = s.App.Accounts.CreateSession(s.t.Context(), tx, user.ID, store.SignInMethodPassword)
-		return err
-	}))
+	user.Token = s.CreateSession(user.ID, store.SignInMethodPassword)
 	user.Client = s.NewClient().WithToken(user.Token)
 	return user
+}
+
+// CreateSession returns the token of a new session of the account with userID.
+func (s *Server) CreateSession(userID uuid.UUID, method store.SignInMethod) (token string) {
+	s.t.Helper()
+	require.NoError(s.t, s.Database.RunTransaction(s.t.Context(), func(tx pgx.Tx) (err error) {
+		token, err = s.App.Accounts.CreateSession(s.t.Context(), tx, userID, method)
+		return err
+	}))
+	return token
 }
 
 // CreateListing adds an active listing of listingAgent and returns its MLS number. It is open 9–18 in
