@@ -1,7 +1,6 @@
 package command_test
 
 import (
-	"regexp"
 	"testing"
 	"time"
 
@@ -16,21 +15,6 @@ import (
 	"github.com/keyhour/keyhour/server/test/testsmtp"
 )
 
-func waitForEmail(t *testing.T, smtpServer *testsmtp.Server, address string) testsmtp.Message {
-	t.Helper()
-	hasMessage := func() bool { return len(smtpServer.ListMessagesTo(address)) > 0 }
-	require.Eventually(t, hasMessage, waitTimeout, pollInterval, "no email to %s", address)
-	return smtpServer.ListMessagesTo(address)[0]
-}
-
-func signInOverSMTP(t *testing.T, client testserver.Client, smtpServer *testsmtp.Server, email string) testserver.Client {
-	t.Helper()
-	client.Post("/auth/code/request", testserver.JSON{"email": email}).RequireSuccess()
-	code := regexp.MustCompile(`\b\d{6}\b`).FindString(waitForEmail(t, smtpServer, email).Text)
-	response := client.Post("/auth/code/verify", testserver.JSON{"email": email, "code": code})
-	return client.WithToken(testserver.DecodeBody[openapi.Session](response).Token)
-}
-
 func TestBookingReachesTheOccupantFromAnEmptyDatabase(t *testing.T) {
 	feed := fakemls.NewServer("standard")
 	feed.GenerateRecords(2, 3, time.Now())
@@ -41,13 +25,13 @@ func TestBookingReachesTheOccupantFromAnEmptyDatabase(t *testing.T) {
 	waitForLog(t, process, "MLS sync finished")
 	client := testserver.NewRemoteClient(t, "http://"+process.Address)
 
-	listingAgent := signInOverSMTP(t, client, smtpServer, "agent0@example.com")
+	listingAgent := client.SignInOverSMTP(smtpServer, "agent0@example.com")
 	listingPath := "/listings/" + fakemls.FormatMLSNumber(0)
 	listingAgent.Patch(listingPath+"/settings", testserver.JSON{"approvalMode": "auto"}).RequireSuccess()
 	occupant := testserver.JSON{"kind": "occupant", "name": "Olivia Grant", "email": "olivia@example.com", "notifyEmail": true}
 	listingAgent.Post(listingPath+"/contacts", occupant).RequireSuccess()
 
-	showingAgent := signInOverSMTP(t, client, smtpServer, "agent1@example.com")
+	showingAgent := client.SignInOverSMTP(smtpServer, "agent1@example.com")
 	listings := testserver.DecodeBody[openapi.ListingPage](showingAgent.Get("/listings?query=100+lakeview+avenue")).Items
 	require.Len(t, listings, 1)
 	date := time.Now().AddDate(0, 0, 3).Format(time.DateOnly)
@@ -55,7 +39,7 @@ func TestBookingReachesTheOccupantFromAnEmptyDatabase(t *testing.T) {
 	require.NotEmpty(t, slots)
 	showingAgent.BookShowing(listings[0].MLSNumber, slots[0].Start)
 
-	email := waitForEmail(t, smtpServer, "olivia@example.com")
+	email := smtpServer.WaitForMessageTo(t, "olivia@example.com")
 	assert.Contains(t, email.Subject, "confirmed")
 	assert.Contains(t, email.Text, "100 Lakeview Ave")
 }

@@ -9,9 +9,15 @@ import (
 	"slices"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
+)
+
+const (
+	waitTimeout  = 60 * time.Second
+	pollInterval = 15 * time.Millisecond
 )
 
 // The addresses that the server refuses.
@@ -66,6 +72,14 @@ func (s *Server) ListMessagesTo(address string) []Message {
 	return slices.DeleteFunc(slices.Clone(s.messages), func(message Message) bool {
 		return !slices.Contains(message.Recipients, address)
 	})
+}
+
+// WaitForMessageTo returns the first message to address once it has arrived.
+func (s *Server) WaitForMessageTo(t testing.TB, address string) Message {
+	t.Helper()
+	hasMessage := func() bool { return len(s.ListMessagesTo(address)) > 0 }
+	require.Eventually(t, hasMessage, waitTimeout, pollInterval, "no email to %s", address)
+	return s.ListMessagesTo(address)[0]
 }
 
 type session struct {
