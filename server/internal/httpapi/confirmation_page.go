@@ -1,14 +1,13 @@
 package httpapi
 
 import (
-	"cmp"
 	"html/template"
 	"strings"
-	"time"
 
 	"github.com/keyhour/keyhour/server/internal/availability"
 	"github.com/keyhour/keyhour/server/internal/showing"
 	"github.com/keyhour/keyhour/server/internal/store"
+	"github.com/keyhour/keyhour/server/internal/timezone"
 )
 
 var pagesByLinkState = map[showing.LinkState]htmlPage{
@@ -46,11 +45,6 @@ var pagesByLinkState = map[showing.LinkState]htmlPage{
 var sentencesByDecision = map[store.ConfirmationDecision]string{
 	store.ConfirmationDecisionYes: "You said yes. ",
 	store.ConfirmationDecisionNo:  "You said no. ",
-}
-
-var zoneNamesByAbbreviation = map[string]string{
-	"EST": "Eastern", "EDT": "Eastern", "CST": "Central", "CDT": "Central", "MST": "Mountain", "MDT": "Mountain",
-	"PST": "Pacific", "PDT": "Pacific", "AKST": "Alaska", "AKDT": "Alaska", "HST": "Hawaii",
 }
 
 func buildConfirmationPage(link showing.Link) htmlPage {
@@ -93,18 +87,10 @@ func describeShowingDay(linkShowing showing.LinkShowing) string {
 }
 
 func buildShowingDetails(linkShowing showing.LinkShowing) []pageDetail {
-	start, end := linkShowing.Slot.Start.In(linkShowing.Location), linkShowing.Slot.GetEnd().In(linkShowing.Location)
-	listing := linkShowing.Listing
+	slot, location, listing := linkShowing.Slot, linkShowing.Location, linkShowing.Listing
 	return []pageDetail{
-		{Icon: "calendar", Title: start.Format("Monday, January 2"), Subtitle: formatClockRange(start, end)},
+		{Icon: "calendar", Title: slot.Start.In(location).Format("Monday, January 2"), Subtitle: timezone.FormatClockRange(slot.Start, slot.GetEnd(), location)},
 		{Icon: "map-pin", Title: listing.Address, Subtitle: strings.Trim(listing.City+", "+listing.State, ", ")},
 		{Icon: "user-round", Title: linkShowing.ShowingAgentName, Subtitle: linkShowing.ShowingAgentOfficeName},
 	}
-}
-
-// formatClockRange returns, for example, "2:00 – 2:30 PM Eastern".
-func formatClockRange(start, end time.Time) string {
-	startText := strings.TrimSuffix(start.Format("3:04 PM"), end.Format(" PM"))
-	abbreviation, _ := end.Zone()
-	return startText + " – " + end.Format("3:04 PM ") + cmp.Or(zoneNamesByAbbreviation[abbreviation], abbreviation)
 }

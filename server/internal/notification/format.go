@@ -4,6 +4,8 @@ import (
 	"slices"
 	"strings"
 	"time"
+
+	"github.com/keyhour/keyhour/server/internal/timezone"
 )
 
 const dayLayout = "Mon, Jan 2"
@@ -15,12 +17,7 @@ func formatStart(start time.Time, location *time.Location) string {
 
 // formatTimeRange returns, for example, "Tue, Jun 15, 10:00 – 10:30 AM CDT".
 func formatTimeRange(start, end time.Time, location *time.Location) string {
-	start, end = start.In(location), end.In(location)
-	startLayout := dayLayout + ", 3:04"
-	if start.Format("PM") != end.Format("PM") {
-		startLayout += " PM"
-	}
-	return start.Format(startLayout) + " – " + end.Format("3:04 PM MST")
+	return start.In(location).Format(dayLayout) + ", " + timezone.FormatClockRange(start, end, location)
 }
 
 func (s snapshot) formatTime() string {

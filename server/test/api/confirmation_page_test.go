@@ -46,7 +46,7 @@ func TestConfirmationPageNamesDayInListingZone(t *testing.T) {
 func TestConfirmationPageShowsTimeInListingZone(t *testing.T) {
 	s, path := startConfirmationScenario(t)
 
-	assert.Contains(t, s.newBrowser().Get(path).Body, "10:00 – 10:30 AM Central")
+	assert.Contains(t, s.newBrowser().Get(path).Body, "10:00 – 10:30 AM CDT")
 }
 
 func TestConfirmationPageFormRecordsAnswer(t *testing.T) {
