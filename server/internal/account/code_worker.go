@@ -14,6 +14,7 @@ import (
 	"github.com/keyhour/keyhour/server/internal/audit"
 	"github.com/keyhour/keyhour/server/internal/identity"
 	"github.com/keyhour/keyhour/server/internal/notification"
+	"github.com/keyhour/keyhour/server/internal/secret"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -50,7 +51,7 @@ func (s *Service) sendCode(ctx context.Context, job *river.Job[sendCodeArgs]) er
 	if err != nil {
 		return err
 	}
-	err = s.Email.Send(ctx, email)
+	err = secret.RedactError(s.Email.Send(ctx, email), code)
 	if errors.Is(err, notification.ErrRejected) {
 		return river.JobCancel(err)
 	}

@@ -38,7 +38,7 @@ func (s *Service) sendInvite(ctx context.Context, job *river.Job[sendInviteArgs]
 	if err != nil {
 		return err
 	}
-	err = s.Email.Send(ctx, email)
+	err = secret.RedactError(s.Email.Send(ctx, email), token)
 	if errors.Is(err, notification.ErrRejected) {
 		return river.JobCancel(err)
 	}

@@ -3,7 +3,6 @@ package notification
 import (
 	"cmp"
 	"context"
-	"errors"
 	"fmt"
 	"strings"
 
@@ -17,7 +16,6 @@ const (
 	maxSMSRuneCount       = 400
 	maxSubjectRuneCount   = 150
 	maxPushBodyRuneCount  = 300
-	redactedTokenText     = "[token]"
 	confirmationLinkLabel = "Confirm or decline"
 )
 
@@ -54,13 +52,13 @@ func (s *Service) sendDelivery(ctx context.Context, delivery *delivery) error {
 		return err
 	}
 	if record.Channel == store.NotificationChannelSMS {
-		return link.redactError(s.SMS.Send(ctx, delivery.buildSMS(link)))
+		return secret.RedactError(s.SMS.Send(ctx, delivery.buildSMS(link)), link.token)
 	}
 	email, err := BuildEmail(delivery.Email, delivery.buildEmailContent(link, s.Config.SupportPhone))
 	if err != nil {
 		return err
 	}
-	return link.redactError(s.Email.Send(ctx, email))
+	return secret.RedactError(s.Email.Send(ctx, email), link.token)
 }
 
 // createLink stores a new token's hash for a contact who must answer. The token itself exists only in
@@ -97,15 +95,6 @@ func buildShowingLink(publicURL string, record store.Notification) link {
 		label = "Answer the request"
 	}
 	return link{label: label, url: publicURL + "/open/showing/" + record.ShowingID.String()}
-}
-
-// redactError removes the token from an error that quotes the message, because errors are logged and
-// stored with the job.
-func (l link) redactError(err error) error {
-	if err == nil || l.token == "" || !strings.Contains(err.Error(), l.token) {
-		return err
-	}
-	return errors.New(strings.ReplaceAll(err.Error(), l.token, redactedTokenText))
 }
 
 func (d *delivery) formatSubject() string {
