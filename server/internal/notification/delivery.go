@@ -36,6 +36,11 @@ var channelPolicies = map[store.NotificationChannel]struct {
 // maxDeliveryJobAttempts exceeds every retry count, which leaves attempts for database errors.
 const maxDeliveryJobAttempts = 10
 
+const (
+	maxMarkSentAttempts = 5
+	markSentRetryDelay  = 500 * time.Millisecond
+)
+
 type deliveryArgs struct {
 	NotificationID uuid.UUID `json:"notificationId"`
 }
@@ -130,7 +135,7 @@ func (d *delivery) isStale(now time.Time) bool {
 
 func (s *Service) recordSuccess(ctx context.Context, delivery *delivery) error {
 	record := delivery.Notification
-	if err := setStatus(ctx, s.Database.Pool, record.ID, store.NotificationStatusSent, new(s.Clock())); err != nil {
+	if err := s.markSent(ctx, record.ID); err != nil {
 		return err
 	}
 	if record.ContactID == nil {
@@ -146,6 +151,18 @@ func (s *Service) recordSuccess(ctx context.Context, delivery *delivery) error {
 		return nil
 	}
 	return event.PublishEvents(ctx, s.Database.Pool, delivery.showing.buildContactEvents()...)
+}
+
+// markSent outlasts a lost database connection, because a retry of the job would send the message again.
+func (s *Service) markSent(ctx context.Context, notificationID uuid.UUID) error {
+	sentAt := s.Clock()
+	for attempt := 1; ; attempt++ {
+		err := setStatus(ctx, s.Database.Pool, notificationID, store.NotificationStatusSent, &sentAt)
+		if err == nil || attempt == maxMarkSentAttempts {
+			return err
+		}
+		time.Sleep(markSentRetryDelay)
+	}
 }
 
 func setStatus(ctx context.Context, db store.DBTX, notificationID uuid.UUID, status store.NotificationStatus, sentAt *time.Time) error {

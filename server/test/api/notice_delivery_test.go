@@ -115,6 +115,18 @@ func TestDeliveryDoesNotRepeatNoticeThatWentByEmail(t *testing.T) {
 	assert.Zero(t, scenario.CountRows(`unreachable_contacts`))
 }
 
+func TestDeliveryIsNotRepeatedWhenRecordingItFails(t *testing.T) {
+	unbooked := testserver.StartScenario(t, "auto")
+	unbooked.ExecuteSQL(`
+		CREATE SEQUENCE record_attempts;
+		ALTER TABLE notifications ADD CHECK (channel <> 'sms' OR status <> 'sent' OR nextval('record_attempts') > 1)`)
+	scenario := bookNoticeScenario(t, unbooked)
+
+	scenario.runRetries()
+
+	assert.Len(t, scenario.ListSMSTo(scenario.Occupant.Phone), 1)
+}
+
 func TestDeliveryRetriesEmail(t *testing.T) {
 	scenario := startEmailFailureScenario(t)
 
