@@ -115,6 +115,11 @@ BEGIN
 END
 $$;
 
+-- The confirmations whose answer a request waits for. It has meaning only while the showing is requested.
+CREATE VIEW outstanding_confirmations AS
+SELECT id, showing_id, party, contact_id FROM confirmations
+WHERE NOT is_voided AND (decision = 'pending' OR (party = 'listingAgent' AND is_awaiting_listing_agent(showing_id)));
+
 CREATE TABLE confirmation_tokens (
     token_hash bytea PRIMARY KEY,
     confirmation_id uuid NOT NULL REFERENCES confirmations,

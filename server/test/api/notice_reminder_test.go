@@ -28,6 +28,17 @@ func TestReminderOfRequestSkipsWhoeverAnswered(t *testing.T) {
 	scenario.assertNotified("Request waiting", "occupant")
 }
 
+func TestReminderOfRequestReachesListingAgentWhoMustApproveAgain(t *testing.T) {
+	scenario := startNoticeScenario(t, "agentOccupant")
+	scenario.postAction(scenario.ListingAgent, "decision", testserver.JSON{"decision": "yes"})
+	patchListingSettings(scenario.Scenario, testserver.JSON{"approvalMode": "agent"})
+	scenario.ListingAgent.Delete(scenario.ListingPath + "/contacts/" + scenario.Occupant.ID.String()).RequireSuccess()
+
+	scenario.RunJobsAt(testserver.Today(8, 30))
+
+	scenario.assertNotified("Request waiting", "listingAgent")
+}
+
 func TestReminderInQuietHoursWaitsUntilEight(t *testing.T) {
 	unbooked := testserver.StartScenario(t, "agent")
 	unbooked.Clock.SetTime(testserver.Today(20, 30))

@@ -64,6 +64,15 @@ func TestOperatorQueueDescribesUnansweredListingAgent(t *testing.T) {
 	assert.Equal(t, testserver.Today(8, 0), call.WaitingSince)
 }
 
+func TestOperatorQueueAsksListingAgentAgainWhenNoContactMustConfirm(t *testing.T) {
+	scenario := startCallQueueScenario(t, "agentOccupant")
+	scenario.ListingAgent.DecideShowing(scenario.showing.ID, "yes").RequireSuccess()
+
+	patchListingSettings(scenario.Scenario, testserver.JSON{"approvalMode": "agent"})
+
+	assert.NotNil(t, scenario.getCall(t, "listingAgent").ConfirmationID)
+}
+
 func TestOperatorQueueDropsPartyWhoAnswered(t *testing.T) {
 	scenario := startCallQueueScenario(t, "agentOccupant")
 

@@ -7,6 +7,7 @@ SELECT showings.id, showings.mls_number, showings.showing_agent_id, showings.sta
     users.name AS showing_agent_name,
     coalesce((SELECT name FROM users AS actors WHERE actors.id = @actor_id), '')::text AS actor_name,
     feedback.interest AS interest_rating, feedback.price AS price_rating, feedback.condition AS condition_rating,
+    coalesce(feedback.shared, false)::boolean AS is_feedback_shared,
     tour_stops.tour_id,
     ARRAY(
         SELECT user_id FROM listing_managers WHERE listing_managers.mls_number = showings.mls_number ORDER BY role
@@ -27,8 +28,7 @@ WHERE showings.id = @id;
 -- The active users among user_ids and the contacts of mls_number, each with their outstanding
 -- confirmation. The order keeps concurrent updates of thread entries from deadlocking.
 WITH outstanding AS (
-    SELECT id, party, contact_id FROM confirmations
-    WHERE confirmations.showing_id = @showing_id AND decision = 'pending' AND NOT is_voided
+    SELECT id, party, contact_id FROM outstanding_confirmations WHERE outstanding_confirmations.showing_id = @showing_id
 )
 SELECT users.id, users.name, false AS is_contact, users.notify_push,
     (users.notify_email AND users.email <> '')::boolean AS notify_email,
@@ -66,10 +66,7 @@ SELECT sqlc.embed(notifications),
     coalesce(users.name, contacts.name, '')::text AS name,
     coalesce(users.email, contacts.email, '')::text AS email,
     coalesce(users.phone, contacts.phone, '')::text AS phone,
-    EXISTS (
-        SELECT FROM confirmations
-        WHERE confirmations.id = notifications.confirmation_id AND decision = 'pending' AND NOT is_voided
-    ) AS is_answer_outstanding
+    EXISTS (SELECT FROM outstanding_confirmations WHERE outstanding_confirmations.id = notifications.confirmation_id) AS is_answer_outstanding
 FROM notifications
 LEFT JOIN users ON users.id = notifications.user_id AND users.is_active
 LEFT JOIN listing_contacts AS contacts ON contacts.id = notifications.contact_id
