@@ -40,7 +40,7 @@ func (r *syncRun) storeMembers(ctx context.Context, tx pgx.Tx, changes []memberC
 	}
 
 	// A member can arrive after their listings.
-	mlsNumbers, err := store.New(tx).LockListingsOfMembers(ctx, result.ChangedIDs)
+	mlsNumbers, err := store.New(tx).LockListingsOfMembers(ctx, store.LockListingsOfMembersParams{UserIds: result.ChangedIDs, Now: r.Clock()})
 	if err != nil {
 		return 0, fmt.Errorf("lock listings of %d members: %w", len(result.ChangedIDs), err)
 	}

@@ -41,6 +41,10 @@ type StopResult struct {
 // other, so a repeated or concurrent call books nothing twice. Any other agent gets NotFound.
 func (s *Service) RequestStops(ctx context.Context, actor identity.Actor, tourID uuid.UUID) (tour *Tour, results []StopResult, err error) {
 	err = s.Database.RunTransaction(ctx, func(tx pgx.Tx) error {
+		// Each booking locks the agent. A sync locks agents before listings, so this lock comes first too.
+		if _, err := store.New(tx).LockActiveAgent(ctx, actor.AgentID); err != nil {
+			return fmt.Errorf("lock agent %s: %w", actor.AgentID, err)
+		}
 		planned, err := s.lockTour(ctx, tx, actor, tourID)
 		if err != nil {
 			return err
