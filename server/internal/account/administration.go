@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"github.com/keyhour/keyhour/server/internal/audit"
+	"github.com/keyhour/keyhour/server/internal/event"
 	"github.com/keyhour/keyhour/server/internal/identity"
 	"github.com/keyhour/keyhour/server/internal/plaintext"
 	"github.com/keyhour/keyhour/server/internal/store"
@@ -80,6 +81,9 @@ func DeactivateUser(ctx context.Context, tx pgx.Tx, userID uuid.UUID, now time.T
 		return nil
 	}
 	if err := revokeSessions(ctx, tx, userID); err != nil {
+		return err
+	}
+	if err := event.PublishToClients(ctx, tx, userID); err != nil {
 		return err
 	}
 	return audit.RecordEntry(ctx, tx, identity.System, audit.Entry{Action: audit.UserDeactivate, EntityID: userID.String(), At: now})

@@ -116,6 +116,9 @@ func (s *Service) UpdateProfile(ctx context.Context, actor identity.Actor, chang
 		if profile, err = s.loadProfile(ctx, store.New(tx), actor); err != nil {
 			return err
 		}
+		if err := event.PublishToClients(ctx, tx, user.ID); err != nil {
+			return err
+		}
 		return event.PublishEvents(ctx, tx, event.NewEnvelope(event.TopicProfile, "", user.ID))
 	})
 	return profile, err

@@ -68,6 +68,9 @@ func (s *Service) ApplyRoster(ctx context.Context, tx pgx.Tx, members []RosterMe
 	if err := mergeClientAccounts(ctx, tx, result); err != nil {
 		return result, err
 	}
+	if err := event.PublishToClients(ctx, tx, result.ChangedIDs...); err != nil {
+		return result, err
+	}
 	return result, event.PublishEvents(ctx, tx, event.NewEnvelope(event.TopicProfile, "", result.ChangedIDs...))
 }
 
@@ -130,6 +133,9 @@ func revokeOutdatedAccess(
 	}
 	if err := store.New(tx).DeleteSignInCodes(ctx, revokedEmails); err != nil {
 		return nil, fmt.Errorf("delete sign-in codes: %w", err)
+	}
+	if err := store.New(tx).DeleteCalendarLinks(ctx, revokedIDs); err != nil {
+		return nil, fmt.Errorf("delete calendar links: %w", err)
 	}
 	return deactivatedIDs, revokeSessions(ctx, tx, revokedIDs...)
 }

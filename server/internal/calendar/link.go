@@ -56,7 +56,7 @@ func (s *Service) RevokeLink(ctx context.Context, actor identity.Actor) error {
 		return err
 	}
 	return s.Database.RunTransaction(ctx, func(tx pgx.Tx) error {
-		if err := store.New(tx).DeleteCalendarLink(ctx, actor.AgentID); err != nil {
+		if err := store.New(tx).DeleteCalendarLinks(ctx, []uuid.UUID{actor.AgentID}); err != nil {
 			return fmt.Errorf("delete calendar link of agent %s: %w", actor.AgentID, err)
 		}
 		return s.recordLinkChange(ctx, tx, actor, audit.CalendarLinkRevoke)

@@ -99,8 +99,12 @@ func (s *Service) SetFeedbackShared(ctx context.Context, actor identity.Actor, f
 }
 
 func (s *Service) updateShared(ctx context.Context, tx pgx.Tx, actor identity.Actor, record showing.Record, update store.UpdateFeedbackSharedParams) error {
-	if err := store.New(tx).UpdateFeedbackShared(ctx, update); err != nil {
+	changedCount, err := store.New(tx).UpdateFeedbackShared(ctx, update)
+	if err != nil {
 		return fmt.Errorf("update feedback %s: %w", update.ID, err)
+	}
+	if changedCount == 0 {
+		return nil
 	}
 	entry := audit.Entry{Action: audit.FeedbackHide, EntityID: update.ID.String(), MLSNumber: record.MLSNumber, At: s.Clock()}
 	if update.Shared {

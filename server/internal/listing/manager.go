@@ -10,6 +10,7 @@ import (
 
 	"github.com/keyhour/keyhour/server/internal/apperror"
 	"github.com/keyhour/keyhour/server/internal/audit"
+	"github.com/keyhour/keyhour/server/internal/event"
 	"github.com/keyhour/keyhour/server/internal/identity"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
@@ -48,10 +49,7 @@ func (s *Service) AddManager(ctx context.Context, actor identity.Actor, mlsNumbe
 			return err
 		}
 		record.ManagerIDs = append(record.ManagerIDs, agentID)
-		if err := s.publishOpenRequests(ctx, tx, record); err != nil {
-			return err
-		}
-		return s.reportChange(ctx, tx, actor, record, audit.ManagerAdd, agentID.String())
+		return s.reportManagerChange(ctx, tx, actor, record, audit.ManagerAdd, agentID)
 	})
 	return manager, err
 }
@@ -70,11 +68,19 @@ func (s *Service) RemoveManager(ctx context.Context, actor identity.Actor, mlsNu
 		if err := store.New(tx).DeleteCoManager(ctx, store.DeleteCoManagerParams{MLSNumber: mlsNumber, UserID: agentID}); err != nil {
 			return fmt.Errorf("delete co-manager %s: %w", agentID, err)
 		}
-		if err := s.publishOpenRequests(ctx, tx, record); err != nil {
-			return err
-		}
-		return s.reportChange(ctx, tx, actor, record, audit.ManagerRemove, agentID.String())
+		return s.reportManagerChange(ctx, tx, actor, record, audit.ManagerRemove, agentID)
 	})
+}
+
+// reportManagerChange includes the sellers, whose access lasts while their agent manages the listing.
+func (s *Service) reportManagerChange(ctx context.Context, tx pgx.Tx, actor identity.Actor, record Record, action audit.Action, agentID uuid.UUID) error {
+	if err := s.publishOpenRequests(ctx, tx, record); err != nil {
+		return err
+	}
+	if err := event.PublishToSellers(ctx, tx, record.MLSNumber); err != nil {
+		return err
+	}
+	return s.reportChange(ctx, tx, actor, record, action, agentID.String())
 }
 
 func validateNewManager(ctx context.Context, tx pgx.Tx, record Record, agentID uuid.UUID) error {

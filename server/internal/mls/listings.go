@@ -126,6 +126,9 @@ func publishListingChanges(ctx context.Context, tx pgx.Tx, writes []listingWrite
 			mlsNumbers = append(mlsNumbers, write.row.MLSNumber)
 		}
 	}
+	if err := event.PublishToSellers(ctx, tx, mlsNumbers...); err != nil {
+		return err
+	}
 	managers, err := store.New(tx).ListManagersOfFeedListings(ctx, mlsNumbers)
 	if err != nil {
 		return fmt.Errorf("list managers of %d listings: %w", len(mlsNumbers), err)

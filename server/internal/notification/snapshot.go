@@ -112,6 +112,9 @@ func (s snapshot) buildLiveEvents(kind Kind) []event.Envelope {
 		return []event.Envelope{s.buildAgentEvent(event.TopicMessage)}
 	case kind == KindContactUnreachable:
 		return s.buildContactEvents()
+	case kind == KindFeedbackReceived && !s.IsFeedbackShared:
+		// A portal event would tell the sellers that the feedback exists.
+		return []event.Envelope{s.buildAgentEvent(event.TopicShowing), s.buildAgentEvent(event.TopicFeedback)}
 	case kind == KindFeedbackReceived:
 		return append(s.buildChangeEvents(), s.buildAgentEvent(event.TopicFeedback))
 	default:

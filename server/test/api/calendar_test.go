@@ -10,6 +10,7 @@ import (
 
 	"github.com/keyhour/keyhour/server/internal/httpapi/openapi"
 	"github.com/keyhour/keyhour/server/internal/store"
+	"github.com/keyhour/keyhour/server/test/fakemls"
 	"github.com/keyhour/keyhour/server/test/testserver"
 )
 
@@ -58,6 +59,15 @@ func TestCalendarLinkStopsWorking(t *testing.T) {
 			server.NewClient().Get(path).RequireError(http.StatusNotFound, "not_found")
 		})
 	}
+}
+
+func TestCalendarLinkEndsWithAChangeOfTheRosterEmail(t *testing.T) {
+	s := startMLSScenario(t, "standard")
+	path := createCalendarPath(s.showingAgent)
+
+	s.syncMember(1, fakemls.Record{"MemberEmail": "new.owner@example.com"})
+
+	s.NewClient().Get(path).RequireError(http.StatusNotFound, "not_found")
 }
 
 func TestCalendarLinkNeedsItsSignature(t *testing.T) {

@@ -5,8 +5,8 @@ SELECT id FROM calendar_links WHERE agent_id = @agent_id;
 INSERT INTO calendar_links (id, agent_id) VALUES (@id, @agent_id)
 ON CONFLICT (agent_id) DO UPDATE SET id = excluded.id;
 
--- name: DeleteCalendarLink :exec
-DELETE FROM calendar_links WHERE agent_id = @agent_id;
+-- name: DeleteCalendarLinks :exec
+DELETE FROM calendar_links WHERE agent_id = ANY(@agent_ids::uuid[]);
 
 -- name: GetCalendarLinkAgentID :one
 SELECT users.id FROM calendar_links JOIN users ON users.id = calendar_links.agent_id

@@ -6,8 +6,8 @@ VALUES (@id, @showing_id, @interest, @price, @condition, @comments, @created_at,
 -- name: GetFeedbackShowingID :one
 SELECT showing_id FROM feedback WHERE id = @id;
 
--- name: UpdateFeedbackShared :exec
-UPDATE feedback SET shared = @shared WHERE id = @id;
+-- name: UpdateFeedbackShared :execrows
+UPDATE feedback SET shared = @shared WHERE id = @id AND shared <> @shared;
 
 -- name: GetShowingFeedback :one
 SELECT sqlc.embed(feedback), showings.start_at AS showing_start_at, sqlc.embed(agents)

@@ -48,3 +48,17 @@ WHERE stops.tour_id = ANY (@tour_ids::uuid[]) AND stops.is_on_tour_date
     AND (showings.id IS NULL
         OR get_showing_status(showings.status, showings.start_at, showings.end_at, @now::timestamptz) NOT IN ('declined', 'cancelled'))
 ORDER BY stops.start_at, stops.stop_index;
+
+-- name: ListClientUserIDsOfAgents :many
+-- Unlike portal_links, this includes the clients of an agent who was just deactivated.
+SELECT DISTINCT clients.user_id
+FROM clients
+JOIN client_links ON client_links.client_id = clients.id
+WHERE clients.agent_id = ANY (@agent_ids::uuid[]) AND client_links.invite_status <> 'revoked';
+
+-- name: ListSellerUserIDsOfListings :many
+-- Unlike portal_links, this includes the sellers of a manager who was just removed.
+SELECT DISTINCT clients.user_id
+FROM client_links
+JOIN clients ON clients.id = client_links.client_id
+WHERE client_links.mls_number = ANY (@mls_numbers::text[]) AND client_links.invite_status <> 'revoked';

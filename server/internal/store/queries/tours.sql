@@ -38,9 +38,7 @@ ORDER BY tours.departure_at DESC, tours.id DESC
 LIMIT @row_limit::integer;
 
 -- name: ListTourBuyerUserIDs :many
-SELECT clients.user_id
-FROM clients JOIN client_links ON client_links.client_id = clients.id AND client_links.kind = 'buyer'
-WHERE clients.id = ANY(@client_ids::uuid[]);
+SELECT user_id FROM portal_links WHERE client_id = ANY(@client_ids::uuid[]) AND kind = 'buyer';
 
 -- name: InsertTourDelayReport :exec
 INSERT INTO tour_delay_reports (id, tour_id, stop_delays) VALUES (@id, @tour_id, @stop_delays);
