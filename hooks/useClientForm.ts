@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import type { ClientInput, ClientLink } from '@/lib/api/schema';
+import { omitEditedFields } from '@/lib/api/errors';
+import type { ClientInput, ClientLink, FieldErrors } from '@/lib/api/schema';
 
 import type { ApiMutation } from './useApiMutation';
 import { useAddClientMutation } from './useClients';
@@ -14,6 +15,7 @@ export interface ClientForm {
   setName: (name: string) => void;
   email: string;
   setEmail: (email: string) => void;
+  fieldErrors: FieldErrors;
   mutation: ApiMutation<ClientLink, ClientInput>;
   submit: () => void;
 }
@@ -23,6 +25,8 @@ export function useClientForm({ kind, mlsNumber, onAdded }: ClientFormOptions): 
   const [name, setName] = useState('');
   const [email, setEmail] = useState('');
   const mutation = useAddClientMutation();
+  const input: ClientInput = { name, email, kind, mlsNumber };
+  const fieldErrors = omitEditedFields(mutation.fieldErrors, mutation.variables, input);
 
   function handleAdded(link: ClientLink): void {
     setName('');
@@ -31,8 +35,8 @@ export function useClientForm({ kind, mlsNumber, onAdded }: ClientFormOptions): 
   }
 
   function submitClient(): void {
-    mutation.mutate({ name, email, kind, mlsNumber }, { onSuccess: handleAdded });
+    mutation.mutate(input, { onSuccess: handleAdded });
   }
 
-  return { name, setName, email, setEmail, mutation, submit: submitClient };
+  return { name, setName, email, setEmail, fieldErrors, mutation, submit: submitClient };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { omitEditedFields } from '@/lib/api/errors';
 import type { Feedback, FeedbackInput, FieldErrors } from '@/lib/api/schema';
 import { type FeedbackAnswers, hasAllRatings, QUESTIONS } from '@/lib/feedback/questions';
 import { playErrorHaptic } from '@/lib/haptics';
@@ -38,7 +39,7 @@ export function useFeedbackForm(showingId: string, onSent: () => void): Feedback
     answers,
     updateAnswers: (changes) => updateFeedbackDraft(showingId, changes),
     fieldErrors: {
-      ...mutation.fieldErrors,
+      ...omitEditedFields(mutation.fieldErrors, mutation.variables, draft),
       ...(isSubmitAttempted && getMissingRatingErrors(answers)),
     },
     mutation,

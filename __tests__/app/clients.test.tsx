@@ -5,13 +5,24 @@ import { buildClientLink, clientLinks } from '@/__tests__/support/api/routes/cli
 import { listings } from '@/__tests__/support/api/routes/listings';
 import { emitLiveEvent } from '@/__tests__/support/api/server';
 import { buildListing, buildUser } from '@/__tests__/support/builders';
-import { fillField, goOffline, pressButton, renderApp, waitForPathname } from '@/__tests__/support/renderApp';
+import {
+  fillField,
+  goOffline,
+  pressButton,
+  renderApp,
+  waitForPathname,
+} from '@/__tests__/support/renderApp';
 import type { InviteStatus, User } from '@/lib/api/schema';
 
 describe('the list', () => {
   beforeEach(() => {
     clientLinks.push(
-      buildClientLink({ name: 'Helen Park', kind: 'seller', address: '9 Larch Rd', inviteStatus: 'expired' }),
+      buildClientLink({
+        name: 'Helen Park',
+        kind: 'seller',
+        address: '9 Larch Rd',
+        inviteStatus: 'expired',
+      }),
       buildClientLink({ name: 'Maya Patel', inviteStatus: 'sent' }),
     );
   });
@@ -24,7 +35,9 @@ describe('the list', () => {
   it('shows each client with their role and invite status', async () => {
     await renderApp({ url: '/clients' });
 
-    expect(await screen.findByLabelText('Helen Park · Seller · 9 Larch Rd · Expired')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('Helen Park · Seller · 9 Larch Rd · Expired'),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText('Maya Patel · Buyer · Invited')).toBeOnTheScreen();
   });
 
@@ -103,18 +116,36 @@ describe('adding', () => {
     expect(clientLinks).toMatchObject([{ kind: 'seller', mlsNumber: '73210458' }]);
   });
 
-  it.each(['name', 'email', 'mlsNumber'])('shows a refused %s and keeps the text', async (field) => {
-    failRoute('post', '/clients', 'invalid_input', { fields: { [field]: 'Check this field.' } });
-    await renderApp({ url: '/clients/new?kind=seller' });
+  it.each(['name', 'email', 'mlsNumber'])(
+    'shows a refused %s and keeps the text',
+    async (field) => {
+      failRoute('post', '/clients', 'invalid_input', { fields: { [field]: 'Check this field.' } });
+      await renderApp({ url: '/clients/new?kind=seller' });
 
+      await submitClient();
+
+      expect(await screen.findByText('Check this field.')).toBeOnTheScreen();
+      expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ben Okafor');
+    },
+  );
+
+  it('clears the error of a field that is edited', async () => {
+    const fields = { name: 'Check the name.', email: 'Check the email.' };
+    failRoute('post', '/clients', 'invalid_input', { fields });
+    await renderApp({ url: '/clients/new' });
     await submitClient();
+    await screen.findByText(fields.email);
 
-    expect(await screen.findByText('Check this field.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ben Okafor');
+    await fillField('Email', 'ben.okafor@example.com');
+
+    expect(screen.queryByText(fields.email)).toBeNull();
+    expect(screen.getByText(fields.name)).toBeOnTheScreen();
   });
 
   it('claims no invite for a client who has already joined', async () => {
-    overrideRoute('post', '/clients', ({ body }) => buildClientLink({ ...body, inviteStatus: 'accepted' }));
+    overrideRoute('post', '/clients', ({ body }) =>
+      buildClientLink({ ...body, inviteStatus: 'accepted' }),
+    );
     await renderApp({ url: '/clients/new' });
 
     await submitClient();
@@ -148,13 +179,16 @@ describe("a client's actions", () => {
     await screen.findByText('maya@example.com');
   }
 
-  it.each(['sent', 'expired', 'revoked'] as const)('replaces an invite that is %s', async (status) => {
-    await openActions(status);
+  it.each(['sent', 'expired', 'revoked'] as const)(
+    'replaces an invite that is %s',
+    async (status) => {
+      await openActions(status);
 
-    await pressButton('Send a new invite');
+      await pressButton('Send a new invite');
 
-    expect(await screen.findByText('Invite sent to maya@example.com.')).toBeOnTheScreen();
-  });
+      expect(await screen.findByText('Invite sent to maya@example.com.')).toBeOnTheScreen();
+    },
+  );
 
   it('revokes an invite after asking', async () => {
     await openActions('sent');
@@ -203,6 +237,8 @@ describe("a client's actions", () => {
 
     await goOffline();
 
-    expect(screen.getAllByRole('button', { name: /invite|Remove/, disabled: true })).toHaveLength(3);
+    expect(screen.getAllByRole('button', { name: /invite|Remove/, disabled: true })).toHaveLength(
+      3,
+    );
   });
 });

@@ -8,14 +8,29 @@ import { buildFeedback, feedbackItems } from '@/__tests__/support/api/routes/fee
 import { showings } from '@/__tests__/support/api/routes/showings';
 import { revokeSessions } from '@/__tests__/support/api/sessions';
 import { buildShowing, buildUser } from '@/__tests__/support/builders';
-import { dumpAsyncStorage, fillField, goOffline, pressButton, renderApp, restartApp, shortenRequestTimeout, waitForPathname, waitUntilStored } from '@/__tests__/support/renderApp';
+import {
+  dumpAsyncStorage,
+  fillField,
+  goOffline,
+  pressButton,
+  renderApp,
+  restartApp,
+  shortenRequestTimeout,
+  waitForPathname,
+  waitUntilStored,
+} from '@/__tests__/support/renderApp';
 import type { Showing, User } from '@/lib/api/schema';
 
 const COMMENTS = 'The third bedroom felt small.';
 const agent = buildUser();
 
 function addShowing(overrides: Partial<Showing> = {}) {
-  const showing = buildShowing({ start: '2027-06-14T20:00:00Z', status: 'completed', allowedActions: ['giveFeedback'], ...overrides });
+  const showing = buildShowing({
+    start: '2027-06-14T20:00:00Z',
+    status: 'completed',
+    allowedActions: ['giveFeedback'],
+    ...overrides,
+  });
   showings.push(showing);
   return showing;
 }
@@ -195,7 +210,9 @@ describe('the draft', () => {
     await waitUntilStored(COMMENTS);
     await pressButton('Send feedback');
 
-    await waitFor(async () => expect(await dumpAsyncStorage()).toContain('feedbackDrafts\n{"state":{}'));
+    await waitFor(async () =>
+      expect(await dumpAsyncStorage()).toContain('feedbackDrafts\n{"state":{}'),
+    );
   });
 });
 
@@ -242,7 +259,10 @@ describe('without a form', () => {
     [{ status: 'confirmed' }, 'Feedback opens when the showing ends.'],
     [{ status: 'cancelled' }, "This showing didn't take place."],
     [{ isNoShow: true }, "This showing didn't take place."],
-    [{ isShowingAgent: false, isListingAgent: true }, "We've asked Priya Nair, and will tell you when it arrives."],
+    [
+      { isShowingAgent: false, isListingAgent: true },
+      "We've asked Priya Nair, and will tell you when it arrives.",
+    ],
   ])('explains a showing with %j', async (overrides, expectedMessage) => {
     await openForm(addShowing({ ...overrides, allowedActions: [] }));
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { failRoute, hangRoute } from '@/__tests__/support/api/router';
 import { buildFeedback, feedbackItems } from '@/__tests__/support/api/routes/feedback';
@@ -39,7 +39,7 @@ it.each([true, false])('sets shared to %s', async (shared) => {
   const feedback = addFeedback({ shared: !shared });
   await renderApp({ url });
 
-  fireEvent(await findSharingSwitch(), 'valueChange', shared);
+  await userEvent.press(await findSharingSwitch());
 
   await waitFor(() => expect(feedback.shared).toBe(shared));
 });
@@ -49,7 +49,7 @@ it('moves the switch before the server answers', async () => {
   hangRoute('patch', '/feedback/{id}');
   await renderApp({ url });
 
-  fireEvent(await findSharingSwitch(), 'valueChange', true);
+  await userEvent.press(await findSharingSwitch());
 
   expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
 });
@@ -59,19 +59,24 @@ it('moves the switch back when sharing fails', async () => {
   failRoute('patch', '/feedback/{id}');
   await renderApp({ url });
 
-  fireEvent(await findSharingSwitch(), 'valueChange', true);
+  await userEvent.press(await findSharingSwitch());
 
   await screen.findByText('Something went wrong on our side. Try again.');
   expect(await screen.findByRole('switch', { checked: false })).toBeOnTheScreen();
 });
 
 it("shares from a showing's feedback screen", async () => {
-  const showing = buildShowing({ status: 'completed', isShowingAgent: false, isListingAgent: true, allowedActions: ['viewFeedback'] });
+  const showing = buildShowing({
+    status: 'completed',
+    isShowingAgent: false,
+    isListingAgent: true,
+    allowedActions: ['viewFeedback'],
+  });
   showings.push(showing);
   const feedback = addFeedback({ showingId: showing.id });
   await renderApp({ url: `/showing/${showing.id}/feedback` });
 
-  fireEvent(await findSharingSwitch(), 'valueChange', true);
+  await userEvent.press(await findSharingSwitch());
 
   await waitFor(() => expect(feedback.shared).toBe(true));
 });

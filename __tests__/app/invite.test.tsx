@@ -17,7 +17,12 @@ beforeEach(() => {
   record = {
     token: 'invite-token',
     user: client,
-    invite: { clientName: client.name, kind: 'seller', agentName: 'Marcus Chen', address: '64 Standish St' },
+    invite: {
+      clientName: client.name,
+      kind: 'seller',
+      agentName: 'Marcus Chen',
+      address: '64 Standish St',
+    },
   };
   invites.push(record);
   sellerViews.push(buildSellerView());
@@ -80,22 +85,28 @@ describe('signed in as someone else', () => {
     expect(sessions.map(({ user }) => user)).toEqual([client]);
   });
 
-  it.each(['internal', 'unauthenticated'] as const)('opens the portal when revoking the previous session fails with %s', async (code) => {
-    failRoute('post', '/auth/logout', code);
-    await renderApp({ url });
+  it.each(['internal', 'unauthenticated'] as const)(
+    'opens the portal when revoking the previous session fails with %s',
+    async (code) => {
+      failRoute('post', '/auth/logout', code);
+      await renderApp({ url });
 
-    await acceptInvite();
-  });
+      await acceptInvite();
+    },
+  );
 
-  it.each(['agent', 'client'] as const)('leaves no screen of the previous %s to go back to', async (role) => {
-    await renderApp({ user: buildUser({ role }) });
-    await waitForPathname(role === 'agent' ? '/showings' : '/portal');
-    act(() => router.navigate(url));
+  it.each(['agent', 'client'] as const)(
+    'leaves no screen of the previous %s to go back to',
+    async (role) => {
+      await renderApp({ user: buildUser({ role }) });
+      await waitForPathname(role === 'agent' ? '/showings' : '/portal');
+      act(() => router.navigate(url));
 
-    await acceptInvite();
+      await acceptInvite();
 
-    expect(router.canGoBack()).toBe(false);
-  });
+      expect(router.canGoBack()).toBe(false);
+    },
+  );
 
   it('keeps the current account on "Not now"', async () => {
     await renderApp({ url });

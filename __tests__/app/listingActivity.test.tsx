@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { failRoute } from '@/__tests__/support/api/router';
 import { buildFeedback } from '@/__tests__/support/api/routes/feedback';
-import { activities, buildActivity, buildAnonymousShowing, buildShowingsPerDay } from '@/__tests__/support/api/routes/portal';
+import {
+  activities,
+  buildActivity,
+  buildAnonymousShowing,
+  buildShowingsPerDay,
+} from '@/__tests__/support/api/routes/portal';
 import { buildListingReference } from '@/__tests__/support/builders';
 import { pressButton, renderApp, waitForPathname } from '@/__tests__/support/renderApp';
 import type { ListingActivity } from '@/lib/api/schema';
@@ -22,14 +27,23 @@ it('shows the totals by outcome', async () => {
     pastShowings: [buildAnonymousShowing({ status: 'completed' })],
   });
 
-  const expectedLabels = ['Showings: 23', 'Upcoming: 3', 'Feedback: 14', 'Declined: 2', 'Cancelled: 4', "Didn't happen: 1"];
+  const expectedLabels = [
+    'Showings: 23',
+    'Upcoming: 3',
+    'Feedback: 14',
+    'Declined: 2',
+    'Cancelled: 4',
+    "Didn't happen: 1",
+  ];
   for (const label of expectedLabels) expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
 
 it('describes the chart to screen readers', async () => {
   await openActivity({ showingsPerDay: buildShowingsPerDay({ '2027-06-05': 4, '2027-06-15': 1 }) });
 
-  expect(screen.getByRole('img', { name: 'Jun 5: 4 showings, Jun 15: 1 showing' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('img', { name: 'Jun 5: 4 showings, Jun 15: 1 showing' }),
+  ).toBeOnTheScreen();
 });
 
 it('shows average ratings to one decimal', async () => {
@@ -40,7 +54,10 @@ it('shows average ratings to one decimal', async () => {
 });
 
 it('shows older comments on request', async () => {
-  await openActivity({ averageRatings, feedback: [buildFeedback(), buildFeedback({ comments: 'Busy street.' })] });
+  await openActivity({
+    averageRatings,
+    feedback: [buildFeedback(), buildFeedback({ comments: 'Busy street.' })],
+  });
   expect(screen.queryByText('“Busy street.”')).toBeNull();
 
   await pressButton('Feedback: Show 1 more');

@@ -3,12 +3,25 @@ import { Linking } from 'react-native';
 
 import { failRoute, hangRoute } from '@/__tests__/support/api/router';
 import { buildFeedback } from '@/__tests__/support/api/routes/feedback';
-import { buildAnonymousShowing, buildBuyerView, buildSellerView, buyerViews, sellerViews } from '@/__tests__/support/api/routes/portal';
+import {
+  buildAnonymousShowing,
+  buildBuyerView,
+  buildSellerView,
+  buyerViews,
+  sellerViews,
+} from '@/__tests__/support/api/routes/portal';
 import { emitLiveEvent } from '@/__tests__/support/api/server';
 import { sessions } from '@/__tests__/support/api/sessions';
 import { buildAgent, buildListingReference, buildUser } from '@/__tests__/support/builders';
 import { setCurrentTime } from '@/__tests__/support/clock';
-import { goOffline, pressButton, renderApp, restartApp, waitForPathname, waitUntilStored } from '@/__tests__/support/renderApp';
+import {
+  goOffline,
+  pressButton,
+  renderApp,
+  restartApp,
+  waitForPathname,
+  waitUntilStored,
+} from '@/__tests__/support/renderApp';
 import type { BuyerShowing, BuyerTour } from '@/lib/api/schema';
 
 const user = buildUser({ role: 'client', email: 'jordan@example.com', hasPortal: true });
@@ -79,12 +92,21 @@ describe('a seller', () => {
 });
 
 describe('a buyer', () => {
-  const showing: BuyerShowing = { id: 'showing-1', listing: buildListingReference(), start: '2027-06-16T14:00:00Z', end: '2027-06-16T14:30:00Z', status: 'confirmed' };
+  const showing: BuyerShowing = {
+    id: 'showing-1',
+    listing: buildListingReference(),
+    start: '2027-06-16T14:00:00Z',
+    end: '2027-06-16T14:30:00Z',
+    status: 'confirmed',
+  };
   const tour: BuyerTour = {
     id: 'tour-1',
     date: '2027-06-16',
     timeZone: 'America/New_York',
-    stops: [showing, { listing: otherListing, start: '2027-06-16T14:40:00Z', end: '2027-06-16T15:10:00Z' }],
+    stops: [
+      showing,
+      { listing: otherListing, start: '2027-06-16T14:40:00Z', end: '2027-06-16T15:10:00Z' },
+    ],
   };
 
   it('sees the next tour with its map and times', async () => {
@@ -100,7 +122,23 @@ describe('a buyer', () => {
     buyerViews.push(buildBuyerView({ tours: [tour] }));
     await renderApp({ user, url: '/portal/tour/tour-1' });
 
-    expect(await screen.findByRole('button', { name: /42 Lakeview Ave/ })).toHaveTextContent(/Planned/);
+    expect(await screen.findByRole('button', { name: /42 Lakeview Ave/ })).toHaveTextContent(
+      /Planned/,
+    );
+  });
+
+  it("does not repeat the next tour's stops as showings", async () => {
+    const laterShowing = {
+      ...showing,
+      id: 'showing-2',
+      start: '2027-06-18T14:00:00Z',
+      end: '2027-06-18T14:30:00Z',
+    };
+    buyerViews.push(buildBuyerView({ showings: [showing, laterShowing], tours: [tour] }));
+    await renderApp({ user });
+
+    expect(await screen.findByText('Fri, Jun 18, 10:00 – 10:30 AM')).toBeOnTheScreen();
+    expect(screen.queryByText('Tomorrow, 10:00 – 10:30 AM')).toBeNull();
   });
 
   it('opens a tour', async () => {
@@ -172,7 +210,10 @@ describe('the switcher', () => {
   });
 
   it('names the agents of two searches', async () => {
-    buyerViews.push(buildBuyerView(), buildBuyerView({ agent: buildAgent({ name: 'Tom Becker' }) }));
+    buyerViews.push(
+      buildBuyerView(),
+      buildBuyerView({ agent: buildAgent({ name: 'Tom Becker' }) }),
+    );
     await renderApp({ user });
 
     await selectOption('Home search · Tom Becker');
@@ -252,7 +293,9 @@ describe('the account screen', () => {
 
   it('signs out after asking', async () => {
     await pressButton('Sign out');
-    await userEvent.press(within(await screen.findByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' }));
+    await userEvent.press(
+      within(await screen.findByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' }),
+    );
 
     await waitForPathname('/sign-in');
     expect(sessions).toEqual([]);

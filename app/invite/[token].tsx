@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { HeroScreen } from '@/components/auth/HeroScreen';
@@ -9,6 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import type { ApiMutation } from '@/hooks/useApiMutation';
 import { useAcceptInviteMutation, useInviteQuery } from '@/hooks/useInvite';
 import type { Session } from '@/lib/api/schema';
+import { RESET_ACTION } from '@/lib/navigation';
 import { getAccountScope, useSessionStore } from '@/lib/stores/session';
 
 export default function InviteScreen(): ReactElement {
@@ -37,6 +38,7 @@ interface InviteBodyProps extends InviteFlowProps {
 }
 
 function InviteBody({ token, acceptance }: InviteBodyProps): ReactElement {
+  const navigation = useNavigation();
   const isAccepting = acceptance.isPending || acceptance.isSuccess;
   // A refetch during the acceptance would report the invite as used.
   const inviteQuery = useInviteQuery(token, { enabled: !isAccepting });
@@ -57,7 +59,9 @@ function InviteBody({ token, acceptance }: InviteBodyProps): ReactElement {
           invite={invite}
           isAccepting={isAccepting}
           error={acceptance.error}
-          onAccept={() => acceptance.mutate(undefined, { onSuccess: () => router.replace('/') })}
+          onAccept={() =>
+            acceptance.mutate(undefined, { onSuccess: () => navigation.dispatch(RESET_ACTION) })
+          }
         />
       )}
     </QueryView>

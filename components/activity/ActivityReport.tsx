@@ -34,9 +34,7 @@ export function ActivityReport({ activity, feedbackFooter }: ActivityReportProps
       <Card key={showing.id} accessible>
         <Row wrap justify="space-between">
           <Column style={styles.time}>
-            <AppText variant="bodyStrong">
-              {formatDay(showing.start, listing.timeZone, 'long')}
-            </AppText>
+            <AppText variant="bodyStrong">{formatDay(showing.start, listing.timeZone)}</AppText>
             <AppText variant="detail" color="textTertiary">
               {formatTimeRange(showing, listing.timeZone)}
             </AppText>

@@ -12,7 +12,7 @@ import { createThemedStyles } from '@/lib/theme';
 const MAX_BAR_HEIGHT = 56;
 const EMPTY_BAR_HEIGHT = 3;
 /** Keeps a single showing from filling the chart's height. */
-const MIN_AXIS_COUNT = 3;
+const MIN_AXIS_COUNT = 2;
 
 interface ShowingsChartProps {
   /** Consecutive days, ending today. */

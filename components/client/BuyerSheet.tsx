@@ -7,6 +7,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column } from '@/components/ui/Flex';
+import { Grid } from '@/components/ui/Grid';
 import { ListItem } from '@/components/ui/ListItem';
 import { ModalSheet, type SheetProps } from '@/components/ui/ModalSheet';
 import { SearchField } from '@/components/ui/SearchField';
@@ -57,10 +58,10 @@ export function BuyerSheet({
   }
   return (
     <ModalSheet isOpen={isOpen} onClose={onClose} title={t('buyer.title')}>
-      <BuyerSearch selectedClientId={value?.clientId} onSelect={selectBuyer} />
-      <Column gap="xs">
+      <Grid>
         <ActionButton
           isWrite
+          isCompact
           variant="outlined"
           icon={UserPlus}
           label={t('buyer.add')}
@@ -68,12 +69,14 @@ export function BuyerSheet({
         />
         {isOptional && value && (
           <ActionButton
+            isCompact
             variant="text"
             label={t('buyer.clear')}
             onPress={() => selectBuyer(undefined)}
           />
         )}
-      </Column>
+      </Grid>
+      <BuyerSearch selectedClientId={value?.clientId} onSelect={selectBuyer} />
     </ModalSheet>
   );
 }

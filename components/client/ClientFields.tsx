@@ -14,7 +14,7 @@ interface ClientFieldsProps {
 export function ClientFields({ form }: ClientFieldsProps): ReactElement {
   const { t } = useTranslation('client');
   const emailRef = useRef<TextInput>(null);
-  const { fieldErrors, formError } = form.mutation;
+  const { fieldErrors, mutation } = form;
 
   return (
     <>
@@ -40,7 +40,7 @@ export function ClientFields({ form }: ClientFieldsProps): ReactElement {
         autoComplete="off"
         returnKeyType="done"
       />
-      <ErrorNotice error={formError} onRetry={form.submit} />
+      <ErrorNotice error={mutation.formError} onRetry={form.submit} />
     </>
   );
 }

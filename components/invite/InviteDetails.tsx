@@ -46,7 +46,7 @@ export function InviteDetails({
         <Notice
           tone="warning"
           icon={Info}
-          message={t('invite.replacesSession', { email: user.email })}
+          message={t('invite.replacesSession', { email: user.email, name: clientName })}
         />
       )}
       <ErrorNotice error={error} onRetry={onAccept} />

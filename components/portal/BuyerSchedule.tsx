@@ -5,7 +5,7 @@ import { ExpandableSection } from '@/components/activity/ExpandableSection';
 import { Column } from '@/components/ui/Flex';
 import { useNow } from '@/hooks/useNow';
 import type { BuyerPortal, BuyerShowing, BuyerTour } from '@/lib/api/schema';
-import { splitBuyerSchedule } from '@/lib/portal/schedule';
+import { isShowingOnTour, splitBuyerSchedule } from '@/lib/portal/schedule';
 
 import { BuyerShowingCard } from './BuyerShowingCard';
 import { BuyerTourCard } from './BuyerTourCard';
@@ -30,12 +30,20 @@ export function BuyerSchedule({ view }: BuyerScheduleProps): ReactElement {
         items={tours.upcoming}
         renderItem={renderTour}
       />
-      <ExpandableSection
-        title={t('buyer.showings')}
-        items={showings.upcoming}
-        renderItem={renderShowing}
-        emptyMessage={t('buyer.noShowings', { name: view.agent.name })}
-      />
+      {nextTour ? (
+        <ExpandableSection
+          title={t('buyer.otherShowings')}
+          items={showings.upcoming.filter((showing) => !isShowingOnTour(showing, nextTour))}
+          renderItem={renderShowing}
+        />
+      ) : (
+        <ExpandableSection
+          title={t('buyer.showings')}
+          items={showings.upcoming}
+          renderItem={renderShowing}
+          emptyMessage={t('buyer.noShowings', { name: view.agent.name })}
+        />
+      )}
       <ExpandableSection title={t('tour.past')} items={tours.past} renderItem={renderTour} />
       <ExpandableSection
         title={t('showings.past')}

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { RouteMap } from '@/components/tour/RouteMap';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
-import { IconAvatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Touchable } from '@/components/ui/Touchable';
@@ -36,7 +34,6 @@ export function BuyerTourCard({ tour, isExpanded = false }: BuyerTourCardProps):
         onPress={() => router.navigate(`/portal/tour/${tour.id}`)}
       >
         <Row gap="md" style={styles.padded}>
-          <IconAvatar icon={Route} />
           <Column fill>
             <AppText variant="bodyStrong">{date}</AppText>
             <AppText variant="detail" color="textTertiary">
@@ -58,5 +55,5 @@ export function BuyerTourCard({ tour, isExpanded = false }: BuyerTourCardProps):
 
 const styles = StyleSheet.create({
   padded: { padding: 14 },
-  map: { height: 170, pointerEvents: 'none' },
+  map: { height: 190, pointerEvents: 'none' },
 });

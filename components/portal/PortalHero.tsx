@@ -14,6 +14,12 @@ import { isSellerView, type PortalView } from '@/lib/portal/views';
 
 /** Below the status bar. Large text can make the hero taller. */
 export const HERO_HEIGHT = 180;
+/** Darker than the shade of `Photo`, so that the small caption stays legible on a white house. */
+const TITLE_SHADE_COLORS = [
+  'rgba(0, 0, 0, 0)',
+  'rgba(0, 0, 0, 0.6)',
+  'rgba(0, 0, 0, 0.8)',
+] as const;
 
 interface PortalHeroProps {
   view: PortalView;
@@ -40,7 +46,12 @@ export function PortalHero({ view }: PortalHeroProps): ReactElement {
 
   if (!photo) return <LinearGradient {...BRAND_GRADIENT}>{titles}</LinearGradient>;
   return (
-    <Photo uri={photo} shade="both">
+    <Photo uri={photo} shade="top">
+      <LinearGradient
+        colors={TITLE_SHADE_COLORS}
+        locations={[0.35, 0.75, 1]}
+        style={StyleSheet.absoluteFill}
+      />
       {titles}
     </Photo>
   );

@@ -2,6 +2,7 @@ import { Stack, useFocusEffect, useNavigation, usePathname } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 
 import { GROUP_RULES, type RouteGroup } from '@/lib/account/access';
+import { RESET_ACTION } from '@/lib/navigation';
 import { getAccountScope, setPendingHref, useSessionStore } from '@/lib/stores/session';
 
 interface GuardedStackProps {
@@ -28,7 +29,7 @@ function NavigationReset({ isDeepLink }: { isDeepLink: boolean }): null {
   useFocusEffect(
     useCallback(() => {
       if (isDeepLink && pathname !== '/') setPendingHref(pathname);
-      navigation.dispatch({ type: 'RESET', payload: { routes: [{ name: 'index' }] } });
+      navigation.dispatch(RESET_ACTION);
     }, [isDeepLink, navigation, pathname]),
   );
   return null;

@@ -38,6 +38,19 @@ export function getFieldErrors(error: unknown): FieldErrors {
   return (error instanceof ApiError && error.body?.fields) || {};
 }
 
+/** Drops the error of each field whose value in `currentValues` is no longer the refused one. */
+export function omitEditedFields<Values extends object>(
+  fieldErrors: FieldErrors,
+  refusedValues: Values | undefined,
+  currentValues: Values,
+): FieldErrors {
+  return Object.fromEntries(
+    Object.entries(fieldErrors).filter(
+      ([name]) => refusedValues?.[name as keyof Values] === currentValues[name as keyof Values],
+    ),
+  );
+}
+
 /** Returns the text to display for any error. */
 export function getErrorMessage(error: unknown): string {
   const genericMessage = i18n.t('errors:codes.internal');

@@ -22,6 +22,10 @@ export function splitBuyerSchedule(
   };
 }
 
+export function isShowingOnTour({ listing, start }: BuyerShowing, { stops }: BuyerTour): boolean {
+  return stops.some((stop) => stop.listing.mlsNumber === listing.mlsNumber && stop.start === start);
+}
+
 function splitItems<Item>(items: Item[], isPast: (item: Item) => boolean): Schedule<Item> {
   return { upcoming: items.filter((item) => !isPast(item)), past: items.filter(isPast).reverse() };
 }

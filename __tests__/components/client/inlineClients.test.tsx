@@ -66,7 +66,9 @@ describe('BuyerPicker', () => {
   });
 
   it('loads the next page of buyers', async () => {
-    clientLinks.push(...Array.from({ length: 26 }, (_, index) => buildClientLink({ name: `Client ${index + 1}` })));
+    clientLinks.push(
+      ...Array.from({ length: 26 }, (_, index) => buildClientLink({ name: `Client ${index + 1}` })),
+    );
     await renderScreen(ExampleForm);
     await openPicker();
 
@@ -107,7 +109,9 @@ describe('SellerSection', () => {
 
     await submitClient();
 
-    expect(await screen.findByLabelText('Ben Okafor · ben@example.com · Invited')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('Ben Okafor · ben@example.com · Invited'),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Side door');
   });
 
@@ -123,7 +127,11 @@ describe('SellerSection', () => {
   });
 
   it('does not let an operator add a seller', async () => {
-    await renderApp({ url: '/example', routes: { example: ExampleForm }, actingAgent: buildUser() });
+    await renderApp({
+      url: '/example',
+      routes: { example: ExampleForm },
+      actingAgent: buildUser(),
+    });
 
     await screen.findByText('Only the agent can add a seller.');
     expect(screen.queryByRole('button', { name: 'Add a seller' })).toBeNull();

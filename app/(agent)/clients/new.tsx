@@ -35,7 +35,7 @@ export default function AddClientScreen(): ReactElement {
     kind,
     mlsNumber: kind === 'seller' ? listing?.mlsNumber : undefined,
   });
-  const { isPending, isSuccess, fieldErrors } = form.mutation;
+  const { isPending, isSuccess } = form.mutation;
 
   return (
     <Screen
@@ -71,7 +71,7 @@ export default function AddClientScreen(): ReactElement {
           <SellerHomePicker
             value={listing}
             onChange={setListing}
-            error={listing ? undefined : fieldErrors.mlsNumber}
+            error={form.fieldErrors.mlsNumber}
           />
         )}
         <ClientFields form={form} />

@@ -39,7 +39,10 @@ defineRoute('post', '/feedback', ({ body }) => {
 });
 
 defineRoute('patch', '/feedback/{id}', ({ path, body }) =>
-  Object.assign(findRecord(feedbackItems, ({ id }) => id === path.id), body),
+  Object.assign(
+    findRecord(feedbackItems, ({ id }) => id === path.id),
+    body,
+  ),
 );
 
 defineRoute('get', '/showings/{id}/feedback', ({ path }) =>

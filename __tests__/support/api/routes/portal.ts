@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { AnonymousShowing, BuyerPortal, ListingActivity, SellerPortal } from '@/lib/api/schema';
+import type {
+  AnonymousShowing,
+  BuyerPortal,
+  ListingActivity,
+  SellerPortal,
+} from '@/lib/api/schema';
 import { addDays } from '@/lib/format/date';
 
 import { buildAgent, buildListingReference } from '../../builders';
@@ -35,7 +40,14 @@ export function buildActivity(overrides: Partial<ListingActivity> = {}): Listing
 
 /** By default requested for tomorrow at 2:00 PM. */
 export function buildAnonymousShowing(overrides: Partial<AnonymousShowing> = {}): AnonymousShowing {
-  return { id: randomUUID(), start: '2027-06-16T18:00:00Z', end: '2027-06-16T18:30:00Z', status: 'requested', isNoShow: false, ...overrides };
+  return {
+    id: randomUUID(),
+    start: '2027-06-16T18:00:00Z',
+    end: '2027-06-16T18:30:00Z',
+    status: 'requested',
+    isNoShow: false,
+    ...overrides,
+  };
 }
 
 export function buildSellerView(activity: Partial<ListingActivity> = {}): SellerPortal {

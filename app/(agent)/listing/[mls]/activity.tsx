@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ActivityPlaceholder } from '@/components/activity/ActivityPlaceholder';
 import { ActivityReport } from '@/components/activity/ActivityReport';
-import { ListingRow } from '@/components/listing/ListingRow';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { QueryView } from '@/components/ui/QueryView';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useListingActivityQuery } from '@/hooks/useListingActivity';
+import type { ListingActivity } from '@/lib/api/schema';
 import { joinDetails } from '@/lib/format/text';
 import { formatDaysListed } from '@/lib/portal/labels';
 
@@ -34,7 +34,14 @@ export default function ListingActivityScreen(): ReactElement {
   );
 
   return (
-    <Screen header={<StackHeader title={t('activity.title')} />}>
+    <Screen
+      header={
+        <StackHeader
+          title={t('activity.title')}
+          subtitle={activityQuery.data && formatSubtitle(activityQuery.data)}
+        />
+      }
+    >
       <QueryView
         query={activityQuery}
         notFoundTitle={t('activity.notFound')}
@@ -42,10 +49,6 @@ export default function ListingActivityScreen(): ReactElement {
       >
         {(activity) => (
           <ScrollContent gap="md" onRefresh={activityQuery.refetch}>
-            <ListingRow
-              listing={activity.listing}
-              caption={joinDetails(activity.listing.city, formatDaysListed(activity))}
-            />
             <ActivityReport activity={activity} feedbackFooter={feedbackFooter} />
             <ActionButton
               variant="outlined"
@@ -57,4 +60,8 @@ export default function ListingActivityScreen(): ReactElement {
       </QueryView>
     </Screen>
   );
+}
+
+function formatSubtitle(activity: ListingActivity): string {
+  return joinDetails(activity.listing.address, formatDaysListed(activity));
 }
