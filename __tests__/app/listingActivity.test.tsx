@@ -79,7 +79,7 @@ it("shows an upcoming showing in the listing's time zone", async () => {
 it('explains each empty part of a new listing', async () => {
   await openActivity({ daysListed: 0 });
 
-  expect(screen.getByText('Cambridge · Listed today')).toBeOnTheScreen();
+  expect(screen.getByText('64 Standish St · Listed today')).toBeOnTheScreen();
   expect(screen.getByText('No showings took place in this time.')).toBeOnTheScreen();
   expect(screen.getByText(/^No feedback/)).toBeOnTheScreen();
   expect(screen.getByText(/^Nothing is booked/)).toBeOnTheScreen();

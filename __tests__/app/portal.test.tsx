@@ -27,6 +27,10 @@ import type { BuyerShowing, BuyerTour } from '@/lib/api/schema';
 const user = buildUser({ role: 'client', email: 'jordan@example.com', hasPortal: true });
 const otherListing = buildListingReference({ mlsNumber: '73210311', address: '42 Lakeview Ave' });
 
+beforeEach(() => {
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+});
+
 async function selectOption(name: string) {
   await userEvent.press(await screen.findByRole('radio', { name }));
 }

@@ -32,7 +32,7 @@ export function PortalHero({ view }: PortalHeroProps): ReactElement {
   const activity = isSellerView(view) ? view.activity : undefined;
   const photo = activity?.listing.photo;
   const titles = (
-    <Column justify="flex-end" style={[styles.titles, { marginTop: insets.top }]}>
+    <Column style={styles.titles}>
       <AppText variant="detail" weight="medium" color="onFill">
         {activity
           ? joinDetails(t('seller.caption'), formatDaysListed(activity))
@@ -44,23 +44,27 @@ export function PortalHero({ view }: PortalHeroProps): ReactElement {
     </Column>
   );
 
-  if (!photo) return <LinearGradient {...BRAND_GRADIENT}>{titles}</LinearGradient>;
+  const frameStyle = [
+    styles.frame,
+    { minHeight: insets.top + HERO_HEIGHT, paddingTop: insets.top },
+  ];
+  if (!photo)
+    return (
+      <LinearGradient {...BRAND_GRADIENT} style={frameStyle}>
+        {titles}
+      </LinearGradient>
+    );
   return (
-    <Photo uri={photo} shade="top">
-      <LinearGradient
-        colors={TITLE_SHADE_COLORS}
-        locations={[0.35, 0.75, 1]}
-        style={StyleSheet.absoluteFill}
-      />
-      {titles}
+    <Photo uri={photo} shade="top" style={frameStyle}>
+      <LinearGradient colors={TITLE_SHADE_COLORS} locations={[0, 0.45, 1]}>
+        {titles}
+      </LinearGradient>
     </Photo>
   );
 }
 
 const styles = StyleSheet.create({
-  titles: {
-    minHeight: HERO_HEIGHT,
-    padding: SCREEN_MARGIN,
-    paddingTop: MIN_TOUCH_TARGET + SPACING.lg,
-  },
+  frame: { justifyContent: 'flex-end' },
+  // The top padding keeps a long address clear of the button in the corner.
+  titles: { padding: SCREEN_MARGIN, paddingTop: MIN_TOUCH_TARGET + SPACING.lg },
 });
