@@ -225,6 +225,15 @@ describe('the switcher', () => {
     expect(await screen.findByText('With Tom Becker')).toBeOnTheScreen();
   });
 
+  it('shortens a long address', async () => {
+    const address = '12345 North Massachusetts Commonwealth Boulevard Unit 1204-B';
+    sellerViews.push(buildSellerView({ listing: buildListingReference({ address }) }));
+    buyerViews.push(buildBuyerView());
+    await renderApp({ user });
+
+    expect(await screen.findByRole('radio', { name: '12345 North…Unit 1204-B' })).toBeChecked();
+  });
+
   it('keeps the choice after a restart', async () => {
     sellerViews.push(buildSellerView());
     buyerViews.push(buildBuyerView());
