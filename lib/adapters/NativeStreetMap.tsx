@@ -42,7 +42,8 @@ export function NativeStreetMap({
         accessibilityLabel={label}
         provider={hasGoogleMaps ? PROVIDER_GOOGLE : undefined}
         initialRegion={region}
-        mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
+        // On Android, setting the padding between layout and readiness dereferences a null map.
+        mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
         userInterfaceStyle={schemeName}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
