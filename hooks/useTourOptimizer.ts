@@ -1,12 +1,14 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { TourAlternative, TourPlan, TourPlanInput } from '@/lib/api/schema';
 import { getStoredDraft, useStoredDraft } from '@/lib/stores/tourDrafts';
 import { applyOptimizedOrder, type TourDraft } from '@/lib/tour/draft';
+import { buildPlanInput } from '@/lib/tour/input';
 import { isSameSchedule } from '@/lib/tour/stop';
 
 import type { TourEditor } from './useTourEditor';
-import { useOptimizeTourMutation } from './useTours';
+import { tourKeys, useOptimizeTourMutation } from './useTours';
 
 export interface TourOptimizer {
   optimize: (input: TourPlanInput) => void;
@@ -21,13 +23,22 @@ export function useTourOptimizer(
   onError: (error: Error) => void,
 ): TourOptimizer {
   const { tourId, tour, draft, hasChanges } = editor;
+  const queryClient = useQueryClient();
   const storedDraft = useStoredDraft(tourId);
   const optimizeMutation = useOptimizeTourMutation();
   const [result, setResult] = useState<{ plan: TourPlan; storedDraft?: TourDraft }>();
 
+  /** Also caches `plan` as the schedule of the new order, which saves a second request. */
+  function reorderDraft(plan: TourPlan): void {
+    const nextDraft = applyOptimizedOrder(draft, plan.stops);
+    const input = buildPlanInput(nextDraft, editor.showingsQuery.data?.items ?? []);
+    queryClient.setQueryData(tourKeys.schedule(input, nextDraft.keepRequestedTimes), plan);
+    editor.setDraft(nextDraft);
+  }
+
   function applyPlan(plan: TourPlan): void {
     const isAlreadySaved = tour && !hasChanges && isSameSchedule(plan, tour);
-    if (!isAlreadySaved) editor.setDraft(applyOptimizedOrder(draft, plan.stops));
+    if (!isAlreadySaved) reorderDraft(plan);
     setResult({ plan, storedDraft: getStoredDraft(tourId) });
   }
 

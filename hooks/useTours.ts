@@ -35,7 +35,7 @@ interface TourUpdate {
   body: TourInput;
 }
 
-const tourKeys = {
+export const tourKeys = {
   list: (view: TourView) => ['tours', 'list', view] as const,
   details: ['tours', 'detail'] as const,
   detail: (id: string) => ['tours', 'detail', id] as const,

@@ -10,6 +10,8 @@ import { RADII } from '@/constants/theme';
 import { useIsDisabled } from '@/hooks/useIsDisabled';
 import type { TourEditor } from '@/hooks/useTourEditor';
 import { createThemedStyles } from '@/lib/theme';
+import { getDeparture } from '@/lib/tour/draft';
+import { describeLeg } from '@/lib/tour/stop';
 
 import { TimelineRow } from './TimelineRow';
 
@@ -23,12 +25,13 @@ export function OriginRow({ editor, onPress }: OriginRowProps): ReactElement {
   const styles = useStyles();
   const isDisabled = useIsDisabled({ isWrite: true, disabled: !editor.isEditable });
   const { origin, stops } = editor.draft;
+  const firstStop = editor.schedule?.stops[0];
 
   return (
     <TimelineRow
       marker={<View style={styles.dot} />}
       hasConnector={stops.length > 0}
-      nextDriveMin={editor.schedule?.stops[0]?.driveMin}
+      legText={firstStop && describeLeg(getDeparture(editor.draft), firstStop)}
       onPress={isDisabled ? undefined : onPress}
     >
       <Row>

@@ -20,6 +20,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useAddressSuggestionsQuery } from '@/hooks/useAddresses';
 import { useAdapters } from '@/lib/adapters/context';
 import type { AddressSuggestion } from '@/lib/api/schema';
+import { useActingAgent } from '@/lib/stores/session';
 import type { TourOrigin } from '@/lib/tour/draft';
 
 interface OriginInputProps {
@@ -31,9 +32,11 @@ export function OriginSheet({
   ...sheetProps
 }: SheetProps & OriginInputProps): ReactElement {
   const { t } = useTranslation('tour');
+  // An operator's phone is not where the agent is.
+  const isOperator = Boolean(useActingAgent());
   return (
     <ModalSheet {...sheetProps} title={t('origin.title')}>
-      <PhoneLocationButton onChange={onChange} />
+      {!isOperator && <PhoneLocationButton onChange={onChange} />}
       <AddressSearch onChange={onChange} />
     </ModalSheet>
   );

@@ -32,11 +32,9 @@ export function StopRow({
         <Row wrap gap="xs" justify="space-between">
           <Column style={styles.labels}>
             <AppText variant="bodyStrong">{listing.address}</AppText>
-            {range && (
-              <AppText variant="detail" color="textSecondary">
-                {formatTimeRange(range, listing.timeZone)}
-              </AppText>
-            )}
+            <AppText variant="detail" color="textSecondary">
+              {range ? formatTimeRange(range, listing.timeZone) : listing.city}
+            </AppText>
           </Column>
           {chip}
         </Row>

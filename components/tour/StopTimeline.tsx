@@ -4,7 +4,7 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import type { TourEditor } from '@/hooks/useTourEditor';
 import { findStop } from '@/lib/tour/draft';
-import { getStopTone } from '@/lib/tour/stop';
+import { describeLeg, getStopTone } from '@/lib/tour/stop';
 
 import { StopChip } from './StopChip';
 import { StopNotes } from './StopNotes';
@@ -28,6 +28,7 @@ export function StopTimeline({
     <View aria-busy={isPlanning} style={isPlanning && styles.outdated}>
       {draft.stops.map(({ listing }, index) => {
         const stop = findStop(schedule?.stops, listing.mlsNumber);
+        const nextStop = findStop(schedule?.stops, draft.stops[index + 1]?.listing.mlsNumber);
         const chip = stop && <StopChip stop={stop} />;
         return (
           <Animated.View key={listing.mlsNumber} layout={LinearTransition}>
@@ -44,7 +45,7 @@ export function StopTimeline({
                 )
               }
               hasConnector={index < draft.stops.length - 1}
-              nextDriveMin={schedule?.stops[index + 1]?.driveMin}
+              legText={stop && nextStop && describeLeg(stop.end, nextStop)}
               onPress={isReordering ? undefined : () => onStopPress(listing.mlsNumber)}
             >
               {stop && <StopNotes stop={stop} />}

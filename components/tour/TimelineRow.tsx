@@ -1,6 +1,5 @@
 import Car from 'lucide-react-native/icons/car';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppIcon } from '@/components/ui/AppIcon';
@@ -8,7 +7,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/theme';
-import { formatDuration } from '@/lib/format/time';
 import { createThemedStyles } from '@/lib/theme';
 
 export const TIMELINE_MARKER_SIZE = 28;
@@ -17,8 +15,8 @@ export interface TimelineRowProps {
   marker: ReactNode;
   /** Draws a line to the next row. */
   hasConnector?: boolean;
-  /** The estimated drive to the next row. */
-  nextDriveMin?: number;
+  /** Describes the drive to the next row. */
+  legText?: string;
   onPress?: () => void;
   children: ReactNode;
 }
@@ -27,11 +25,10 @@ export interface TimelineRowProps {
 export function TimelineRow({
   marker,
   hasConnector = false,
-  nextDriveMin,
+  legText,
   onPress,
   children,
 }: TimelineRowProps): ReactElement {
-  const { t } = useTranslation('tour');
   const styles = useStyles();
   const content = (
     <Row gap="md" align="stretch" style={styles.row}>
@@ -41,11 +38,11 @@ export function TimelineRow({
       </Column>
       <Column fill gap="sm" style={hasConnector && styles.connectedContent}>
         {children}
-        {nextDriveMin !== undefined && (
+        {legText !== undefined && (
           <Row>
             <AppIcon icon={Car} size={15} color="textTertiary" />
             <AppText variant="caption" color="textTertiary">
-              {t('stop.drive', { duration: formatDuration(nextDriveMin) })}
+              {legText}
             </AppText>
           </Row>
         )}

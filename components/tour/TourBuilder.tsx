@@ -16,6 +16,7 @@ import type { TourEditor } from '@/hooks/useTourEditor';
 import type { Tour } from '@/lib/api/schema';
 import { useStoredDraft } from '@/lib/stores/tourDrafts';
 import { createThemedStyles } from '@/lib/theme';
+import { hasConflict, hasFixedTime } from '@/lib/tour/stop';
 
 import { DeleteTourButton } from './DeleteTourButton';
 import { DroppedStopCard } from './DroppedStopCard';
@@ -45,6 +46,10 @@ export function TourBuilder({ editor, onSaved }: TourBuilderProps): ReactElement
   const [openMlsNumber, setOpenMlsNumber] = useState<string>();
   const actions = useTourActions(editor, { onMissingField: setOpenField, onSaved });
   const hasStops = draft.stops.length > 0;
+  // A new tour starts with its fields, and a saved one with its stops.
+  const fields = isEditable && (
+    <TourFields editor={editor} openField={openField} onOpenField={setOpenField} />
+  );
 
   function openStopPicker(): void {
     router.navigate(`/tour/${tourId}/stops`);
@@ -69,7 +74,7 @@ export function TourBuilder({ editor, onSaved }: TourBuilderProps): ReactElement
           }
         />
       }
-      footer={isEditable && <TourActionBar editor={editor} actions={actions} />}
+      footer={needsActionBar(editor) && <TourActionBar editor={editor} actions={actions} />}
     >
       <ScrollContent padding="none" onRefresh={tour && editor.tourQuery.refetch}>
         {hasStops && (
@@ -91,15 +96,14 @@ export function TourBuilder({ editor, onSaved }: TourBuilderProps): ReactElement
         <Column gap="lg" style={[styles.card, hasStops && styles.cardOverMap]}>
           {hasStops && <TourSummary editor={editor} plan={actions.optimizer.plan} />}
           {tour && !editor.hasChanges && <SavedTourCards tour={tour} />}
-          {isEditable && (
-            <TourFields editor={editor} openField={openField} onOpenField={setOpenField} />
-          )}
+          {!tour && fields}
           <StopSection
             editor={editor}
             onAddStops={openStopPicker}
             onOriginPress={() => setOpenField('origin')}
             onStopPress={setOpenMlsNumber}
           />
+          {tour && fields}
           {tour?.allowedActions.includes('delete') && <DeleteTourButton tour={tour} />}
         </Column>
       </ScrollContent>
@@ -115,6 +119,12 @@ export function TourBuilder({ editor, onSaved }: TourBuilderProps): ReactElement
       />
     </Screen>
   );
+}
+
+/** False if there is nothing to optimize or request: no stops, or only settled ones. */
+function needsActionBar({ isEditable, hasChanges, tour }: TourEditor): boolean {
+  const hasOpenStop = tour?.stops.some((stop) => !hasFixedTime(stop) || hasConflict(stop)) ?? false;
+  return isEditable && (hasChanges || hasOpenStop);
 }
 
 /** These cards act on the saved tour, so they are not shown beside unsaved changes. */

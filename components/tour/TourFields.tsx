@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BuyerSheet } from '@/components/client/BuyerSheet';
 import { AppText } from '@/components/ui/AppText';
 import { DatePicker } from '@/components/ui/DatePicker';
-import { Grid } from '@/components/ui/Grid';
+import { Row } from '@/components/ui/Flex';
 import { ModalSheet, type SheetProps } from '@/components/ui/ModalSheet';
 import { TimePickerSheet } from '@/components/ui/TimePicker';
 import { Touchable } from '@/components/ui/Touchable';
@@ -51,7 +51,7 @@ export function TourFields({ editor, openField, onOpenField }: TourFieldsProps):
 
   return (
     <>
-      <Grid>
+      <Row wrap align="stretch">
         <FieldTile
           label={t('builder.buyer')}
           value={draft.buyer?.name ?? t('builder.chooseBuyer')}
@@ -67,7 +67,7 @@ export function TourFields({ editor, openField, onOpenField }: TourFieldsProps):
           value={formatTime(getDeparture(draft), timeZone)}
           onPress={() => onOpenField('departure')}
         />
-      </Grid>
+      </Row>
       <BuyerSheet
         {...getSheetProps('buyer')}
         value={draft.buyer}
@@ -109,7 +109,7 @@ function FieldTile({ label, value, onPress }: FieldTileProps): ReactElement {
       <AppText variant="caption" color="textTertiary">
         {label}
       </AppText>
-      <AppText variant="label" weight="semibold" color="brand" numberOfLines={2}>
+      <AppText variant="label" weight="semibold" color="brand">
         {value}
       </AppText>
     </Touchable>
@@ -119,7 +119,8 @@ function FieldTile({ label, value, onPress }: FieldTileProps): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    paddingHorizontal: 10,
+    flexShrink: 1,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
     backgroundColor: colors.sunken,

@@ -76,7 +76,7 @@ export function SavedTourOption({ tour, listing, onAdded }: SavedTourOptionProps
     <OptionRow
       draft={draft}
       listing={listing}
-      isLoading={saveMutation.isPending}
+      isLoading={showingsQuery.isLoading || saveMutation.isPending}
       onPress={addStop}
     />
   );
@@ -114,6 +114,7 @@ function OptionRow({ draft, listing, isDraft, isLoading, onPress }: OptionRowPro
     <ListItem
       {...content}
       isWrite
+      disabled={isLoading}
       trailing={
         isLoading ? (
           <ActivityIndicator aria-hidden color={colors.brand} />

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
@@ -26,7 +26,7 @@ export function TourSummary({ editor, plan }: TourSummaryProps): ReactElement {
       <AppText role="heading" variant="subtitle" weight="extrabold">
         {describeRoute(editor.draft.stops.length, editor.schedule?.totalDriveMin)}
       </AppText>
-      <Row justify="space-between">
+      <Row wrap gap="xs" justify="space-between" style={styles.subtitle}>
         <AppText variant="detail" color="textSecondary">
           {describeTimes(editor)}
         </AppText>
@@ -50,12 +50,13 @@ function SavingsChip({ plan }: { plan: TourPlan }): ReactElement | null {
   const savedMin = plan.originalDriveMin - plan.totalDriveMin;
   if (savedMin > 0) {
     const duration = formatDuration(savedMin);
-    return (
-      <View accessible role="group" aria-label={t('optimize.savedLabel', { duration })}>
-        <StatusChip label={t('optimize.saved', { duration })} tone="success" />
-      </View>
-    );
+    return <StatusChip label={t('optimize.saved', { duration })} tone="success" icon={Check} />;
   }
   if (plan.alternative || plan.stops.some(hasConflict)) return null;
   return <StatusChip label={t('optimize.best')} tone="success" icon={Check} />;
 }
+
+const styles = StyleSheet.create({
+  // The height of a chip, so that the stops do not shift when one appears.
+  subtitle: { minHeight: 22 },
+});

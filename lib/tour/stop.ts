@@ -1,6 +1,11 @@
 import type { Showing, TourConflict, TourPlan, TourStop } from '@/lib/api/schema';
+import { joinDetails } from '@/lib/format/text';
 import { formatDayAndTime, formatDuration, formatTime } from '@/lib/format/time';
+import { MINUTE_MS } from '@/lib/format/zone';
 import { i18n } from '@/lib/i18n';
+
+/** A shorter gap is mostly parking and rounding, and is not displayed. */
+const MIN_DISPLAYED_GAP_MIN = 20;
 
 /** Stops in order with their times, from a saved tour or a preview. */
 export type TourSchedule = Pick<TourPlan, 'stops' | 'totalDriveMin'>;
@@ -33,6 +38,16 @@ export function describeConflict(
 
 export function getStopTone(stop: TourStop | undefined): 'brand' | 'error' {
   return stop?.conflict ? 'error' : 'brand';
+}
+
+/** "about 7 min", or "about 7 min · 45 min to spare" */
+export function describeLeg(departure: string, { start, driveMin }: TourStop): string {
+  const gapMin = Math.round((Date.parse(start) - Date.parse(departure)) / MINUTE_MS) - driveMin;
+  return joinDetails(
+    i18n.t('tour:stop.drive', { duration: formatDuration(driveMin) }),
+    gapMin >= MIN_DISPLAYED_GAP_MIN &&
+      i18n.t('tour:stop.gap', { duration: formatDuration(gapMin) }),
+  );
 }
 
 export function describeDroppedStop({ showingStatus, start, listing }: TourStop): string {
