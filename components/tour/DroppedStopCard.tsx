@@ -17,13 +17,18 @@ import { MIN_STOP_COUNT } from '@/lib/tour/draft';
 import { buildInputWithoutStop, buildInputWithStop } from '@/lib/tour/input';
 import { describeDroppedStop } from '@/lib/tour/stop';
 
-interface DroppedStopCardProps {
+interface DroppedStopProps {
   tour: Tour;
   stop: TourStop;
 }
 
+interface DroppedStopCardProps extends DroppedStopProps {
+  /** The actions save `tour`, which would discard its unsaved changes. */
+  hasActions: boolean;
+}
+
 /** A stop that has left the route. Both of its actions keep the times of the other stops. */
-export function DroppedStopCard({ tour, stop }: DroppedStopCardProps): ReactElement {
+export function DroppedStopCard({ tour, stop, hasActions }: DroppedStopCardProps): ReactElement {
   const { listing } = stop;
   return (
     <Card gap="md">
@@ -39,12 +44,12 @@ export function DroppedStopCard({ tour, stop }: DroppedStopCardProps): ReactElem
           <AppIcon icon={ChevronRight} size={18} color="textTertiary" />
         </Row>
       </Touchable>
-      {tour.allowedActions.includes('edit') && <DroppedStopActions tour={tour} stop={stop} />}
+      {hasActions && <DroppedStopActions tour={tour} stop={stop} />}
     </Card>
   );
 }
 
-function DroppedStopActions({ tour, stop }: DroppedStopCardProps): ReactElement {
+function DroppedStopActions({ tour, stop }: DroppedStopProps): ReactElement {
   const { t } = useTranslation(['tour', 'common']);
   const { listing, durationMin } = stop;
   const { address, mlsNumber } = listing;

@@ -10,7 +10,6 @@ import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { Grid } from '@/components/ui/Grid';
 import { Photo } from '@/components/ui/Photo';
 import { Touchable } from '@/components/ui/Touchable';
 import { useNow } from '@/hooks/useNow';
@@ -20,7 +19,7 @@ import type { Tour } from '@/lib/api/schema';
 import { openDirections } from '@/lib/directions';
 import { joinDetails } from '@/lib/format/text';
 import { formatTimeRange } from '@/lib/format/time';
-import { useColors } from '@/lib/theme';
+import { createThemedStyles } from '@/lib/theme';
 import { findNextStop } from '@/lib/tour/stop';
 
 import { TourDelaySheet } from './TourDelaySheet';
@@ -32,7 +31,7 @@ interface NextStopCardProps {
 /** Where to go now, on the day of the tour. */
 export function NextStopCard({ tour }: NextStopCardProps): ReactElement | null {
   const { t } = useTranslation('tour');
-  const colors = useColors();
+  const styles = useStyles();
   const nowMs = useNow();
   const delaySheet = useSheet();
   const showingsQuery = useShowingsQuery({ role: 'showingAgent', date: tour.date });
@@ -41,7 +40,7 @@ export function NextStopCard({ tour }: NextStopCardProps): ReactElement | null {
   const { listing } = stop;
 
   return (
-    <Card variant="sunken" gap="md" style={{ backgroundColor: colors.brandTint }}>
+    <Card variant="sunken" gap="md" style={styles.card}>
       <Touchable onPress={() => router.navigate(`/showing/${stop.showingId}`)}>
         <Row gap="md">
           <Photo uri={listing.photo} size={44} />
@@ -57,7 +56,7 @@ export function NextStopCard({ tour }: NextStopCardProps): ReactElement | null {
           <AppIcon icon={ChevronRight} size={18} color="brand" />
         </Row>
       </Touchable>
-      <Grid>
+      <Row wrap>
         <ActionButton
           isWrite
           isCompact
@@ -65,15 +64,22 @@ export function NextStopCard({ tour }: NextStopCardProps): ReactElement | null {
           icon={Timer}
           label={t('delay.title')}
           onPress={delaySheet.open}
+          style={styles.button}
         />
         <ActionButton
           isCompact
           icon={Navigation}
           label={t('directions')}
           onPress={() => openDirections(listing)}
+          style={styles.button}
         />
-      </Grid>
+      </Row>
       <TourDelaySheet {...delaySheet.props} tourId={tour.id} />
     </Card>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { backgroundColor: colors.brandTint },
+  button: { flexGrow: 1 },
+}));

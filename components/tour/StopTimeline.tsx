@@ -45,7 +45,7 @@ export function StopTimeline({
                 )
               }
               hasConnector={index < draft.stops.length - 1}
-              legText={stop && nextStop && describeLeg(stop.end, nextStop)}
+              legText={stop && nextStop && describeLeg(stop.end, nextStop, stop.conflict?.lateMin)}
               onPress={isReordering ? undefined : () => onStopPress(listing.mlsNumber)}
             >
               {stop && <StopNotes stop={stop} />}

@@ -95,7 +95,15 @@ export function TourBuilder({ editor, onSaved }: TourBuilderProps): ReactElement
         )}
         <Column gap="lg" style={[styles.card, hasStops && styles.cardOverMap]}>
           {hasStops && <TourSummary editor={editor} plan={actions.optimizer.plan} />}
-          {tour && !editor.hasChanges && <SavedTourCards tour={tour} />}
+          {tour?.allowedActions.includes('reportLate') && <NextStopCard tour={tour} />}
+          {tour?.droppedStops.map((stop) => (
+            <DroppedStopCard
+              key={stop.mlsNumber}
+              tour={tour}
+              stop={stop}
+              hasActions={isEditable && !editor.hasChanges}
+            />
+          ))}
           {!tour && fields}
           <StopSection
             editor={editor}
@@ -125,18 +133,6 @@ export function TourBuilder({ editor, onSaved }: TourBuilderProps): ReactElement
 function needsActionBar({ isEditable, hasChanges, tour }: TourEditor): boolean {
   const hasOpenStop = tour?.stops.some((stop) => !hasFixedTime(stop) || hasConflict(stop)) ?? false;
   return isEditable && (hasChanges || hasOpenStop);
-}
-
-/** These cards act on the saved tour, so they are not shown beside unsaved changes. */
-function SavedTourCards({ tour }: { tour: Tour }): ReactElement {
-  return (
-    <>
-      {tour.allowedActions.includes('reportLate') && <NextStopCard tour={tour} />}
-      {tour.droppedStops.map((stop) => (
-        <DroppedStopCard key={stop.mlsNumber} tour={tour} stop={stop} />
-      ))}
-    </>
-  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

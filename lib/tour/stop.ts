@@ -40,9 +40,10 @@ export function getStopTone(stop: TourStop | undefined): 'brand' | 'error' {
   return stop?.conflict ? 'error' : 'brand';
 }
 
-/** "about 7 min", or "about 7 min · 45 min to spare" */
-export function describeLeg(departure: string, { start, driveMin }: TourStop): string {
-  const gapMin = Math.round((Date.parse(start) - Date.parse(departure)) / MINUTE_MS) - driveMin;
+/** "about 7 min", or "about 7 min · 45 min to spare". `lateMin` delays `departure`. */
+export function describeLeg(departure: string, { start, driveMin }: TourStop, lateMin = 0): string {
+  const availableMin = Math.round((Date.parse(start) - Date.parse(departure)) / MINUTE_MS);
+  const gapMin = availableMin - lateMin - driveMin;
   return joinDetails(
     i18n.t('tour:stop.drive', { duration: formatDuration(driveMin) }),
     gapMin >= MIN_DISPLAYED_GAP_MIN &&
