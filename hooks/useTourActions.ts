@@ -72,8 +72,8 @@ export function useTourActions(
 
   function saveDraft(actionName: TourActionName, onSuccess: (savedTourId: string) => void): void {
     // Sending the displayed starts keeps the server from planning others.
-    const body = buildTourInput(draft, schedule?.stops ?? draft.stops, tour?.droppedStops ?? []);
-    if (!planInput || !body) return promptForMissingInput();
+    const body = schedule && buildTourInput(draft, schedule.stops, tour?.droppedStops ?? []);
+    if (!body) return promptForMissingInput();
     startAction(actionName);
     saveMutation.mutate(
       { tourId, body },

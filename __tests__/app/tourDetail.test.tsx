@@ -175,6 +175,12 @@ describe('on the day', () => {
     ).toBeOnTheScreen();
   });
 
+  it('marks a stop that has had a late notice', async () => {
+    await openTodaysTour({ delayMin: 15 });
+
+    expect(await screen.findByText('They expect you 15 min late')).toBeOnTheScreen();
+  });
+
   it('offers Running late only when the server allows it', async () => {
     await openTour({ stops: buildStops({ showingId: addShowing(LARCH).id }) });
 

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import ClockArrowUp from 'lucide-react-native/icons/clock-arrow-up';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,17 +9,20 @@ import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
 import type { ColorName } from '@/constants/theme';
-import type { TourStop } from '@/lib/api/schema';
-import { formatTime } from '@/lib/format/time';
+import type { Showing, TourStop } from '@/lib/api/schema';
+import { formatDuration, formatTime } from '@/lib/format/time';
+import { getActiveDelay } from '@/lib/showing/state';
 import { describeConflict, isTimeMoved } from '@/lib/tour/stop';
 
 interface StopNotesProps {
   stop: TourStop;
+  showing?: Showing;
 }
 
-/** What the agent should know about a stop before requesting it. */
-export function StopNotes({ stop }: StopNotesProps): ReactElement {
+/** What a stop's time and status leave out. */
+export function StopNotes({ stop, showing }: StopNotesProps): ReactElement {
   const { t } = useTranslation('tour');
+  const delayMin = showing && getActiveDelay(showing);
   return (
     <>
       {stop.conflict && (
@@ -31,6 +35,13 @@ export function StopNotes({ stop }: StopNotesProps): ReactElement {
           icon={ClockArrowUp}
           color="warning"
           text={t('stop.moves', { time: formatTime(stop.showingStart, stop.listing.timeZone) })}
+        />
+      )}
+      {delayMin !== undefined && (
+        <StopNote
+          icon={Timer}
+          color="warning"
+          text={t('stop.delayed', { duration: formatDuration(delayMin) })}
         />
       )}
       {stop.isLocationApproximate && (

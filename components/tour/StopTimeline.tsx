@@ -23,12 +23,13 @@ export function StopTimeline({
   isReordering,
   onStopPress,
 }: StopTimelineProps): ReactElement {
-  const { draft, schedule, isPlanning } = editor;
+  const { draft, schedule, isPlanning, showingsQuery } = editor;
   return (
     <View aria-busy={isPlanning} style={isPlanning && styles.outdated}>
       {draft.stops.map(({ listing }, index) => {
         const stop = findStop(schedule?.stops, listing.mlsNumber);
         const nextStop = findStop(schedule?.stops, draft.stops[index + 1]?.listing.mlsNumber);
+        const showing = showingsQuery.data?.items.find(({ id }) => id === stop?.showingId);
         const chip = stop && <StopChip stop={stop} />;
         return (
           <Animated.View key={listing.mlsNumber} layout={LinearTransition}>
@@ -48,7 +49,7 @@ export function StopTimeline({
               legText={stop && nextStop && describeLeg(stop.end, nextStop, stop.conflict?.lateMin)}
               onPress={isReordering ? undefined : () => onStopPress(listing.mlsNumber)}
             >
-              {stop && <StopNotes stop={stop} />}
+              {stop && <StopNotes stop={stop} showing={showing} />}
             </StopRow>
           </Animated.View>
         );

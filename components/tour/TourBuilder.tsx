@@ -46,6 +46,9 @@ export function TourBuilder({ editor, onSaved }: TourBuilderProps): ReactElement
   const [openMlsNumber, setOpenMlsNumber] = useState<string>();
   const actions = useTourActions(editor, { onMissingField: setOpenField, onSaved });
   const hasStops = draft.stops.length > 0;
+  // Saving discards the draft, so a change made meanwhile would be lost.
+  const isSaving =
+    actions.pendingActionName === 'save' || actions.pendingActionName === 'requestAll';
   // A new tour starts with its fields, and a saved one with its stops.
   const fields = isEditable && (
     <TourFields editor={editor} openField={openField} onOpenField={setOpenField} />
@@ -68,6 +71,7 @@ export function TourBuilder({ editor, onSaved }: TourBuilderProps): ReactElement
                 isWrite
                 icon={Plus}
                 label={t('builder.addStops')}
+                disabled={isSaving}
                 onPress={openStopPicker}
               />
             )
@@ -76,7 +80,11 @@ export function TourBuilder({ editor, onSaved }: TourBuilderProps): ReactElement
       }
       footer={needsActionBar(editor) && <TourActionBar editor={editor} actions={actions} />}
     >
-      <ScrollContent padding="none" onRefresh={tour && editor.tourQuery.refetch}>
+      <ScrollContent
+        padding="none"
+        style={isSaving && styles.inert}
+        onRefresh={tour && editor.tourQuery.refetch}
+      >
         {hasStops && (
           <View>
             <TourMap
@@ -136,6 +144,7 @@ function needsActionBar({ isEditable, hasChanges, tour }: TourEditor): boolean {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  inert: { pointerEvents: 'none' },
   map: { height: 216 },
   mapButton: { position: 'absolute', top: SPACING.md, right: SPACING.md },
   card: { paddingTop: SPACING.lg, paddingHorizontal: SCREEN_MARGIN },
