@@ -18,6 +18,7 @@ import (
 
 type options struct {
 	shouldReset    bool
+	shouldSkipSeed bool
 	photoDirectory string
 	startTime      time.Time
 }
@@ -25,6 +26,7 @@ type options struct {
 func main() {
 	var options options
 	flag.BoolVar(&options.shouldReset, "reset", false, "discard the dev data and seed a new week")
+	flag.BoolVar(&options.shouldSkipSeed, "no-seed", false, "put no sample data into the database or the feed")
 	flag.StringVar(&options.photoDirectory, "photos", "", "`directory` of JPEG or PNG files to show instead of the illustrations")
 	flag.Func("clock", "RFC 3339 `instant` at which the clock starts (default now)", func(value string) error {
 		return options.startTime.UnmarshalText([]byte(value))

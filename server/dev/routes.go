@@ -38,6 +38,7 @@ func (s *devServer) newRouter(apiHandler http.Handler) http.Handler {
 	router.PUT("/dev/feed/failure", func(*gin.Context) { s.source.Feed.SetFailure(fakemls.Outage) })
 	router.DELETE("/dev/feed/failure", func(*gin.Context) { s.source.Feed.ClearFailure() })
 	router.POST("/dev/sync", s.syncFeed)
+	router.POST("/dev/operators", s.createOperator)
 	router.GET("/dev/clock", s.getClock)
 	router.PUT("/dev/clock", s.advanceClock, s.waitForJobs, s.getClock)
 	return router
@@ -67,6 +68,18 @@ func (s *devServer) syncFeed(c *gin.Context) {
 			c.JSON(http.StatusOK, report)
 			return
 		}
+	}
+}
+
+// createOperator is the create-operator command.
+func (s *devServer) createOperator(c *gin.Context) {
+	var body struct{ Name, Email string }
+	if err := c.ShouldBindJSON(&body); err != nil {
+		abortWithError(c, http.StatusBadRequest, err)
+		return
+	}
+	if err := s.instance.Accounts.CreateOperator(c.Request.Context(), body.Name, body.Email); err != nil {
+		abortWithError(c, http.StatusBadRequest, err)
 	}
 }
 

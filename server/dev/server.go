@@ -59,7 +59,11 @@ func openServer(ctx context.Context, settings config.Config, options options) (*
 	// The feed has a port of its own, because seeding reads it before the API listens.
 	server.feedServer = httptest.NewServer(server.source.Feed)
 	server.source.Feed.Configure(&server.settings, server.feedServer.URL)
-	if err := server.loadData(ctx, seededAt, options.startTime); err != nil {
+	loadData := server.loadSampleData
+	if options.shouldSkipSeed {
+		loadData = server.loadStoredData
+	}
+	if err := loadData(ctx, seededAt, options.startTime); err != nil {
 		server.Close()
 		return nil, err
 	}
@@ -80,7 +84,20 @@ func openPhotoLibrary(directory string) (photos.Library, error) {
 	return photos.NewDirectoryLibrary(directory)
 }
 
-func (s *devServer) loadData(ctx context.Context, seededAt *time.Time, startTime time.Time) (err error) {
+// loadStoredData marks the database as seeded, so that a second server on it does not empty it.
+func (s *devServer) loadStoredData(ctx context.Context, seededAt *time.Time, startTime time.Time) (err error) {
+	s.resetClock(startTime)
+	s.source.SeededAt = s.clock.Now()
+	if seededAt != nil {
+		s.source.SeededAt = *seededAt
+	} else if err := recordSeedTime(ctx, s.database, s.source.SeededAt); err != nil {
+		return err
+	}
+	s.instance, err = s.assembleInstance(slog.LevelWarn, slog.Default())
+	return err
+}
+
+func (s *devServer) loadSampleData(ctx context.Context, seededAt *time.Time, startTime time.Time) (err error) {
 	s.resetClock(startTime)
 	if seededAt != nil {
 		s.source.SeededAt = *seededAt
