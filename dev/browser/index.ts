@@ -13,7 +13,8 @@ import './preview.css';
 const SECURE_KEY_PREFIX = 'secure:';
 
 registerApp({
-  apiUrl: getDevApiUrl(window.location.hostname),
+  // The end-to-end tests point one exported bundle at a different server for each test.
+  apiUrl: localStorage.getItem('apiUrl') ?? getDevApiUrl(window.location.hostname),
   secureStore: {
     getItem: async (key) => localStorage.getItem(SECURE_KEY_PREFIX + key),
     setItem: async (key, value) => localStorage.setItem(SECURE_KEY_PREFIX + key, value),
