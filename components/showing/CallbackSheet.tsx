@@ -1,6 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Square from 'lucide-react-native/icons/square';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -66,7 +67,7 @@ function CallbackForm({
       </Card>
       <OptionCard
         role="checkbox"
-        icon={ShieldCheck}
+        icon={isVerified ? ShieldCheck : Square}
         label={t('callback.verified')}
         isSelected={isVerified}
         onPress={() => setIsVerified(!isVerified)}
