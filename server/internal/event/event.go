@@ -45,6 +45,7 @@ const TopicSessionRevoked Topic = "sessionRevoked"
 type Event struct {
 	Topic Topic  `json:"topic"`
 	ID    string `json:"id,omitempty"`
+	Kind  string `json:"kind,omitempty"`
 	Title string `json:"title,omitempty"`
 	Body  string `json:"body,omitempty"`
 }

@@ -104,7 +104,10 @@ func (d *delivery) formatSubject() string {
 
 func (d *delivery) buildPush() Push {
 	record := d.Notification
-	return Push{UserID: *record.UserID, Title: d.formatSubject(), Body: truncateText(record.Body, maxPushBodyRuneCount), ShowingID: record.ShowingID}
+	return Push{
+		UserID: *record.UserID, Kind: Kind(record.Kind), ShowingID: record.ShowingID,
+		Title: d.formatSubject(), Body: truncateText(record.Body, maxPushBodyRuneCount),
+	}
 }
 
 func (d *delivery) buildSMS(link link) SMS {

@@ -37,6 +37,7 @@ type SMSSender interface {
 // Push is one notification for a user's phone.
 type Push struct {
 	UserID uuid.UUID
+	Kind   Kind
 	Title  string
 	Body   string
 	// ShowingID is the showing that a tap opens, if any.

@@ -22,7 +22,7 @@ func (WebSocketPush) Register(context.Context, uuid.UUID, string) error {
 
 // Send implements PushGateway.
 func (w WebSocketPush) Send(ctx context.Context, push Push) error {
-	pushEvent := event.Event{Topic: event.TopicPush, Title: push.Title, Body: push.Body}
+	pushEvent := event.Event{Topic: event.TopicPush, Kind: string(push.Kind), Title: push.Title, Body: push.Body}
 	if push.ShowingID != nil {
 		pushEvent.ID = push.ShowingID.String()
 	}

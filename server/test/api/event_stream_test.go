@@ -51,7 +51,8 @@ func TestEventStreamCarriesPushOfTheLongestMessage(t *testing.T) {
 	scenario.WaitForJobs()
 
 	assert.Contains(t, stream.ReadEvents(), event.Event{
-		Topic: "push", ID: scenario.showing.ID.String(), Title: "Message from Priya Nair · 42 Lakeview Ave", Body: strings.Repeat("🏠", 299) + "…",
+		Topic: "push", ID: scenario.showing.ID.String(), Kind: "message",
+		Title: "Message from Priya Nair · 42 Lakeview Ave", Body: strings.Repeat("🏠", 299) + "…",
 	})
 }
 
