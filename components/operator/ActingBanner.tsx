@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_TARGET, RADII, SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { stopActing } from '@/lib/stores/session';
 import { createThemedStyles } from '@/lib/theme';
+import { hideToast } from '@/lib/toast';
 
 // The banner is on every screen, so very large text would leave no room for the content.
 const MAX_FONT_SCALE = 1.5;
@@ -35,7 +36,7 @@ export function ActingBanner({ agentName }: ActingBannerProps): ReactElement {
           {t('banner.title', { name: agentName })}
         </AppText>
       </Column>
-      <Touchable aria-label={t('banner.end')} onPress={stopActing} style={styles.touchTarget}>
+      <Touchable aria-label={t('banner.end')} onPress={endActing} style={styles.touchTarget}>
         <View style={styles.endButton}>
           <AppText
             variant="detail"
@@ -49,6 +50,12 @@ export function ActingBanner({ agentName }: ActingBannerProps): ReactElement {
       </Touchable>
     </Row>
   );
+}
+
+function endActing(): void {
+  // A toast outlives its screen, and can name the agent's client or listing.
+  hideToast();
+  stopActing();
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -22,6 +22,8 @@ export async function restoreAccount(secureStore: SecureStore): Promise<void> {
   );
   if (session?.token && session.user) startSession(session);
   const scope = getCurrentScope();
+  // An operator can have closed the app while acting for an agent, whose data is still stored.
+  if (session?.user?.role === 'operator') void eraseAccountStorage(scope);
   await restoreQueries(openQueryCache(scope), scope);
 }
 
