@@ -24,6 +24,8 @@ export function InboxRow({ entry, nowMs, onPress }: InboxRowProps): ReactElement
   const { title, address, body, isUnread } = entry;
   const age = formatAge(entry.at, nowMs);
   const label = [isUnread && t('unread'), title, address, body, age].filter(Boolean).join(', ');
+  // The body of an operator's action ends with what to do if the caller was an impostor.
+  const bodyLineCount = entry.kind === 'operatorAction' ? undefined : 2;
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.row, isUnread && styles.unread]}>
       <InboxAvatar entry={entry} />
@@ -44,7 +46,7 @@ export function InboxRow({ entry, nowMs, onPress }: InboxRowProps): ReactElement
             {address}
           </AppText>
         )}
-        <AppText variant="detail" color="textSecondary" numberOfLines={2}>
+        <AppText variant="detail" color="textSecondary" numberOfLines={bodyLineCount}>
           {body}
         </AppText>
       </Column>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -21,7 +21,7 @@ import { getPhoneTimeZone } from '@/lib/format/zone';
 
 /** By the part of an action before its dot. Any other action concerns an account. */
 const ICONS_BY_SUBJECT: Record<string, LucideIcon> = {
-  showing: CalendarCheck,
+  showing: CalendarDays,
   proposal: CalendarClock,
   block: CalendarOff,
   contact: Phone,

@@ -3,12 +3,12 @@ import Phone from 'lucide-react-native/icons/phone';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { Grid } from '@/components/ui/Grid';
 import { Notice } from '@/components/ui/Notice';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { ListingRow } from '@/components/listing/ListingRow';
@@ -34,7 +34,7 @@ export function CallCard({ call, onRecord }: CallCardProps): ReactElement {
   const recordKey = confirmationId ? 'recordAnswer' : 'recordCall';
   const captionLines = [
     formatTimeRange(call, listing.timeZone),
-    joinDetails(showingAgent.name, showingAgent.officeName),
+    t('queue.showingAgent', { name: showingAgent.name }),
   ];
   return (
     <Card gap="md">
@@ -54,7 +54,7 @@ export function CallCard({ call, onRecord }: CallCardProps): ReactElement {
       {call.noticeBody ? (
         <Notice tone="brand" title={t('notice.label')} message={call.noticeBody} />
       ) : null}
-      <Grid>
+      <Row wrap>
         <ActionButton
           isWrite
           isCompact
@@ -62,6 +62,7 @@ export function CallCard({ call, onRecord }: CallCardProps): ReactElement {
           label={t(`queue.${recordKey}`)}
           aria-label={t(`queue.${recordKey}Label`, { name })}
           onPress={onRecord}
+          style={styles.button}
         />
         {phone ? (
           <ActionButton
@@ -70,9 +71,14 @@ export function CallCard({ call, onRecord }: CallCardProps): ReactElement {
             label={t('queue.call')}
             aria-label={t('queue.callLabel', { name })}
             onPress={() => dialPhone(phone)}
+            style={styles.button}
           />
         ) : null}
-      </Grid>
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -54,7 +54,7 @@ export function ProfileFormScreen({
   return (
     <Screen background="surface" header={<StackHeader title={title} />} footer={footer}>
       <QueryView query={query} loading={placeholder}>
-        {(user) => <ScrollContent>{children(user)}</ScrollContent>}
+        {(user) => <ScrollContent gap="xl">{children(user)}</ScrollContent>}
       </QueryView>
       <DiscardGuard hasChanges={hasChanges} isSaved={mutation.isSuccess} />
     </Screen>

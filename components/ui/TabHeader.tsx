@@ -19,7 +19,10 @@ export function TabHeader({ title, subtitle, trailing, children }: TabHeaderProp
   const styles = useStyles();
   const insets = useScreenInsets();
   return (
-    <Column gap="sm" style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}>
+    <Column
+      gap="sm"
+      style={[styles.header, { paddingTop: Math.max(insets.top, SPACING.sm) + SPACING.xs }]}
+    >
       <Row wrap justify="space-between">
         <Column justify="center" style={styles.titles}>
           <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>

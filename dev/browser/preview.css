@@ -18,3 +18,8 @@ div:has(> input[role='switch']) > div:nth-child(2) {
 [style*='overflow: hidden'] {
   overflow: clip !important;
 }
+
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
