@@ -19,6 +19,8 @@ function createDevice() {
     notificationPromptAnswer: 'granted' as PermissionState,
     areSettingsOpen: false,
     shownNotifications: [] as LocalNotification[],
+    /** The route of the notification whose tap launched the app. */
+    launchNotificationHref: undefined as string | undefined,
     notificationTapListeners: new Set<(href: string) => void>(),
   };
 }
@@ -73,6 +75,8 @@ export function createTestAdapters(apiUrl: string): Adapters {
       },
       show: async (notification) => void device.shownNotifications.push(notification),
       addTapListener: (listener) => {
+        if (device.launchNotificationHref) listener(device.launchNotificationHref);
+        device.launchNotificationHref = undefined;
         device.notificationTapListeners.add(listener);
         return () => device.notificationTapListeners.delete(listener);
       },

@@ -1,5 +1,6 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { clearInterval, clearTimeout, setInterval, setTimeout } from 'node:timers';
+import { Linking } from 'react-native';
 
 import { setCurrentTime, TEST_START_TIME } from './clock';
 
@@ -13,5 +14,7 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
 
 beforeEach(() => {
   jest.clearAllMocks();
+  // The preset's mock returns undefined where the real function returns a promise.
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
   setCurrentTime(TEST_START_TIME);
 });
