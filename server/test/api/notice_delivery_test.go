@@ -12,6 +12,7 @@ import (
 
 	"github.com/keyhour/keyhour/server/internal/app"
 	"github.com/keyhour/keyhour/server/internal/config"
+	"github.com/keyhour/keyhour/server/internal/event"
 	"github.com/keyhour/keyhour/server/internal/identity"
 	"github.com/keyhour/keyhour/server/internal/notification"
 	"github.com/keyhour/keyhour/server/internal/store"
@@ -263,6 +264,18 @@ func TestDeliverySuccessMakesContactReachableAgain(t *testing.T) {
 
 	assert.Zero(t, scenario.CountRows(`listing_contacts WHERE is_unreachable`))
 	assert.Zero(t, scenario.CountRows(`unreachable_contacts`))
+}
+
+func TestDeliverySuccessIsPublishedAlsoIfContactWasReachedAboutAnotherShowing(t *testing.T) {
+	scenario := startUnreachableScenario(t, 4)
+	scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Tomorrow(14, 0))
+	scenario.WaitForJobs()
+	stream := scenario.OpenEventStream(scenario.ListingAgent)
+
+	scenario.postAction(scenario.ShowingAgent, "cancel", testserver.JSON{})
+	scenario.WaitForJobs()
+
+	assert.Contains(t, stream.ReadEvents(), event.Event{Topic: event.TopicListing, ID: scenario.MLSNumber})
 }
 
 func TestDeliveryFailsAfterTheLastEmailRetry(t *testing.T) {

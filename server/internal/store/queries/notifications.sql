@@ -106,8 +106,11 @@ SELECT @id::uuid, @showing_id::uuid, contact.id, @notice_body::text, @failed_at:
 ON CONFLICT (showing_id, contact_id) DO UPDATE SET notice_body = excluded.notice_body
 RETURNING id;
 
--- name: MarkContactReachable :execrows
-WITH deleted AS (
-    DELETE FROM unreachable_contacts WHERE showing_id = @showing_id AND contact_id = @contact_id
+-- name: MarkContactReachable :one
+-- Returns the number of changed rows.
+WITH updated AS (
+    UPDATE listing_contacts SET is_unreachable = false WHERE listing_contacts.id = @contact_id AND is_unreachable RETURNING id
+), deleted AS (
+    DELETE FROM unreachable_contacts WHERE showing_id = @showing_id AND contact_id = @contact_id RETURNING id
 )
-UPDATE listing_contacts SET is_unreachable = false WHERE listing_contacts.id = @contact_id AND is_unreachable;
+SELECT ((SELECT count(*) FROM updated) + (SELECT count(*) FROM deleted))::integer;
