@@ -82,7 +82,7 @@ func TestListingSearchFindsTypedText(t *testing.T) {
 func TestListingSearchToleratesATypoInEachWord(t *testing.T) {
 	_, agent := startListingSearch(t)
 
-	for _, query := range []string{"fayerwether", "18 fayerweahter stret", "fayerweather cambrigde", "hurron vilage"} {
+	for _, query := range []string{"fayerwether", "18 fayerweahter stret", "fayerweather cambrigde", "hurron vilage"} { //nolint:misspell // The typo is the input.
 		assert.Equal(t, []string{fayerweatherMLSNumber}, searchListingNumbers(agent, "query="+url.QueryEscape(query)), query)
 	}
 }
@@ -131,7 +131,7 @@ func TestListingSearchKeepsItsOrderAcrossPages(t *testing.T) {
 		"query=":               {maldenMLSNumber, waldenMLSNumber, canonMLSNumber, obrienMLSNumber, fayerweatherMLSNumber},
 		"sort=priceAscending":  {obrienMLSNumber, maldenMLSNumber, fayerweatherMLSNumber, waldenMLSNumber, canonMLSNumber},
 		"sort=priceDescending": {waldenMLSNumber, fayerweatherMLSNumber, obrienMLSNumber, maldenMLSNumber, canonMLSNumber},
-		"query=cambrigde":      {obrienMLSNumber, fayerweatherMLSNumber},
+		"query=cambrigde":      {obrienMLSNumber, fayerweatherMLSNumber}, //nolint:misspell // The typo is the input.
 	}
 
 	for parameters, expected := range expectedByParameters {
