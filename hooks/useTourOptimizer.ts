@@ -56,10 +56,12 @@ export function useTourOptimizer(
     if (result) applyPlan({ ...alternative, originalDriveMin: result.plan.originalDriveMin });
   }
 
+  // Offline, the editor displays the saved tour instead of its stored draft.
+  const displayedDraft = hasChanges ? storedDraft : undefined;
   return {
     optimize,
     acceptAlternative,
     isPending: optimizeMutation.isPending,
-    plan: result?.storedDraft === storedDraft ? result?.plan : undefined,
+    plan: result?.storedDraft === displayedDraft ? result?.plan : undefined,
   };
 }

@@ -118,6 +118,16 @@ describe('offline', () => {
     expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
+  it('does not credit the saved tour with the minutes of an unsaved Optimize', async () => {
+    await openTour();
+    await pressButton('Optimize');
+    await screen.findByText('14 min saved');
+
+    await goOffline();
+
+    expect(screen.queryByText('14 min saved')).not.toBeOnTheScreen();
+  });
+
   it('shows the saved tour, and its unsaved changes again once online', async () => {
     await openTour();
     await pressButton('Optimize');
