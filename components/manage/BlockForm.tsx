@@ -37,7 +37,8 @@ export function BlockForm({ settings: { mlsNumber, timeZone } }: SettingsProps):
     <FormBody
       submitLabel={t('blocks.submit')}
       onSubmit={submitBlock}
-      mutation={currentMutation}
+      isPending={currentMutation.isPending}
+      error={currentMutation.error}
       hasChanges={hasChanges}
       isSaved={createMutation.isSuccess}
     >

@@ -7,11 +7,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { IconButton } from '@/components/ui/IconButton';
+import { Grid } from '@/components/ui/Grid';
 import { StatusChip } from '@/components/ui/StatusChip';
 import type { ListingContact } from '@/lib/api/schema';
 import { formatPhone } from '@/lib/format/phone';
@@ -35,46 +36,59 @@ export function ContactCard({ contact, isEditable }: ContactCardProps): ReactEle
         <Column fill accessible>
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="detail" color="textTertiary">
-            {t(`contacts.${kind}`)}
+            {joinDetails(t(`contacts.${kind}`), phone && formatPhone(phone))}
           </AppText>
-        </Column>
-        <Row gap="xs">
-          {phone ? (
-            <IconButton
-              icon={Phone}
-              iconSize={20}
-              label={t('contacts.call', { name })}
-              onPress={() => dialPhone(phone)}
-            />
-          ) : null}
-          {isEditable && (
-            <IconButton
-              isWrite
-              icon={Pencil}
-              iconSize={20}
-              label={t('contacts.editNamed', { name })}
-              onPress={() => openManageScreen(mlsNumber, 'contact', id)}
-            />
+          {Boolean(email) && (
+            <AppText variant="detail" color="textTertiary">
+              {email}
+            </AppText>
           )}
-        </Row>
+        </Column>
       </Row>
-      <AppText selectable variant="detail" color="textSecondary">
-        {joinDetails(phone && formatPhone(phone), email)}
-      </AppText>
-      <Row wrap>
-        {contact.isUnreachable && (
-          <StatusChip tone="error" icon={TriangleAlert} label={t('contacts.unreachable')} />
+      <ContactChips contact={contact} />
+      <Grid>
+        {phone ? (
+          <ActionButton
+            isCompact
+            variant="outlined"
+            icon={Phone}
+            label={t('contacts.call')}
+            aria-label={t('contacts.callNamed', { name })}
+            onPress={() => dialPhone(phone)}
+          />
+        ) : null}
+        {isEditable && (
+          <ActionButton
+            isWrite
+            isCompact
+            variant="outlined"
+            icon={Pencil}
+            label={t('contacts.edit')}
+            aria-label={t('contacts.editNamed', { name })}
+            onPress={() => openManageScreen(mlsNumber, 'contact', id)}
+          />
         )}
-        {contact.mustConfirm && (
-          <StatusChip tone="brand" icon={Check} label={t('contacts.mustConfirm')} />
-        )}
-        {contact.notifySms && (
-          <StatusChip tone="neutral" icon={MessageSquare} label={t('contacts.smsChip')} />
-        )}
-        {contact.notifyEmail && (
-          <StatusChip tone="neutral" icon={Mail} label={t('contacts.emailChip')} />
-        )}
-      </Row>
+      </Grid>
     </Card>
+  );
+}
+
+function ContactChips({ contact }: Pick<ContactCardProps, 'contact'>): ReactElement {
+  const { t } = useTranslation('manage');
+  return (
+    <Row wrap>
+      {contact.isUnreachable && (
+        <StatusChip tone="error" icon={TriangleAlert} label={t('contacts.unreachable')} />
+      )}
+      {contact.mustConfirm && (
+        <StatusChip tone="brand" icon={Check} label={t('contacts.mustConfirm')} />
+      )}
+      {contact.notifySms && (
+        <StatusChip tone="neutral" icon={MessageSquare} label={t('contacts.smsChip')} />
+      )}
+      {contact.notifyEmail && (
+        <StatusChip tone="neutral" icon={Mail} label={t('contacts.emailChip')} />
+      )}
+    </Row>
   );
 }

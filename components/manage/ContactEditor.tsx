@@ -36,7 +36,8 @@ export function ContactEditor({ settings, contact }: ContactEditorProps): ReactE
     <FormBody
       submitLabel={t('common:save')}
       onSubmit={() => saveMutation.mutate(input)}
-      mutation={saveMutation}
+      isPending={saveMutation.isPending}
+      error={saveMutation.error}
       hasChanges={hasChanges}
       isSaved={saveMutation.isSuccess || deleteMutation.isSuccess}
     >

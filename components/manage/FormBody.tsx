@@ -1,20 +1,18 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { Notice } from '@/components/ui/Notice';
 import { ConsumedInsets } from '@/components/ui/ScreenInsets';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import type { ApiMutation } from '@/hooks/useApiMutation';
 
 interface FormBodyProps {
   submitLabel: string;
   onSubmit: () => void;
-  mutation: Pick<ApiMutation<unknown>, 'isPending' | 'error' | 'formError'>;
+  isPending: boolean;
+  /** Shown above the button. A form whose fields can scroll out of view passes field errors too. */
+  error: Error | null;
   hasChanges: boolean;
   /** Leaves the screen, by calling `onSaved` if it is set. */
   isSaved: boolean;
@@ -26,26 +24,17 @@ interface FormBodyProps {
 export function FormBody({
   submitLabel,
   onSubmit,
-  mutation,
+  isPending,
+  error,
   children,
   ...guardProps
 }: FormBodyProps): ReactElement {
-  const { t } = useTranslation('manage');
-  const { isPending, error, formError } = mutation;
-  // The invalid field can be scrolled out of view.
-  const notice =
-    error && !formError ? (
-      <Notice tone="error" icon={CircleAlert} message={t('invalidField')} />
-    ) : (
-      <ErrorNotice error={formError} onRetry={onSubmit} />
-    );
-
   return (
     <>
       <ConsumedInsets bottom>
         <ScrollContent>{children}</ScrollContent>
       </ConsumedInsets>
-      <ActionBar notice={notice}>
+      <ActionBar notice={<ErrorNotice error={error} onRetry={onSubmit} />}>
         <ActionButton isWrite label={submitLabel} isLoading={isPending} onPress={onSubmit} />
       </ActionBar>
       <DiscardGuard {...guardProps} />

@@ -22,7 +22,8 @@ export function ListingUpdateForm({ settings }: SettingsProps): ReactElement {
     <FormBody
       submitLabel={t('update.submit')}
       onSubmit={() => mutation.mutate({ text })}
-      mutation={mutation}
+      isPending={mutation.isPending}
+      error={mutation.formError}
       hasChanges={text.trim() !== ''}
       isSaved={mutation.isSuccess && !hasNoRecipients}
     >

@@ -48,7 +48,8 @@ export function OccupantApprovalForm({
     <FormBody
       submitLabel={t('occupantApproval.submit')}
       onSubmit={() => contactMutation.mutate(input)}
-      mutation={contactMutation}
+      isPending={contactMutation.isPending}
+      error={contactMutation.error}
       hasChanges={hasChanges}
       isSaved={contactMutation.isSuccess}
       onSaved={enableOccupantApproval}

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { ListItem, type ListItemProps } from '@/components/ui/ListItem';
+import { useIsDisabled } from '@/hooks/useIsDisabled';
 import { useActingAgent } from '@/lib/stores/session';
 
-/** A row that opens an editor. An operator sees only its value. */
+/** A row that opens an editor. For an operator, and offline, it is only a legible value. */
 export function SettingRow({ onPress, ...itemProps }: ListItemProps): ReactElement {
   const isOperator = useActingAgent() !== null;
-  return <ListItem isWrite {...itemProps} onPress={isOperator ? undefined : onPress} />;
+  const isReadOnly = useIsDisabled({ isWrite: true, disabled: isOperator });
+  return <ListItem {...itemProps} onPress={isReadOnly ? undefined : onPress} />;
 }

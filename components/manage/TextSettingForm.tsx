@@ -34,7 +34,8 @@ export function TextSettingForm({ settings, name }: TextSettingFormProps): React
     <FormBody
       submitLabel={t('common:save')}
       onSubmit={() => mutation.mutate({ [name]: text })}
-      mutation={mutation}
+      isPending={mutation.isPending}
+      error={mutation.formError}
       hasChanges={text !== savedText}
       isSaved={mutation.isSuccess}
     >

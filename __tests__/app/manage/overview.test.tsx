@@ -71,7 +71,7 @@ describe('states', () => {
     await goOffline();
 
     expect(screen.getByRole('radio', { name: 'Confirm automatically' })).toBeDisabled();
-    expect(screen.getByRole('button', { name: /^Showing hours/ })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: /^Showing hours/ })).not.toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Pause showings' })).toBeDisabled();
   });
 });

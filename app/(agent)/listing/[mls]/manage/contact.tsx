@@ -21,7 +21,11 @@ export default function ContactEditorScreen(): ReactElement {
   }
 
   return (
-    <ManageScreen title={t(id ? 'contacts.edit' : 'contacts.add')} background="surface" isAgentOnly>
+    <ManageScreen
+      title={t(id ? 'contacts.editTitle' : 'contacts.add')}
+      background="surface"
+      isAgentOnly
+    >
       {(settings) => (
         <QueryView query={contactsQuery}>{({ items }) => renderEditor(settings, items)}</QueryView>
       )}
