@@ -582,8 +582,8 @@ paths:
       operationId: sendListingUpdate
       tags: [inbox]
       description: >-
-        Listing agent. Sends the text separately to every agent who showed or will show the
-        listing.
+        Listing agent, not operators. Sends the text separately to every agent who showed or will
+        show the listing.
       parameters:
         - $ref: "#/components/parameters/IdempotencyKey"
       requestBody:
