@@ -23,8 +23,12 @@ type ListingUpdateInput struct {
 }
 
 // SendListingUpdate sends the text to every agent who showed or will show the listing, and returns their
-// number. Anyone but the listing agent is Forbidden. A repeat with the same idempotencyKey sends nothing.
+// number. Anyone but the listing agent is Forbidden, also an operator, whose caller can be an impostor.
+// A repeat with the same idempotencyKey sends nothing.
 func (s *Service) SendListingUpdate(ctx context.Context, actor identity.Actor, input ListingUpdateInput, idempotencyKey string) (int, error) {
+	if err := actor.RequireAgentSession(); err != nil {
+		return 0, err
+	}
 	var recipientCount int
 	err := s.Database.RunTransaction(ctx, func(tx pgx.Tx) error {
 		if _, err := listing.LockManagedRecord(ctx, tx, actor, input.MLSNumber); err != nil {
@@ -64,10 +68,5 @@ func (s *Service) insertListingUpdate(ctx context.Context, tx pgx.Tx, actor iden
 		return err
 	}
 	update := notification.ListingUpdate{MLSNumber: input.MLSNumber, SenderID: actor.AgentID, Text: text, AgentIDs: agentIDs}
-	if err := s.Notifications.EnqueueListingUpdate(ctx, tx, update); err != nil {
-		return err
-	}
-	return s.Notifications.NotifyOperatorAction(ctx, tx, actor, notification.OperatorAction{
-		Description: "sent the update “" + text + "”", MLSNumber: input.MLSNumber,
-	})
+	return s.Notifications.EnqueueListingUpdate(ctx, tx, update)
 }
