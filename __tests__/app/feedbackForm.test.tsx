@@ -22,7 +22,13 @@ import {
 import type { Showing, User } from '@/lib/api/schema';
 
 const COMMENTS = 'The third bedroom felt small.';
-const agent = buildUser();
+
+let agent: User;
+
+// With one account for all tests, a throttled cache write could land in the next test.
+beforeEach(() => {
+  agent = buildUser();
+});
 
 function addShowing(overrides: Partial<Showing> = {}) {
   const showing = buildShowing({
@@ -154,7 +160,7 @@ describe('the draft', () => {
 
   it('is saved offline and survives a restart', async () => {
     const showing = await openForm();
-    await waitUntilStored(showing.listing.address);
+    await waitUntilStored(showing.id);
     await goOffline();
     await fillForm();
 

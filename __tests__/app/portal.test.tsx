@@ -22,12 +22,14 @@ import {
   waitForPathname,
   waitUntilStored,
 } from '@/__tests__/support/renderApp';
-import type { BuyerShowing, BuyerTour } from '@/lib/api/schema';
+import type { BuyerShowing, BuyerTour, User } from '@/lib/api/schema';
 
-const user = buildUser({ role: 'client', email: 'jordan@example.com', hasPortal: true });
 const otherListing = buildListingReference({ mlsNumber: '73210311', address: '42 Lakeview Ave' });
 
+let user: User;
+
 beforeEach(() => {
+  user = buildUser({ role: 'client', email: 'jordan@example.com', hasPortal: true });
   jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
 });
 

@@ -13,6 +13,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { useListingActivityQuery } from '@/hooks/useListingActivity';
 import type { ListingActivity } from '@/lib/api/schema';
 import { joinDetails } from '@/lib/format/text';
+import { getListingHref } from '@/lib/listing/routes';
 import { formatDaysListed } from '@/lib/portal/labels';
 
 export default function ListingActivityScreen(): ReactElement {
@@ -25,7 +26,7 @@ export default function ListingActivityScreen(): ReactElement {
         isCompact
         variant="outlined"
         label={t('activity.shareFeedback')}
-        onPress={() => router.navigate(`/listing/${mls}/feedback`)}
+        onPress={() => router.navigate(getListingHref(mls, 'feedback'))}
       />
       <AppText variant="caption" color="textTertiary" align="center">
         {t('activity.includesHidden')}
@@ -53,7 +54,7 @@ export default function ListingActivityScreen(): ReactElement {
             <ActionButton
               variant="outlined"
               label={t('activity.openShowings')}
-              onPress={() => router.navigate(`/listing/${mls}/showings`)}
+              onPress={() => router.navigate(getListingHref(mls, 'showings'))}
             />
           </ScrollContent>
         )}

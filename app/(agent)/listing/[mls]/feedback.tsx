@@ -13,6 +13,7 @@ import { RADII } from '@/constants/theme';
 import { useListingFeedbackQuery } from '@/hooks/useFeedback';
 import { useListingQuery } from '@/hooks/useListings';
 import { formatDayAndTime } from '@/lib/format/time';
+import { getListingHref } from '@/lib/listing/routes';
 
 export default function ListingFeedbackScreen(): ReactElement {
   const { t } = useTranslation('feedback');
@@ -45,7 +46,7 @@ export default function ListingFeedbackScreen(): ReactElement {
             message={t('list.emptyMessage')}
             action={{
               label: t('list.emptyAction'),
-              onPress: () => router.navigate(`/listing/${mls}/showings`),
+              onPress: () => router.navigate(getListingHref(mls, 'showings')),
             }}
           />
         }
