@@ -93,6 +93,19 @@ describe('adding', () => {
     ]);
   });
 
+  it('names the invalid field at the button', async () => {
+    failRoute(
+      'post',
+      '/listings/{mls}/contacts',
+      'invalid_input',
+      buildFieldError('name', 'This is required.'),
+    );
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Check the name')).toBeOnTheScreen();
+  });
+
   it('keeps a refused contact, with the error at the field and at the button', async () => {
     const message = 'Turn on texts or email, so we can reach them.';
     failRoute(
