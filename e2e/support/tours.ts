@@ -7,22 +7,19 @@ import { createListing, type TestListing } from './listings';
 
 const ORIGIN = { startLat: 42.37, startLng: -71.1 };
 
-/** Due west of `ORIGIN`, numbered by distance, and listed in an order that doubles back. */
+/** Northwest of `ORIGIN`, numbered by distance, and listed in an order that doubles back. */
 const HOMES = [
-  { mlsNumber: '73000013', address: '3 Third St', longitude: -71.19 },
-  { mlsNumber: '73000011', address: '1 First St', longitude: -71.13 },
-  { mlsNumber: '73000014', address: '4 Fourth St', longitude: -71.22 },
-  { mlsNumber: '73000012', address: '2 Second St', longitude: -71.16 },
+  { mlsNumber: '73000013', address: '3 Third St', fields: { Latitude: 42.4, Longitude: -71.19 } },
+  { mlsNumber: '73000011', address: '1 First St', fields: { Latitude: 42.38, Longitude: -71.13 } },
+  { mlsNumber: '73000014', address: '4 Fourth St', fields: { Latitude: 42.41, Longitude: -71.22 } },
+  { mlsNumber: '73000012', address: '2 Second St', fields: { Latitude: 42.39, Longitude: -71.16 } },
 ];
 
 export const SHORTEST_ROUTE = ['1 First St', '2 Second St', '3 Third St', '4 Fourth St'];
 
 export async function createTourListings(listingAgent: Account): Promise<TestListing[]> {
   const listings = [];
-  for (const { longitude, ...home } of HOMES) {
-    const fields = { Latitude: ORIGIN.startLat, Longitude: longitude };
-    listings.push(await createListing(listingAgent, { ...home, fields }));
-  }
+  for (const home of HOMES) listings.push(await createListing(listingAgent, home));
   return listings;
 }
 
