@@ -3,7 +3,7 @@ import { callApi } from '../support/api';
 import { getTodayAt } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { updateSettings } from '../support/listings';
-import { createConfirmedShowing, submitFeedback } from '../support/showings';
+import { createConfirmedShowing, giveFeedback } from '../support/showings';
 
 test('check 8, Feedback once: the form is read-only after feedback was submitted', async ({
   app,
@@ -13,7 +13,7 @@ test('check 8, Feedback once: the form is read-only after feedback was submitted
 }) => {
   const showing = await createConfirmedShowing(showingAgent, listing);
   await server.advanceClock(showing.end);
-  await submitFeedback(showingAgent, showing, 'They loved the garden.');
+  await giveFeedback(showingAgent, showing, 'They loved the garden.');
   await app.open(showingAgent, `/showing/${showing.id}`);
 
   await app.getButton('View feedback').click();
@@ -36,9 +36,9 @@ test('check 9, Shared feedback: the seller does not see unshared feedback', asyn
   const firstShowing = await createConfirmedShowing(showingAgent, listing, getTodayAt('12:00'));
   const secondShowing = await createConfirmedShowing(showingAgent, listing, getTodayAt('13:00'));
   await server.advanceClock(secondShowing.end);
-  const { id } = await submitFeedback(showingAgent, firstShowing, 'They loved the garden.');
+  const { id } = await giveFeedback(showingAgent, firstShowing, 'They loved the garden.');
   await callApi(listingAgent, 'patch', '/feedback/{id}', { path: { id }, body: { shared: true } });
-  await submitFeedback(showingAgent, secondShowing, 'The basement is damp.');
+  await giveFeedback(showingAgent, secondShowing, 'The basement is damp.');
   await inviteClient(listingAgent, { kind: 'seller', mlsNumber: listing.mlsNumber });
 
   await app.open(await acceptInvite(server));

@@ -27,12 +27,18 @@ interface UntypedOptions {
 
 /** Calls an operation of the OpenAPI file. Throws unless the response is a success. */
 export function callApi<Method extends HttpMethod, Path extends ApiPath<Method>>(
-  { server, session }: Caller,
+  caller: Caller,
   method: Method,
   template: Path,
   options?: RequestOptions<Operation<Method, Path>>,
-): Promise<SuccessBody<Operation<Method, Path>>> {
-  const { path = {}, query, body } = (options ?? {}) as UntypedOptions;
+): Promise<SuccessBody<Operation<Method, Path>>>;
+export function callApi(
+  { server, session }: Caller,
+  method: HttpMethod,
+  template: string,
+  options: unknown = {},
+): Promise<unknown> {
+  const { path = {}, query, body } = options as UntypedOptions;
   const pathname = template.replace(/\{(\w+)\}/g, (_, name: string) => String(path[name]));
   const search = query ? `?${new URLSearchParams(query)}` : '';
   return server.sendRequest(method, pathname + search, body, session?.token);

@@ -52,7 +52,7 @@ export async function listUpcomingShowings(agent: Account): Promise<Showing[]> {
 }
 
 /** Rates interest 4, price 3 and condition 5. */
-export function submitFeedback(
+export function giveFeedback(
   showingAgent: Account,
   showing: Showing,
   comments: string,
