@@ -22,13 +22,15 @@ export function MoreSection({ settings }: SettingsProps): ReactElement {
   const isBookable = !useListingQuery(mlsNumber).data?.unbookableReason;
   return (
     <ListSection title={t('sections.more')}>
-      <ListItem
-        isWrite
-        icon={Megaphone}
-        label={t('update.label')}
-        description={t('update.description')}
-        onPress={() => openManageScreen(mlsNumber, 'update')}
-      />
+      {!isOperator && (
+        <ListItem
+          isWrite
+          icon={Megaphone}
+          label={t('update.label')}
+          description={t('update.description')}
+          onPress={() => openManageScreen(mlsNumber, 'update')}
+        />
+      )}
       {isBookable && (
         <ListItem
           isWrite

@@ -79,10 +79,15 @@ it("adds a block on the agent's behalf", async () => {
   ]);
 });
 
-it('can send an update', async () => {
+it('is not offered to send an update', async () => {
   await renderAsOperator();
+  await screen.findByText('Time zone');
 
-  await pressButton('Send an update');
+  expect(screen.queryByText('Send an update')).not.toBeOnTheScreen();
+});
 
-  expect(await screen.findByRole('button', { name: 'Send update' })).toBeEnabled();
+it('cannot open the update form through a link', async () => {
+  await renderAsOperator('/update');
+
+  expect(await screen.findByText('Only Dana Ortiz can open this')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { ManageScreen } from '@/components/manage/ManageScreen';
 export default function ListingUpdateScreen(): ReactElement {
   const { t } = useTranslation('manage');
   return (
-    <ManageScreen title={t('update.label')} background="surface">
+    <ManageScreen title={t('update.label')} background="surface" isAgentOnly>
       {(settings) => <ListingUpdateForm settings={settings} />}
     </ManageScreen>
   );
