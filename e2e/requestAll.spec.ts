@@ -10,7 +10,7 @@ test('"Request all" after Optimize requests every stop in the optimized order', 
   const tour = await createTour(showingAgent, await createTourListings(listingAgent));
   await app.open(showingAgent, `/tour/${tour.id}`);
   await app.getButton('Optimize').click();
-  await expect(app.getGroup(/^Saves .* of driving$/)).toBeVisible();
+  await expect(app.getText(/^\d+\smin saved$/)).toBeVisible();
 
   await app.getButton('Request all').click();
 
