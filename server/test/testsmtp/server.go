@@ -31,16 +31,29 @@ type Server struct {
 	// URL is the value for SMTP_URL.
 	URL string
 
+	listener   net.Listener
+	smtpServer *smtp.Server
+
 	mutex    sync.Mutex
 	messages []Message
+}
+
+// OpenServer listens without TLS until Close.
+func OpenServer() (*Server, error) {
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	if err != nil {
+		return nil, err
+	}
+	return serveListener("smtp", listener), nil
 }
 
 // StartServer listens without TLS until the test ends.
 func StartServer(t testing.TB) *Server {
 	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	server, err := OpenServer()
 	require.NoError(t, err)
-	return serveListener(t, "smtp", listener)
+	t.Cleanup(server.Close)
+	return server
 }
 
 // StartTLSServer listens with implicit TLS until the test ends.
@@ -48,21 +61,25 @@ func StartTLSServer(t testing.TB, tlsConfig *tls.Config) *Server {
 	t.Helper()
 	listener, err := tls.Listen("tcp", "127.0.0.1:0", tlsConfig)
 	require.NoError(t, err)
-	return serveListener(t, "smtps", listener)
+	server := serveListener("smtps", listener)
+	t.Cleanup(server.Close)
+	return server
 }
 
-func serveListener(t testing.TB, scheme string, listener net.Listener) *Server {
-	server := &Server{URL: scheme + "://" + listener.Addr().String()}
-	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
+func serveListener(scheme string, listener net.Listener) *Server {
+	server := &Server{URL: scheme + "://" + listener.Addr().String(), listener: listener}
+	server.smtpServer = smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &session{server: server}, nil
 	}))
-	smtpServer.ErrorLog = log.New(io.Discard, "", 0)
-	go func() { _ = smtpServer.Serve(listener) }()
-	t.Cleanup(func() {
-		smtpServer.Close()
-		listener.Close()
-	})
+	server.smtpServer.ErrorLog = log.New(io.Discard, "", 0)
+	go func() { _ = server.smtpServer.Serve(listener) }()
 	return server
+}
+
+// Close stops the server.
+func (s *Server) Close() {
+	s.smtpServer.Close()
+	s.listener.Close()
 }
 
 // ListMessagesTo returns the messages whose envelope names address, oldest first.
