@@ -38,6 +38,9 @@ CREATE INDEX showings_listing_index ON showings (mls_number, start_at, id);
 CREATE INDEX showings_agent_index ON showings (showing_agent_id, start_at, id);
 CREATE INDEX showings_buyer_index ON showings (buyer_client_id, start_at) WHERE buyer_client_id IS NOT NULL;
 CREATE INDEX showings_requested_index ON showings (start_at, id) WHERE status = 'requested';
+-- Covers the list of showings that await feedback, which otherwise reads and sorts an agent's whole history.
+CREATE INDEX showings_attended_index ON showings (showing_agent_id, start_at, id) INCLUDE (end_at, mls_number)
+    WHERE status = 'confirmed' AND NOT is_no_show;
 
 -- The status at the time as_of, which does not wait for a job.
 CREATE FUNCTION get_showing_status(status showing_status, start_at timestamptz, end_at timestamptz, as_of timestamptz)
