@@ -56,7 +56,7 @@ func (s *Service) SearchListings(ctx context.Context, actor identity.Actor, requ
 	if err != nil {
 		return SearchResult{}, err
 	}
-	keys, err := s.findKeysByTerms(ctx, parameters, address.ParseTerms(request.Query))
+	keys, err := s.searchKeys(ctx, parameters, address.ParseTerms(request.Query))
 	if err != nil {
 		return SearchResult{}, err
 	}
@@ -110,31 +110,41 @@ func (r SearchRequest) getSortKeyRange() (minSortKey, maxSortKey int64) {
 	}
 }
 
+// searchKeys needs custom plans: a rare word is fastest through the text index, and a common one
+// through the sort index.
+func (s *Service) searchKeys(ctx context.Context, parameters store.SearchListingKeysParams, terms []address.Term) (keys []searchKey, err error) {
+	err = s.Database.RunCustomPlanTransaction(ctx, func(tx pgx.Tx) error {
+		keys, err = findKeysByTerms(ctx, store.New(tx), parameters, terms)
+		return err
+	})
+	return keys, err
+}
+
 // findKeysByTerms uses the strictest reading of terms that matches any listing, whatever the filters.
 // Otherwise a filter that excludes all of Malden would return Walden Street.
-func (s *Service) findKeysByTerms(ctx context.Context, parameters store.SearchListingKeysParams, terms []address.Term) ([]searchKey, error) {
+func findKeysByTerms(ctx context.Context, queries *store.Queries, parameters store.SearchListingKeysParams, terms []address.Term) ([]searchKey, error) {
 	if len(terms) == 0 {
-		return s.findKeys(ctx, parameters)
+		return findKeys(ctx, queries, parameters)
 	}
 	for _, textQuery := range listTypedQueries(terms) {
 		parameters.TextQuery = &textQuery
-		if keys, err := s.findKeys(ctx, parameters); err != nil || len(keys) > 0 {
+		if keys, err := findKeys(ctx, queries, parameters); err != nil || len(keys) > 0 {
 			return keys, err
 		}
-		if hasMatch, err := s.hasFilteredOutMatch(ctx, parameters); err != nil || hasMatch {
+		if hasMatch, err := hasFilteredOutMatch(ctx, queries, parameters); err != nil || hasMatch {
 			return nil, err
 		}
 	}
-	correctedQuery, err := s.buildCorrectedQuery(ctx, terms)
+	correctedQuery, err := buildCorrectedQuery(ctx, queries, terms)
 	if err != nil {
 		return nil, err
 	}
 	parameters.TextQuery = &correctedQuery
-	return s.findKeys(ctx, parameters)
+	return findKeys(ctx, queries, parameters)
 }
 
 // hasFilteredOutMatch reports whether a search without results has some without its filters and cursor.
-func (s *Service) hasFilteredOutMatch(ctx context.Context, parameters store.SearchListingKeysParams) (bool, error) {
+func hasFilteredOutMatch(ctx context.Context, queries *store.Queries, parameters store.SearchListingKeysParams) (bool, error) {
 	unfilteredParameters := store.SearchListingKeysParams{
 		TextQuery: parameters.TextQuery, Sort: parameters.Sort,
 		AfterSortKey: math.MinInt64, MaxSortKey: math.MaxInt64, RowLimit: parameters.RowLimit,
@@ -142,12 +152,12 @@ func (s *Service) hasFilteredOutMatch(ctx context.Context, parameters store.Sear
 	if unfilteredParameters == parameters {
 		return false, nil
 	}
-	keys, err := s.findKeys(ctx, unfilteredParameters)
+	keys, err := findKeys(ctx, queries, unfilteredParameters)
 	return len(keys) > 0, err
 }
 
-func (s *Service) findKeys(ctx context.Context, parameters store.SearchListingKeysParams) ([]searchKey, error) {
-	keys, err := store.New(customPlanDB{s.Database.Pool}).SearchListingKeys(ctx, parameters)
+func findKeys(ctx context.Context, queries *store.Queries, parameters store.SearchListingKeysParams) ([]searchKey, error) {
+	keys, err := queries.SearchListingKeys(ctx, parameters)
 	if err != nil {
 		return nil, fmt.Errorf("search listings: %w", err)
 	}
@@ -171,15 +181,4 @@ func (s *Service) loadSummaries(ctx context.Context, actor identity.Actor, keys 
 		}
 	}
 	return summaries, nil
-}
-
-// customPlanDB sends queries as unnamed statements, which PostgreSQL plans for their argument values.
-// A rare word is fastest through the text index and a common one through the sort index, so no cached
-// plan suits both.
-type customPlanDB struct {
-	store.DBTX
-}
-
-func (db customPlanDB) Query(ctx context.Context, sql string, arguments ...any) (pgx.Rows, error) {
-	return db.DBTX.Query(ctx, sql, append([]any{pgx.QueryExecModeCacheDescribe}, arguments...)...)
 }

@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"github.com/keyhour/keyhour/server/internal/address"
+	"github.com/keyhour/keyhour/server/internal/store"
 )
 
 // minAddressTermCount is the length of a number, street name and suffix.
@@ -30,12 +31,12 @@ func listTypedQueries(terms []address.Term) []string {
 }
 
 // buildCorrectedQuery returns the tsquery that also accepts one typo in each word.
-func (s *Service) buildCorrectedQuery(ctx context.Context, terms []address.Term) (string, error) {
+func buildCorrectedQuery(ctx context.Context, queries *store.Queries, terms []address.Term) (string, error) {
 	correctionsByIndex := make([][]string, len(terms))
 	for index, term := range terms {
 		correctionsByIndex[index] = address.ListCorrections(term.Word)
 	}
-	knownWords, err := s.Database.ListKnownSearchWords(ctx, slices.Concat(correctionsByIndex...))
+	knownWords, err := queries.ListKnownSearchWords(ctx, slices.Concat(correctionsByIndex...))
 	if err != nil {
 		return "", fmt.Errorf("look up corrections of %d words: %w", len(terms), err)
 	}

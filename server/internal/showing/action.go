@@ -72,7 +72,8 @@ func (r Record) RequireAction(action Action) error {
 
 // AllowsAction reports whether RequireAction succeeds.
 func (r Record) AllowsAction(action Action) bool {
-	return r.RequireAction(action) == nil
+	rule := actionRules[action]
+	return rule.isPermitted(r) && rule.isAvailable(r)
 }
 
 // ListAllowedActions returns what the actor can do now, in alphabetical order.
