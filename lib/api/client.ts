@@ -13,6 +13,8 @@ interface CommonOptions {
   signal?: AbortSignal;
   /** The second argument of `mutationFn` in `useApiMutation`. */
   idempotencyKey?: string;
+  /** Sent in place of the current session's credentials. */
+  sessionToken?: string;
 }
 
 interface UntypedOptions extends CommonOptions {
@@ -35,7 +37,7 @@ type RequestFunction<Method extends HttpMethod> = <Path extends ApiPath<Method>>
 
 function createRequestFunction<Method extends HttpMethod>(method: Method): RequestFunction<Method> {
   async function sendRequest(template: string, options: UntypedOptions = {}): Promise<unknown> {
-    const { path = {}, query, body, signal, idempotencyKey } = options;
+    const { path = {}, query, body, signal, idempotencyKey, sessionToken } = options;
     const response = await http.request({
       method,
       url: template.replace(/\{(\w+)\}/g, (_, name: string) =>
@@ -43,7 +45,10 @@ function createRequestFunction<Method extends HttpMethod>(method: Method): Reque
       ),
       params: query,
       data: body,
-      headers: { 'Idempotency-Key': idempotencyKey },
+      headers: {
+        'Idempotency-Key': idempotencyKey,
+        Authorization: sessionToken && `Bearer ${sessionToken}`,
+      },
       signal,
     });
     return response.data;

@@ -10,6 +10,13 @@ const REQUEST_TIMEOUT_MS = 15_000;
 /** A proxy sends these, without an error code, when the server behind it is down. */
 const GATEWAY_STATUSES = [502, 503, 504];
 
+declare module 'axios' {
+  interface InternalAxiosRequestConfig {
+    /** The value of `performance.now()` at which `timeout` elapses. */
+    deadlineMs?: number;
+  }
+}
+
 /** Rejects with `ApiError`. Startup sets its `baseURL`; requests go through `apiClient`. */
 export const http = create({
   timeout: REQUEST_TIMEOUT_MS,
@@ -22,9 +29,14 @@ function getAuthorization(): string | undefined {
   return session ? `Bearer ${session.token}` : undefined;
 }
 
-function toApiError({ code, message, response }: AxiosError<Partial<ErrorBody> | null>): ApiError {
-  if (!response)
-    return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline', message);
+/** React Native on Android reports an elapsed `timeout` as an ordinary network error. */
+function isTimeout({ code, config }: AxiosError): boolean {
+  return code === AxiosError.ETIMEDOUT || performance.now() >= (config?.deadlineMs ?? Infinity);
+}
+
+function toApiError(error: AxiosError<Partial<ErrorBody> | null>): ApiError {
+  const { message, response } = error;
+  if (!response) return new ApiError(isTimeout(error) ? 'timeout' : 'offline', message);
   const { data, status } = response;
   if (data?.code) return new ApiError(data.code, data.message ?? message, data);
   return new ApiError(GATEWAY_STATUSES.includes(status) ? 'offline' : 'internal', message);
@@ -32,8 +44,11 @@ function toApiError({ code, message, response }: AxiosError<Partial<ErrorBody> |
 
 http.interceptors.request.use(
   (config) => {
-    config.headers.set('Authorization', getAuthorization());
-    config.headers.set('X-On-Behalf-Of', useSessionStore.getState().actingAgent?.id);
+    config.deadlineMs = performance.now() + (config.timeout ?? REQUEST_TIMEOUT_MS);
+    if (!config.headers.get('Authorization')) {
+      config.headers.set('Authorization', getAuthorization());
+      config.headers.set('X-On-Behalf-Of', useSessionStore.getState().actingAgent?.id);
+    }
     return config;
   },
   null,
