@@ -7,7 +7,7 @@ import { useAccessNotesStorage } from './useAccessNotes';
 import { useShowingsQuery } from './useShowings';
 import { useShowingTimeRefetch } from './useShowingTimeRefetch';
 
-/** A longer list can exceed `MAX_CACHE_LENGTH`, and would then not be saved at all. */
+/** About as many as fit in `MAX_CACHE_LENGTH`. Later pages would not be saved. */
 const MAX_PREFETCHED_SHOWING_COUNT = 300;
 
 /** Keeps a current copy of an agent's upcoming showings and their access notes on the phone. */

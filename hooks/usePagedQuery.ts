@@ -39,5 +39,5 @@ export function usePagedQuery<Page extends CursorPage>({
 }
 
 function mergePages<Page extends CursorPage>({ pages }: InfiniteData<Page>): Page {
-  return pages.reduce((merged, page) => ({ ...page, items: [...merged.items, ...page.items] }));
+  return { ...pages.at(-1)!, items: pages.flatMap((page) => page.items) };
 }

@@ -79,6 +79,28 @@ it('stays within the size limit by dropping listings before showings', () => {
   expect(text.includes('schedule')).toBe(true);
 });
 
+describe('a paginated list over the size limit', () => {
+  const pageParams = ['a', 'b', 'c', 'd', 'e'];
+  const pages = pageParams.map((cursor) => cursor.repeat(MAX_CACHE_LENGTH * 0.3));
+
+  beforeEach(() => {
+    queryClient.setQueryData(['showings', 'past'], { pages, pageParams });
+  });
+
+  it('keeps its first pages', async () => {
+    expect(await saveAndRestoreData()).toEqual([
+      { pages: pages.slice(0, 3), pageParams: ['a', 'b', 'c'] },
+    ]);
+  });
+
+  it('does not evict an older query', () => {
+    const schedule = 'schedule'.padEnd(MAX_CACHE_LENGTH * 0.3);
+    queryClient.setQueryData(['showings'], schedule, { updatedAt: Date.now() - 60_000 });
+
+    expect(serializeQueries().includes('schedule')).toBe(true);
+  });
+});
+
 it('drops a write that arrives after sign-out', async () => {
   const storage = getAccountStorage(getCurrentScope());
   endSession();

@@ -22,8 +22,15 @@ export function formatWithIntl(instant: Instant, options: Intl.DateTimeFormatOpt
   return formatter.format(new Date(instant));
 }
 
+let phoneZone: { name: string; offsetMin: number } | undefined;
+
+/** List rows call this, so it constructs a formatter only when the phone's UTC offset changes. */
 export function getPhoneTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const offsetMin = new Date(Date.now()).getTimezoneOffset();
+  if (phoneZone?.offsetMin !== offsetMin) {
+    phoneZone = { name: new Intl.DateTimeFormat().resolvedOptions().timeZone, offsetMin };
+  }
+  return phoneZone.name;
 }
 
 export function toLocalTime(instant: Instant, timeZone: string): LocalTime {

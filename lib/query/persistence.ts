@@ -11,6 +11,8 @@ import { getAccountStorage } from '@/lib/account/storage';
 import { isNotFound } from '@/lib/api/errors';
 import { DAY_MS } from '@/lib/format/zone';
 
+import { fitQueries, type SavedQuery } from './eviction';
+
 /** Spread into the options of a query whose data is readable offline. Never use it for secrets. */
 export const PERSISTED = { meta: { isPersisted: true }, gcTime: Infinity } as const;
 
@@ -21,15 +23,6 @@ const MAX_AGE_MS = 14 * DAY_MS;
 /** Android cannot read an entry over 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
 export const MAX_CACHE_LENGTH = 650_000;
 
-type SavedQuery = PersistedClient['clientState']['queries'][number];
-
-/** Newest first, with listings last so that browsing cannot evict the day's schedule. */
-function comparePriority(first: SavedQuery, second: SavedQuery): number {
-  const listingOrder =
-    Number(first.queryKey[0] === 'listings') - Number(second.queryKey[0] === 'listings');
-  return listingOrder || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
-}
-
 /** A query whose refetch failed still has its last data, which is what offline use needs. */
 function clearFailure(query: SavedQuery): SavedQuery {
   return {
@@ -39,17 +32,12 @@ function clearFailure(query: SavedQuery): SavedQuery {
 }
 
 export function serializeCache(client: PersistedClient): string {
-  const queries: SavedQuery[] = [];
-  const savedClient = { ...client, clientState: { mutations: [], queries } };
-  let remainingLength = MAX_CACHE_LENGTH - JSON.stringify(savedClient).length;
-  for (const query of client.clientState.queries.map(clearFailure).sort(comparePriority)) {
-    const length = JSON.stringify(query).length + ','.length;
-    if (length > remainingLength || client.timestamp - query.state.dataUpdatedAt > MAX_AGE_MS)
-      continue;
-    queries.push(query);
-    remainingLength -= length;
-  }
-  return JSON.stringify(savedClient);
+  const emptyClient = { ...client, clientState: { mutations: [], queries: [] } };
+  const recentQueries = client.clientState.queries
+    .filter(({ state }) => client.timestamp - state.dataUpdatedAt <= MAX_AGE_MS)
+    .map(clearFailure);
+  const queries = fitQueries(recentQueries, MAX_CACHE_LENGTH - JSON.stringify(emptyClient).length);
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
 function createPersister(scope: string | null): Persister {

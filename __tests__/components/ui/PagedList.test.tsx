@@ -100,6 +100,39 @@ it('appends the next page under the same heading', async () => {
   expect(screen.getAllByRole('heading')).toHaveLength(1);
 });
 
+it('mounts only a window of 1,000 rows', async () => {
+  const rowHeight = 100;
+  const viewport = { x: 0, y: 0, width: 390, height: 800 };
+  addListings(...Array.from({ length: 1000 }, (_, index) => `${index} Elm St`));
+  overrideRoute('get', '/listings', () => ({
+    items: listings,
+    nextCursor: null,
+    syncedAt: null,
+    syncFailed: false,
+  }));
+  await renderScreen(ListingList);
+  const list = await screen.findByLabelText('Homes');
+  const initialRows = screen.getAllByText(/Elm St/);
+
+  initialRows.forEach((row, index) => {
+    const layout = { ...viewport, y: index * rowHeight, height: rowHeight };
+    fireEvent(row, 'layout', { nativeEvent: { layout } });
+  });
+  fireEvent(list, 'layout', { nativeEvent: { layout: viewport } });
+  fireEvent(list, 'contentSizeChange', viewport.width, 1000 * rowHeight);
+  fireEvent.scroll(list, {
+    timeStamp: 0,
+    nativeEvent: {
+      contentOffset: { x: 0, y: 500 * rowHeight },
+      contentSize: { width: viewport.width, height: 1000 * rowHeight },
+      layoutMeasurement: viewport,
+    },
+  });
+
+  await screen.findByText('500 Elm St');
+  expect(screen.getAllByText(/Elm St/).length).toBeLessThan(100);
+});
+
 it('refetches on a pull', async () => {
   await renderScreen(ListingList);
   await screen.findByText('No homes');
