@@ -10,7 +10,10 @@ import type { MapMarker } from '@/lib/adapters/types';
 
 const mockAnimateToRegion = jest.fn();
 
-jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  setItemAsync: jest.fn(),
+}));
 jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
@@ -20,6 +23,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(() => null),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -52,12 +56,15 @@ describe('StreetMap', () => {
   it('fits the markers', () => {
     renderReadyMap();
 
-    expect(mockAnimateToRegion).toHaveBeenCalledWith({
-      latitude: 42.5,
-      longitude: -71.5,
-      latitudeDelta: 1.6,
-      longitudeDelta: 1.6,
-    });
+    expect(mockAnimateToRegion).toHaveBeenCalledWith(
+      {
+        latitude: 42.5,
+        longitude: -71.5,
+        latitudeDelta: 1.6,
+        longitudeDelta: 1.6,
+      },
+      expect.any(Number),
+    );
   });
 
   it('stays where it is when equal markers render again', () => {
@@ -102,10 +109,12 @@ it('reports the page that a swipe selects', () => {
   expect(onIndexChange).toHaveBeenCalledWith(1);
 });
 
-it("writes secrets to the phone's secure storage", async () => {
+it('writes secrets to secure storage, for this phone only', async () => {
   await secureStore.setItem('session', 'secret');
 
-  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'secret');
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'secret', {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
 });
 
 describe('getCurrentLocation', () => {
@@ -149,6 +158,18 @@ describe('notifications', () => {
 
   it("returns the user's answer to the prompt", async () => {
     expect(await notifications.requestPermission()).toBe('denied');
+  });
+
+  it.each([
+    [true, 'undetermined'],
+    [false, 'denied'],
+  ])('reads a denial with canAskAgain %s as %s', async (canAskAgain, expectedState) => {
+    const permission = { status: 'denied', granted: false, canAskAgain };
+    jest
+      .mocked(Notifications.getPermissionsAsync)
+      .mockResolvedValue(permission as Notifications.NotificationPermissionsStatus);
+
+    expect(await notifications.getPermission()).toBe(expectedState);
   });
 
   it('shows a notification at once, on a channel on Android', async () => {

@@ -2,18 +2,26 @@ import Constants from 'expo-constants';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useColors, useSchemeName } from '@/lib/theme';
 
 import { MapPin } from './MapPin';
 import { fitRegion } from './region';
-import type { StreetMapProps } from './types';
+import type { MapMarker, StreetMapProps } from './types';
 
 // An iOS build contains the Google Maps SDK only if it was built with a key.
 const hasGoogleMaps =
   Platform.OS === 'android' || Constants.expoConfig?.extra?.hasIosGoogleMapsKey === true;
 
-export function NativeStreetMap({
+const FIT_DURATION_MS = 500;
+
+export function NativeStreetMap(mapProps: StreetMapProps): ReactElement {
+  // Android reads `userInterfaceStyle` only when it creates the map.
+  return <FittedMap key={useSchemeName()} {...mapProps} />;
+}
+
+function FittedMap({
   label,
   markers,
   route = [],
@@ -26,14 +34,18 @@ export function NativeStreetMap({
   const schemeName = useSchemeName();
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const durationMs = useReducedMotion() ? 0 : FIT_DURATION_MS;
   const region = fitRegion([...markers, ...route]);
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
 
   // Depends on the numbers, so that a render with equal markers does not undo the user's panning.
   useEffect(() => {
     if (!isReady) return;
-    mapRef.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
-  }, [isReady, bottomInset, latitude, longitude, latitudeDelta, longitudeDelta]);
+    mapRef.current?.animateToRegion(
+      { latitude, longitude, latitudeDelta, longitudeDelta },
+      durationMs,
+    );
+  }, [isReady, bottomInset, durationMs, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   return (
     <View style={[{ backgroundColor: colors.sunken }, style]}>
@@ -63,7 +75,7 @@ export function NativeStreetMap({
         )}
         {markers.map((marker) => (
           <Marker
-            key={marker.id}
+            key={getMarkerKey(marker)}
             accessibilityLabel={marker.title}
             coordinate={{ latitude: marker.lat, longitude: marker.lng }}
             anchor={{ x: 0.5, y: 0.5 }}
@@ -76,4 +88,9 @@ export function NativeStreetMap({
       </MapView>
     </View>
   );
+}
+
+/** Android draws a pin from a bitmap, which a change of color does not refresh. A new key does. */
+function getMarkerKey({ id, number, tone, isSelected }: MapMarker): string {
+  return [id, number, tone, isSelected].join();
 }

@@ -1,5 +1,4 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { StatusBar } from 'expo-status-bar';
 import { Fragment } from 'react';
 
@@ -7,12 +6,13 @@ import { getCurrentLocation } from './location';
 import { NativePager } from './NativePager';
 import { NativeStreetMap } from './NativeStreetMap';
 import { nativeNotifications } from './notifications';
+import { nativeSecureStore } from './secureStore';
 import type { Adapters } from './types';
 
 export function createNativeAdapters(apiUrl: string): Adapters {
   return {
     apiUrl,
-    secureStore: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    secureStore: nativeSecureStore,
     notifications: nativeNotifications,
     getCurrentLocation,
     StreetMap: NativeStreetMap,

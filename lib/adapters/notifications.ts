@@ -15,14 +15,23 @@ async function createAndroidChannel(): Promise<void> {
   });
 }
 
+/** Android 13 reports `denied` before its first prompt, so only `canAskAgain` tells the two apart. */
+function toPermissionState({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PermissionState {
+  return !granted && canAskAgain ? 'undetermined' : status;
+}
+
 async function getPermission(): Promise<PermissionState> {
-  return (await Notifications.getPermissionsAsync()).status;
+  return toPermissionState(await Notifications.getPermissionsAsync());
 }
 
 async function requestPermission(): Promise<PermissionState> {
   // Android 13 shows its prompt only after the app has created a channel.
   await createAndroidChannel();
-  return (await Notifications.requestPermissionsAsync()).status;
+  return toPermissionState(await Notifications.requestPermissionsAsync());
 }
 
 async function show({ title, body, href }: LocalNotification): Promise<void> {
