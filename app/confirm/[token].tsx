@@ -6,20 +6,22 @@ import { ConfirmationContent } from '@/components/confirm/ConfirmationContent';
 import { ConfirmationHeader } from '@/components/confirm/ConfirmationHeader';
 import { ConfirmationOutcome } from '@/components/confirm/ConfirmationOutcome';
 import { ConfirmationQuestion } from '@/components/confirm/ConfirmationQuestion';
+import { PublicQueryProvider } from '@/components/shell/PublicQueryProvider';
 import { LoadingPlaceholder, PlaceholderBlock } from '@/components/ui/LoadingPlaceholder';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { RADII, SPACING } from '@/constants/theme';
 import { useConfirmationLinkQuery } from '@/hooks/useConfirmationLink';
 import { isNotFound } from '@/lib/api/errors';
-import { getAccountScope, useSessionStore } from '@/lib/stores/session';
 
 /** An owner's or occupant's link. The token is its only credential. */
 export default function OccupantConfirmScreen(): ReactElement {
   const { token } = useLocalSearchParams<{ token: string }>();
-  // No guard remounts a public route, and a mounted query stays bound to the previous scope's cache.
-  const scope = useSessionStore(getAccountScope);
-  return <ConfirmationLinkView key={`${scope}.${token}`} token={token} />;
+  return (
+    <PublicQueryProvider key={token}>
+      <ConfirmationLinkView token={token} />
+    </PublicQueryProvider>
+  );
 }
 
 function ConfirmationLinkView({ token }: { token: string }): ReactElement {

@@ -4,20 +4,20 @@ import type { ReactElement } from 'react';
 import { HeroScreen } from '@/components/auth/HeroScreen';
 import { InviteDetails } from '@/components/invite/InviteDetails';
 import { findInviteFailure, UnusableInvite } from '@/components/invite/UnusableInvite';
+import { PublicQueryProvider } from '@/components/shell/PublicQueryProvider';
 import { LoadingPlaceholder, PlaceholderBlock } from '@/components/ui/LoadingPlaceholder';
 import { QueryView } from '@/components/ui/QueryView';
-import type { ApiMutation } from '@/hooks/useApiMutation';
 import { useAcceptInviteMutation, useInviteQuery } from '@/hooks/useInvite';
-import type { Session } from '@/lib/api/schema';
 import { RESET_ACTION } from '@/lib/navigation';
-import { getAccountScope, useSessionStore } from '@/lib/stores/session';
 
 export default function InviteScreen(): ReactElement {
   const { token } = useLocalSearchParams<{ token: string }>();
   return (
     <HeroScreen>
       {/* A second link reuses this screen, and must not inherit the first one's error. */}
-      <InviteFlow key={token} token={token} />
+      <PublicQueryProvider key={token}>
+        <InviteFlow token={token} />
+      </PublicQueryProvider>
     </HeroScreen>
   );
 }
@@ -28,16 +28,6 @@ interface InviteFlowProps {
 
 function InviteFlow({ token }: InviteFlowProps): ReactElement {
   const acceptance = useAcceptInviteMutation(token);
-  // A new scope replaces the query cache, so the query restarts. The mutation has to outlive that.
-  const scope = useSessionStore(getAccountScope);
-  return <InviteBody key={scope} token={token} acceptance={acceptance} />;
-}
-
-interface InviteBodyProps extends InviteFlowProps {
-  acceptance: ApiMutation<Session>;
-}
-
-function InviteBody({ token, acceptance }: InviteBodyProps): ReactElement {
   const navigation = useNavigation();
   const isAccepting = acceptance.isPending || acceptance.isSuccess;
   // A refetch during the acceptance would report the invite as used.

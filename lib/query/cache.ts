@@ -8,7 +8,7 @@ interface QueryCacheState {
   stopPersisting?: () => void;
 }
 
-function createQueryClient(): QueryClient {
+export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // A failure shows a retry button at once, instead of a spinner for several timeouts.
