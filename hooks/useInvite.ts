@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { apiClient } from '@/lib/api/client';
 import type { Invite, Session } from '@/lib/api/schema';
-import { startSession, useSessionStore } from '@/lib/stores/session';
+import { startSession } from '@/lib/stores/session';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 
@@ -21,16 +21,8 @@ export function useInviteQuery(
 /** Starts a portal-only session, in place of the current session if there is one. */
 export function useAcceptInviteMutation(token: string): ApiMutation<Session> {
   return useApiMutation({
-    mutationFn: () => acceptInvite(token),
+    mutationFn: () => apiClient.post('/auth/invite/accept', { body: { token } }),
     onSuccess: startSession,
     reporting: 'inline',
   });
-}
-
-async function acceptInvite(token: string): Promise<Session> {
-  const session = await apiClient.post('/auth/invite/accept', { body: { token } });
-  // `token` is consumed, so a failure to revoke the old session must not discard the new one.
-  if (useSessionStore.getState().session)
-    await Promise.allSettled([apiClient.post('/auth/logout')]);
-  return session;
 }

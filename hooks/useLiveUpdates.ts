@@ -1,6 +1,5 @@
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useAdapters } from '@/lib/adapters/context';
 import { checkReachability } from '@/lib/api/reachability';
@@ -18,13 +17,13 @@ export function useLiveUpdates(): void {
   const isOffline = useIsOffline();
   const [foregroundCount, setForegroundCount] = useState(0);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      focusManager.setFocused(appState === 'active');
-      if (appState === 'active') setForegroundCount((count) => count + 1);
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(
+    () =>
+      focusManager.subscribe((isFocused) => {
+        if (isFocused) setForegroundCount((count) => count + 1);
+      }),
+    [],
+  );
 
   // `foregroundCount` forces a new connection: a suspended socket can die without a close event.
   useEffect(() => {

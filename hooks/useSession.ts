@@ -1,12 +1,11 @@
 import { apiClient } from '@/lib/api/client';
-import { hasErrorCode } from '@/lib/api/errors';
 import type {
   CodeRequestInput,
   CodeVerificationInput,
   LoginInput,
   Session,
 } from '@/lib/api/schema';
-import { endSession, startSession } from '@/lib/stores/session';
+import { startSession } from '@/lib/stores/session';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 
@@ -31,17 +30,4 @@ export function useCodeSignInMutation(): ApiMutation<Session, CodeVerificationIn
     onSuccess: startSession,
     reporting: 'inline',
   });
-}
-
-/** Revokes the session, then erases it and the account's data from the phone. */
-export function useSignOutMutation(): ApiMutation<void> {
-  return useApiMutation({ mutationFn: revokeSession, onSuccess: endSession });
-}
-
-async function revokeSession(): Promise<void> {
-  try {
-    await apiClient.post('/auth/logout');
-  } catch (error) {
-    if (!hasErrorCode(error, 'unauthenticated')) throw error;
-  }
 }

@@ -9,9 +9,11 @@ import { useEffect, useState } from 'react';
 
 import { FONT_FAMILIES } from '@/constants/theme';
 import { restoreAccount, watchAccount } from '@/lib/account/lifecycle';
+import { watchRevocations } from '@/lib/account/revocation';
 import { useAdapters } from '@/lib/adapters/context';
 import { http } from '@/lib/api/http';
 import { watchReachability } from '@/lib/api/reachability';
+import { watchAppFocus } from '@/lib/query/focus';
 import { useAppearanceStore } from '@/lib/stores/appearance';
 
 const FONT_FILES = {
@@ -31,6 +33,9 @@ export function useStartup(): boolean {
     http.defaults.baseURL = apiUrl;
     return watchReachability(apiUrl);
   }, [apiUrl]);
+
+  useEffect(() => watchAppFocus(), []);
+  useEffect(() => watchRevocations(secureStore), [secureStore]);
 
   useEffect(() => {
     // The app is usable after any of these fails: with the system font, or at Sign in.

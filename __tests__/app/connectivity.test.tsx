@@ -147,11 +147,10 @@ describe('live updates', () => {
   it('replaces the connection on returning to the foreground', async () => {
     const firstCredentials = await waitForSubscriber();
 
-    act(() =>
-      jest
-        .mocked(AppState.addEventListener)
-        .mock.calls.forEach(([, listener]) => listener('active')),
-    );
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+      act(() => listener('background'));
+      act(() => listener('active'));
+    }
 
     await waitFor(async () => expect(await waitForSubscriber()).not.toBe(firstCredentials));
   });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { failRoute, getRequests } from '@/__tests__/support/api/router';
@@ -84,7 +84,7 @@ describe('signed in as someone else', () => {
 
     await acceptInvite();
 
-    expect(sessions.map(({ user }) => user)).toEqual([client]);
+    await waitFor(() => expect(sessions.map(({ user }) => user)).toEqual([client]));
   });
 
   it.each(['internal', 'unauthenticated'] as const)(

@@ -10,10 +10,10 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { TextField } from '@/components/ui/TextField';
 import { useAccountSecrets } from '@/hooks/useAccountSecrets';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { useSignOutMutation } from '@/hooks/useSession';
 import { createAccountStore } from '@/lib/account/createAccountStore';
 import { apiClient } from '@/lib/api/client';
 import { PERSISTED } from '@/lib/query/persistence';
+import { endSession } from '@/lib/stores/session';
 
 import { overrideRoute } from './api/router';
 import { buildListing } from './builders';
@@ -25,7 +25,6 @@ function ExampleScreen() {
   const { mls } = useLocalSearchParams<{ mls: string }>();
   const { text } = useDraftStore();
   const secrets = useAccountSecrets();
-  const signOut = useSignOutMutation();
   const query = useQuery({
     queryKey: ['listings', 'example', mls],
     queryFn: ({ signal }) => apiClient.get('/listings/{mls}', { path: { mls }, signal }),
@@ -46,7 +45,7 @@ function ExampleScreen() {
       />
       <ActionButton isWrite label="Send" onPress={() => update.mutate({ text })} />
       <ActionButton label="Store secret" onPress={() => secrets.setItem('example', 'code 4821')} />
-      <ActionButton label="Sign out" onPress={signOut.mutate} />
+      <ActionButton label="Sign out" onPress={endSession} />
       <DiscardGuard hasChanges={text !== ''} />
     </Screen>
   );

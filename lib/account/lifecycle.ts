@@ -10,6 +10,7 @@ import {
   useSessionStore,
 } from '@/lib/stores/session';
 
+import { revokeSession } from './revocation';
 import { eraseAccountSecrets } from './secrets';
 import { enqueueStorageOperation, eraseAccountStorage, getCurrentScope } from './storage';
 
@@ -27,17 +28,20 @@ export async function restoreAccount(secureStore: SecureStore): Promise<void> {
   await restoreQueries(openQueryCache(scope), scope);
 }
 
-/** Keeps storage and the query cache in step with the session. Returns a function that stops. */
+/**
+ * Keeps storage and the query cache in step with the session, and revokes a session that is signed
+ * out or replaced. Returns a function that stops.
+ */
 export function watchAccount(secureStore: SecureStore): () => void {
   return useSessionStore.subscribe((state, previousState) => {
     const previousScope = getAccountScope(previousState);
-    // The live connection can report the revocation before the response to a sign-out arrives.
-    // The session then reads as expired first, and the sign-out still has drafts to erase.
-    const isLateSignOut = previousState.isExpired && !state.isExpired;
-    if (getAccountScope(state) !== previousScope || isLateSignOut) {
-      switchScope(secureStore, state, previousScope);
-    }
+    if (getAccountScope(state) !== previousScope) switchScope(secureStore, state, previousScope);
     if (state.session !== previousState.session) saveSession(secureStore, state.session);
+
+    const previousToken = previousState.session?.token;
+    if (previousToken && previousToken !== state.session?.token && !state.isExpired) {
+      void revokeSession(secureStore, previousToken);
+    }
   });
 }
 

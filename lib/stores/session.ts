@@ -41,6 +41,7 @@ export function startSession(session: Session): void {
   useSessionStore.setState({ session, actingAgent: null, isExpired: false });
 }
 
+/** Signs out at once, with or without a connection. */
 export function endSession(): void {
   useSessionStore.setState(SIGNED_OUT);
 }
