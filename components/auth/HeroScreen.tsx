@@ -1,9 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Column } from '@/components/ui/Flex';
 import { Screen } from '@/components/ui/Screen';
+import { useScreenInsets } from '@/components/ui/ScreenInsets';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
@@ -18,14 +20,14 @@ export function HeroScreen({ children }: HeroScreenProps): ReactElement {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const panelOffset = useRef(0);
+  const insets = useScreenInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
 
-  // Scrolling the hero away leaves room for a form's fields and button above the keyboard.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollTo({ y: panelOffset.current }),
-    );
-    return () => subscription.remove();
-  }, []);
+  // Scrolling the hero away leaves room for a form's fields and button above the keyboard. There is
+  // no room to scroll until the keyboard has shrunk the scroll view, so this waits for its layout.
+  function revealPanel(): void {
+    if (isKeyboardVisible) scrollRef.current?.scrollTo({ y: panelOffset.current - insets.top });
+  }
 
   return (
     <Screen background="surface" hasDarkTop>
@@ -33,6 +35,7 @@ export function HeroScreen({ children }: HeroScreenProps): ReactElement {
         ref={scrollRef}
         padding="none"
         bounces={false}
+        onLayout={revealPanel}
         contentContainerStyle={styles.content}
       >
         <BrandHero />

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -31,8 +30,6 @@ export function CopyRulesSheet({ mlsNumber, source, onClose }: CopyRulesSheetPro
   const sourceQuery = useListingSettingsQuery(source.mlsNumber);
   const mutation = useCopySettingsMutation(mlsNumber);
   const missingContactMessage = mutation.fieldErrors.approvalMode;
-  // The sheet is hidden while the user adds a contact, and returns to finish the copy.
-  const isFocused = useIsFocused();
   const placeholder = (
     <LoadingPlaceholder repeatCount={3} style={styles.placeholder}>
       <PlaceholderBlock height={56} />
@@ -46,7 +43,7 @@ export function CopyRulesSheet({ mlsNumber, source, onClose }: CopyRulesSheetPro
 
   return (
     <ConfirmSheet
-      isOpen={isFocused}
+      isOpen
       onClose={onClose}
       title={t('copy.confirmTitle')}
       message={t('copy.confirmMessage', { address: source.address })}

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -6,6 +5,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { SheetHost } from '@/components/ui/SheetHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
 import { useAdapters } from '@/lib/adapters/context';
@@ -38,7 +38,7 @@ export function AppProviders({ children }: AppProvidersProps): ReactElement {
         <I18nextProvider i18n={i18n}>
           <ThemeProvider value={navigationTheme}>
             <QueryClientProvider client={queryClient}>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <SheetHost>{children}</SheetHost>
             </QueryClientProvider>
           </ThemeProvider>
         </I18nextProvider>

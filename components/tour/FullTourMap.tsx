@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveText } from '@/components/ui/LiveText';
 import { Screen } from '@/components/ui/Screen';
 import { useScreenInsets } from '@/components/ui/ScreenInsets';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -63,9 +63,9 @@ export function FullTourMap({ editor }: FullTourMapProps): ReactElement {
           onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}
           style={[styles.card, { bottom: cardOffset }]}
         >
-          <AppText role="heading" variant="overline" color="brand" aria-live="polite">
+          <LiveText role="heading" variant="overline" color="brand">
             {t('stop.position', { number: stopIndex + 1, total: stopCount })}
-          </AppText>
+          </LiveText>
           <StopOverview listing={listing} stop={findStop(schedule?.stops, listing.mlsNumber)} />
           <Row>
             <IconButton

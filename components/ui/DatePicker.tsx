@@ -11,6 +11,7 @@ import { createThemedStyles } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
+import { LiveText } from './LiveText';
 import { Selectable } from './Selectable';
 
 /** Calendar dates as `YYYY-MM-DD`, both inclusive. `end` is unset until the second tap. */
@@ -97,9 +98,9 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps): ReactElement {
           label={t('calendar.previousMonth')}
           onPress={() => addMonth(-1)}
         />
-        <AppText aria-live="polite" variant="heading">
+        <LiveText variant="heading">
           {formatDate(month.toString('yyyy-MM-dd'), 'monthYear')}
-        </AppText>
+        </LiveText>
         <IconButton
           icon={ChevronRight}
           label={t('calendar.nextMonth')}

@@ -4,6 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import {
   createContext,
@@ -11,7 +12,9 @@ import {
   type ReactNode,
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useRef,
+  useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard } from 'react-native';
@@ -23,6 +26,9 @@ import { createThemedStyles } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
+import { useModalAccessibility } from './SheetHost';
+
+const DRAG_THRESHOLDS: [number, number] = [-SPACING.xs, SPACING.xs];
 
 export const IsInSheetContext = createContext(false);
 
@@ -39,8 +45,9 @@ interface ModalSheetProps extends SheetProps {
 }
 
 export function ModalSheet({ isOpen, ...sheetProps }: ModalSheetProps): ReactElement | null {
-  // BottomSheetModal animates itself closed when it unmounts.
-  return isOpen ? <PresentedSheet {...sheetProps} /> : null;
+  // A link or notification can open another screen, which the sheet would otherwise cover.
+  const isFocused = useIsFocused();
+  return isOpen && isFocused ? <PresentedSheet {...sheetProps} /> : null;
 }
 
 function PresentedSheet({
@@ -53,6 +60,8 @@ function PresentedSheet({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   const closeOnBackPress = useEffectEvent(onClose);
+  const [isPresented, setIsPresented] = useState(false);
+  useModalAccessibility(isPresented);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -62,6 +71,13 @@ function PresentedSheet({
       return true;
     });
     return () => subscription.remove();
+  }, []);
+
+  // The library's own closing on unmount is abandoned if the keyboard hides during it, which leaves
+  // the content mounted off screen. `dismiss` cannot be interrupted.
+  useLayoutEffect(() => {
+    const sheet = sheetRef.current;
+    return () => sheet?.dismiss();
   }, []);
 
   function handleDismiss(): void {
@@ -80,9 +96,12 @@ function PresentedSheet({
       topInset={insets.top + SPACING.sm}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      // Without it, the drag gesture takes the swipes of a horizontal list on Android.
+      activeOffsetY={DRAG_THRESHOLDS}
       backdropComponent={SheetBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
+      onChange={(index) => setIsPresented(index >= 0)}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">

@@ -10,6 +10,7 @@ import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -27,6 +28,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const colors = useColors();
+  useAnnouncement(tone === 'error' && message);
   return (
     <Row style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Row fill align="flex-start" style={styles.content}>

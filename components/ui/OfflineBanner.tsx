@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Row } from './Flex';
 import { useScreenInsets } from './ScreenInsets';
+import { useAnnouncement } from './useAnnouncement';
 
 interface OfflineBannerProps {
   detail?: string;
@@ -18,12 +20,13 @@ export function OfflineBanner({ detail }: OfflineBannerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useScreenInsets();
+  // Every mounted screen has a banner, and only the visible one speaks.
+  useAnnouncement(useIsFocused() && t('offline.title'));
   return (
     <Row
       wrap
       accessible
       role="status"
-      aria-live="polite"
       style={[styles.banner, { paddingTop: insets.top + SPACING.sm }]}
     >
       <AppIcon icon={WifiOff} size={16} color="warning" />

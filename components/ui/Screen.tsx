@@ -10,6 +10,7 @@ import { BannerHeightContext } from './BannerFrame';
 import { Column } from './Flex';
 import { OfflineBanner } from './OfflineBanner';
 import { ConsumedInsets } from './ScreenInsets';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface ScreenProps {
   /** A `TabHeader` or `StackHeader`. Without one, the content starts behind the status bar. */
@@ -38,6 +39,7 @@ export function Screen({
   const { StatusBar } = useAdapters();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const bannerHeight = use(BannerHeightContext);
   const isTopDark = schemeName === 'dark' || (hasDarkTop && !isOffline);
   return (
@@ -48,13 +50,13 @@ export function Screen({
       style={[styles.screen, { backgroundColor: colors[background] }]}
     >
       {header}
-      <ConsumedInsets top={Boolean(header)}>
+      <ConsumedInsets top={Boolean(header)} bottom={isKeyboardVisible}>
         {isOffline && <OfflineBanner detail={offlineDetail} />}
         <ConsumedInsets top={isOffline} bottom={Boolean(footer)}>
           <Column fill>{children}</Column>
         </ConsumedInsets>
+        {footer}
       </ConsumedInsets>
-      {footer}
       {isFocused && bannerHeight === 0 && <StatusBar style={isTopDark ? 'light' : 'dark'} />}
     </KeyboardAvoidingView>
   );

@@ -1,5 +1,5 @@
-import type { ReactElement, Ref } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import { type ReactElement, type Ref, useEffect, useImperativeHandle, useRef } from 'react';
+import { Keyboard, ScrollView, type ScrollViewProps, StyleSheet, TextInput } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 
@@ -21,12 +21,24 @@ export function ScrollContent({
   gap = 'lg',
   onRefresh,
   contentContainerStyle,
+  ref,
   ...scrollProps
 }: ScrollContentProps): ReactElement {
   const insets = useScreenInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollRef = useRef<ScrollView>(null);
+  useImperativeHandle(ref, () => scrollRef.current!);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (scrollRef.current) revealFocusedInput(scrollRef.current);
+    });
+    return () => subscription.remove();
+  }, []);
+
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       {...scrollProps}
@@ -38,6 +50,17 @@ export function ScrollContent({
       ]}
     />
   );
+}
+
+/** Android does this by itself when the keyboard shrinks a scroll view, and iOS does not. */
+function revealFocusedInput(scrollView: ScrollView): void {
+  const viewport = scrollView.getNativeScrollRef();
+  const input = TextInput.State.currentlyFocusedInput();
+  if (!input || !viewport?.contains(input)) return;
+  // The margin leaves room for the field's hint or error.
+  const inputBottom = input.getBoundingClientRect().bottom + SPACING.xxxl;
+  const hiddenHeight = inputBottom - viewport.getBoundingClientRect().bottom;
+  if (hiddenHeight > 0) scrollView.scrollTo({ y: viewport.scrollTop + hiddenHeight });
 }
 
 const styles = StyleSheet.create({

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 
 import { type DisablingProps, useIsDisabled } from '@/hooks/useIsDisabled';
 
-import { AppText } from './AppText';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
+import { LiveText } from './LiveText';
 
 interface StepperProps extends DisablingProps {
   /** Names the buttons: "Decrease <label>" and "Increase <label>". */
@@ -42,9 +42,9 @@ export function Stepper({
         disabled={isDisabled || value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <AppText aria-live="polite" variant="button" align="center" style={styles.value}>
+      <LiveText variant="button" align="center" style={styles.value}>
         {formatValue(value)}
-      </AppText>
+      </LiveText>
       <IconButton
         icon={Plus}
         variant="tinted"

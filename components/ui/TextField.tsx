@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends Omit<InputBoxProps, 'isInvalid'> {
   label: string;
@@ -33,6 +34,7 @@ export function TextField({
   const characterCount = countCharacters(inputProps.value);
   const isOverLimit = characterLimit !== undefined && characterCount > characterLimit;
   const message = error || hint;
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap="sm">
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { BackHandler, Text } from 'react-native';
+import { AccessibilityInfo, BackHandler, Text } from 'react-native';
 
 import { EXAMPLE, serveExample } from '@/__tests__/support/exampleRoutes';
 import {
@@ -192,6 +193,39 @@ it('closes a ModalSheet, and not the screen, on Android back', async () => {
   act(() => expect(handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 })).toBe(true));
 
   expect(screen.queryByRole('heading', { name: 'Filters' })).not.toBeOnTheScreen();
+});
+
+it('hides a ModalSheet when a link opens another screen', async () => {
+  await renderControl(true, (isOpen, setIsOpen) => (
+    <ModalSheet title="Filters" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      {null}
+    </ModalSheet>
+  ));
+  await screen.findByText('Filters');
+
+  act(() => router.navigate('/confirm/token'));
+
+  expect(screen.queryByText('Filters', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
+it("announces a TextField's error", async () => {
+  await renderControl('', (value, onChange) => (
+    <TextField label="Name" value={value} onChangeText={onChange} error={value && 'Too short.'} />
+  ));
+
+  await fillField('Name', 'A');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Name: Too short.');
+});
+
+it("announces a Stepper's new value, and not its initial one", async () => {
+  await renderControl(1, (value, onChange) => (
+    <Stepper label="guests" min={1} max={2} value={value} onChange={onChange} />
+  ));
+
+  await pressButton('Increase guests');
+
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([['2']]);
 });
 
 it('stops a Stepper at its maximum', async () => {
