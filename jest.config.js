@@ -30,4 +30,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // With a cold cache, the first test of a suite also transforms every route.
   testTimeout: 180_000,
+  // Each suite loads its own copy of the app. A worker above this limit restarts between suites.
+  workerIdleMemoryLimit: '1GB',
 };
