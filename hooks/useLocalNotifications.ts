@@ -9,6 +9,7 @@ import { getNoticeHref } from '@/lib/inbox/routes';
 import { getInstallationId } from '@/lib/installation';
 import { addLiveEventListener } from '@/lib/realtime/events';
 import { useIsOffline } from '@/lib/stores/connectivity';
+import { getAccountScope, useSessionStore } from '@/lib/stores/session';
 
 import { useApiMutation } from './useApiMutation';
 import { useNotificationPermission } from './useNotificationPermission';
@@ -35,6 +36,17 @@ export function useLocalNotifications(): void {
   );
 
   useEffect(() => notifications.addTapListener((href) => router.navigate(href)), [notifications]);
+
+  // Notifications name addresses and clients, so they do not outlive the account's session.
+  useEffect(
+    () =>
+      useSessionStore.subscribe((state, previousState) => {
+        if (getAccountScope(state) !== getAccountScope(previousState)) {
+          void notifications.dismissAll();
+        }
+      }),
+    [notifications],
+  );
 }
 
 /** Registers this installation with the push gateway, once it can show notifications. */

@@ -9,6 +9,7 @@ import { emitLiveEvent } from '@/__tests__/support/api/server';
 import { buildListing, buildShowing, buildUser } from '@/__tests__/support/builders';
 import { pressButton, renderApp, restartApp, waitForPathname } from '@/__tests__/support/renderApp';
 import type { LiveEvent } from '@/lib/api/schema';
+import { endSession } from '@/lib/stores/session';
 
 const CONTENT = { title: 'Showing confirmed', body: '64 Standish St' };
 
@@ -57,6 +58,16 @@ describe('with permission', () => {
     act(() => device.notificationTapListeners.forEach((listener) => listener('/showing/s1')));
 
     await waitForPathname('/showing/s1');
+  });
+
+  test('signing out removes the shown notifications', async () => {
+    await renderRegisteredApp();
+    await emitPush();
+    await waitFor(() => expect(device.shownNotifications).toHaveLength(1));
+
+    act(endSession);
+
+    expect(device.shownNotifications).toEqual([]);
   });
 
   test('each launch registers the same installation', async () => {

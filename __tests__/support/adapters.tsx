@@ -74,6 +74,9 @@ export function createTestAdapters(apiUrl: string): Adapters {
         device.areSettingsOpen = true;
       },
       show: async (notification) => void device.shownNotifications.push(notification),
+      dismissAll: async () => {
+        device.shownNotifications = [];
+      },
       addTapListener: (listener) => {
         if (device.launchNotificationHref) listener(device.launchNotificationHref);
         device.launchNotificationHref = undefined;

@@ -69,5 +69,6 @@ export const nativeNotifications: LocalNotifications = {
   requestPermission,
   openSettings: () => Linking.openSettings(),
   show,
+  dismissAll: Notifications.dismissAllNotificationsAsync,
   addTapListener,
 };

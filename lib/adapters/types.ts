@@ -62,6 +62,8 @@ export interface LocalNotifications {
   /** Opens the system settings in which a denied permission can be granted. */
   openSettings: () => Promise<void>;
   show: (notification: LocalNotification) => Promise<void>;
+  /** Removes the app's notifications from the lock screen and the notification list. */
+  dismissAll: () => Promise<void>;
   /** Also reports the tap that launched the app. Returns a function that removes `listener`. */
   addTapListener: (listener: (href: string) => void) => () => void;
 }
