@@ -1,8 +1,8 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
-import { Platform, Text } from 'react-native';
+import { AccessibilityInfo, Platform, Text } from 'react-native';
 import { Polyline } from 'react-native-maps';
 
 import { createNativeAdapters } from '@/lib/adapters/native';
@@ -48,13 +48,13 @@ describe('StreetMap', () => {
     { id: 'first', title: '9 Larch Rd', number: 1, lat: 43, lng: -71 },
   ];
 
-  function renderReadyMap() {
+  async function renderReadyMap() {
     render(<StreetMap label="Route" markers={markers} />);
-    fireEvent(screen.getByLabelText('Route'), 'mapReady');
+    await fireEventAsync(screen.getByLabelText('Route'), 'mapReady');
   }
 
-  it('fits the markers', () => {
-    renderReadyMap();
+  it('fits the markers', async () => {
+    await renderReadyMap();
 
     expect(mockAnimateToRegion).toHaveBeenCalledWith(
       {
@@ -67,12 +67,20 @@ describe('StreetMap', () => {
     );
   });
 
-  it('stays where it is when equal markers render again', () => {
-    renderReadyMap();
+  it('stays where it is when equal markers render again', async () => {
+    await renderReadyMap();
 
-    screen.rerender(<StreetMap label="Route" markers={[...markers]} />);
+    await screen.rerenderAsync(<StreetMap label="Route" markers={[...markers]} />);
 
     expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
+  });
+
+  it('moves without animation if motion is reduced', async () => {
+    jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValueOnce(true);
+
+    await renderReadyMap();
+
+    expect(mockAnimateToRegion).toHaveBeenCalledWith(expect.anything(), 0);
   });
 
   it('draws the route', () => {

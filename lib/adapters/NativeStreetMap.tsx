@@ -1,8 +1,7 @@
 import Constants from 'expo-constants';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useColors, useSchemeName } from '@/lib/theme';
 
@@ -34,18 +33,19 @@ function FittedMap({
   const schemeName = useSchemeName();
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
-  const durationMs = useReducedMotion() ? 0 : FIT_DURATION_MS;
   const region = fitRegion([...markers, ...route]);
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
 
   // Depends on the numbers, so that a render with equal markers does not undo the user's panning.
   useEffect(() => {
     if (!isReady) return;
-    mapRef.current?.animateToRegion(
-      { latitude, longitude, latitudeDelta, longitudeDelta },
-      durationMs,
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+      mapRef.current?.animateToRegion(
+        { latitude, longitude, latitudeDelta, longitudeDelta },
+        isMotionReduced ? 0 : FIT_DURATION_MS,
+      ),
     );
-  }, [isReady, bottomInset, durationMs, latitude, longitude, latitudeDelta, longitudeDelta]);
+  }, [isReady, bottomInset, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   return (
     <View style={[{ backgroundColor: colors.sunken }, style]}>
