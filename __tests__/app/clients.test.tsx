@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { failRoute, getRequests, overrideRoute } from '@/__tests__/support/api/router';
 import { buildClientLink, clientLinks } from '@/__tests__/support/api/routes/clients';
@@ -10,6 +10,7 @@ import {
   goOffline,
   pressButton,
   renderApp,
+  selectOption,
   waitForPathname,
 } from '@/__tests__/support/renderApp';
 import type { InviteStatus, User } from '@/lib/api/schema';
@@ -54,7 +55,7 @@ describe('the list', () => {
     await renderApp({ url: '/clients' });
     await screen.findByText('Maya Patel');
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Sellers' }));
+    await selectOption('Sellers');
 
     await expectOnlySellerListed();
   });
@@ -106,7 +107,7 @@ describe('adding', () => {
   it("adds a seller of one of the agent's listings", async () => {
     listings.push(buildListing({ isListingAgent: true }));
     await renderApp({ url: '/clients/new' });
-    await userEvent.press(await screen.findByRole('radio', { name: /^Seller/ }));
+    await selectOption(/^Seller/);
     await pressButton('Choose a listing');
     await pressButton('64 Standish St');
 

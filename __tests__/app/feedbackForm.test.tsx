@@ -1,11 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { ErrorResponse } from '@/__tests__/support/api/errors';
 import { failRoute, getRequests, hangRoute, overrideRoute } from '@/__tests__/support/api/router';
 import { accounts } from '@/__tests__/support/api/routes/auth';
 import { buildFeedback, feedbackItems } from '@/__tests__/support/api/routes/feedback';
-import { showings } from '@/__tests__/support/api/routes/showings';
 import { revokeSessions } from '@/__tests__/support/api/sessions';
 import { buildShowing, buildUser } from '@/__tests__/support/builders';
 import {
@@ -15,10 +14,12 @@ import {
   pressButton,
   renderApp,
   restartApp,
+  selectOption,
   shortenRequestTimeout,
   waitForPathname,
   waitUntilStored,
 } from '@/__tests__/support/renderApp';
+import { addShowing } from '@/__tests__/support/showings';
 import type { Showing, User } from '@/lib/api/schema';
 
 const COMMENTS = 'The third bedroom felt small.';
@@ -30,35 +31,29 @@ beforeEach(() => {
   agent = buildUser();
 });
 
-function addShowing(overrides: Partial<Showing> = {}) {
-  const showing = buildShowing({
+function addCompletedShowing(overrides: Partial<Showing> = {}) {
+  return addShowing({
     start: '2027-06-14T20:00:00Z',
     status: 'completed',
     allowedActions: ['giveFeedback'],
     ...overrides,
   });
-  showings.push(showing);
-  return showing;
 }
 
 function getFormUrl({ id }: Showing) {
   return `/showing/${id}/feedback`;
 }
 
-async function openForm(showing = addShowing()) {
+async function openForm(showing = addCompletedShowing()) {
   await renderApp({ user: agent, url: getFormUrl(showing) });
   await screen.findByText('Yesterday, 4:00 PM');
   return showing;
 }
 
-async function selectRating(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
 async function selectAllRatings() {
-  await selectRating('Interest: 4 of 5');
-  await selectRating('Price: 3 of 5');
-  await selectRating('Condition: 5 of 5');
+  await selectOption('Interest: 4 of 5');
+  await selectOption('Price: 3 of 5');
+  await selectOption('Condition: 5 of 5');
 }
 
 async function fillForm(comments = COMMENTS) {
@@ -72,8 +67,8 @@ async function expectDraftShown() {
 }
 
 describe('sending', () => {
-  it('takes 5 taps from the Showings tab, and leads to Showing detail', async () => {
-    const showing = addShowing();
+  it('takes 5 taps from the Showings tab', async () => {
+    const showing = addCompletedShowing();
     await renderApp({ url: '/showings' });
 
     await pressButton(/Give feedback on 64 Standish St/);
@@ -84,7 +79,7 @@ describe('sending', () => {
   });
 
   it('returns to the Showing detail that opened the form', async () => {
-    const showing = addShowing();
+    const showing = addCompletedShowing();
     await renderApp({ url: `/showing/${showing.id}` });
     await pressButton('Give feedback');
     await selectAllRatings();
@@ -109,7 +104,7 @@ describe('sending', () => {
 
   it('flags each missing rating and sends nothing', async () => {
     await openForm();
-    await selectRating('Price: 3 of 5');
+    await selectOption('Price: 3 of 5');
     await pressButton('Send feedback');
 
     expect(await screen.findAllByText('Choose a rating from 1 to 5.')).toHaveLength(2);
@@ -205,7 +200,7 @@ describe('the draft', () => {
     await fillForm();
     await pressButton('Back');
 
-    act(() => router.navigate(getFormUrl(addShowing())));
+    act(() => router.navigate(getFormUrl(addCompletedShowing())));
 
     expect(await screen.findByLabelText('Comments')).toHaveDisplayValue('');
   });
@@ -223,8 +218,8 @@ describe('the draft', () => {
 });
 
 describe('once submitted', () => {
-  it('is read-only (acceptance check 8)', async () => {
-    const showing = addShowing({ allowedActions: ['viewFeedback'] });
+  it('is read-only', async () => {
+    const showing = addCompletedShowing({ allowedActions: ['viewFeedback'] });
     feedbackItems.push(buildFeedback({ showingId: showing.id, price: 2, comments: COMMENTS }));
     await openForm(showing);
 
@@ -236,7 +231,7 @@ describe('once submitted', () => {
   });
 
   it('has no sharing switch for the showing agent', async () => {
-    const showing = addShowing({ allowedActions: ['viewFeedback'] });
+    const showing = addCompletedShowing({ allowedActions: ['viewFeedback'] });
     feedbackItems.push(buildFeedback({ showingId: showing.id }));
     await openForm(showing);
 
@@ -270,13 +265,15 @@ describe('without a form', () => {
       "We've asked Priya Nair, and will tell you when it arrives.",
     ],
   ])('explains a showing with %j', async (overrides, expectedMessage) => {
-    await openForm(addShowing({ ...overrides, allowedActions: [] }));
+    await openForm(addCompletedShowing({ ...overrides, allowedActions: [] }));
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   it('leads to Showing detail', async () => {
-    const showing = await openForm(addShowing({ status: 'cancelled', allowedActions: [] }));
+    const showing = await openForm(
+      addCompletedShowing({ status: 'cancelled', allowedActions: [] }),
+    );
     await pressButton('View showing');
 
     await waitForPathname(`/showing/${showing.id}`);

@@ -1,11 +1,17 @@
-import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { device } from '@/__tests__/support/adapters';
 import { failRoute, getRequests, hangRoute } from '@/__tests__/support/api/router';
 import { buildInboxEntry, inboxEntries } from '@/__tests__/support/api/routes/inbox';
 import { emitLiveEvent } from '@/__tests__/support/api/server';
 import { buildUser } from '@/__tests__/support/builders';
-import { goOffline, pressButton, renderApp, waitForPathname } from '@/__tests__/support/renderApp';
+import {
+  goOffline,
+  pressButton,
+  renderApp,
+  selectOption,
+  waitForPathname,
+} from '@/__tests__/support/renderApp';
 import type { InboxEntry, NoticeKind } from '@/lib/api/schema';
 
 const THREAD = { kind: 'message', title: 'Marcus Chen' } as const;
@@ -46,7 +52,7 @@ describe('list', () => {
     await renderInbox({}, THREAD);
     await screen.findByText(removedTitle);
 
-    await userEvent.press(screen.getByRole('radio', { name: filter }));
+    await selectOption(filter);
 
     expect(await screen.findByText(keptTitle)).toBeOnTheScreen();
     expect(screen.queryByText(removedTitle)).not.toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { failRoute, getRequests, hangRoute, overrideRoute } from '@/__tests__/support/api/router';
 import { listings } from '@/__tests__/support/api/routes/listings';
@@ -9,6 +9,7 @@ import {
   pressButton,
   renderApp,
   restartApp,
+  selectOption,
   waitForPathname,
   waitUntilStored,
 } from '@/__tests__/support/renderApp';
@@ -26,10 +27,6 @@ async function renderListings(...records: Listing[]) {
     url: '/listings',
     routes: { '(agent)/listing/[mls]/manage/index': () => null },
   });
-}
-
-async function selectOption(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
 async function expectLastQuery(expectedQuery: object) {

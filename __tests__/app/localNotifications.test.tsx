@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { device } from '@/__tests__/support/adapters';
 import { getRequests, overrideRoute } from '@/__tests__/support/api/router';
@@ -7,7 +7,13 @@ import { listings } from '@/__tests__/support/api/routes/listings';
 import { openSlots } from '@/__tests__/support/api/routes/slots';
 import { emitLiveEvent } from '@/__tests__/support/api/server';
 import { buildListing, buildShowing, buildUser } from '@/__tests__/support/builders';
-import { pressButton, renderApp, restartApp, waitForPathname } from '@/__tests__/support/renderApp';
+import {
+  pressButton,
+  renderApp,
+  restartApp,
+  selectOption,
+  waitForPathname,
+} from '@/__tests__/support/renderApp';
 import type { LiveEvent } from '@/lib/api/schema';
 import { endSession } from '@/lib/stores/session';
 
@@ -107,7 +113,7 @@ describe('permission prompt', () => {
     openSlots.push({ start: showing.start });
     overrideRoute('post', '/showings', () => showing);
     await renderApp({ url: '/listing/73210458/request', ...options });
-    await userEvent.press(await screen.findByRole('radio', { name: /^10:00/ }));
+    await selectOption(/^10:00/);
     await pressButton(/^Request Wed/);
     await waitForPathname(`/showing/${showing.id}`);
   }

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { failRoute, getRequests, hangRoute } from '@/__tests__/support/api/router';
 import { agents } from '@/__tests__/support/api/routes/agents';
@@ -13,6 +13,7 @@ import {
   pressButton,
   renderApp,
   restartApp,
+  selectOption,
   waitForPathname,
   waitUntilStored,
 } from '@/__tests__/support/renderApp';
@@ -165,7 +166,7 @@ test('ending erases a message draft', async () => {
 describe('recent actions', () => {
   async function openRecentActions() {
     await renderOperatorHome();
-    await userEvent.press(await screen.findByRole('radio', { name: 'Recent actions' }));
+    await selectOption('Recent actions');
   }
 
   test('say what was done for whom', async () => {

@@ -19,6 +19,7 @@ import {
   pressButton,
   renderApp,
   restartApp,
+  selectOption,
   waitForPathname,
   waitUntilStored,
 } from '@/__tests__/support/renderApp';
@@ -32,10 +33,6 @@ beforeEach(() => {
   user = buildUser({ role: 'client', email: 'jordan@example.com', hasPortal: true });
   jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
 });
-
-async function selectOption(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
 
 function findHeading(name: string) {
   return screen.findByRole('heading', { name });

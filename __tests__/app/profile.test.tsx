@@ -5,7 +5,14 @@ import { device } from '@/__tests__/support/adapters';
 import { failRoute, getRequests, hangRoute } from '@/__tests__/support/api/router';
 import { auditEntries, buildAuditEntry } from '@/__tests__/support/api/routes/operator';
 import { buildUser } from '@/__tests__/support/builders';
-import { goOffline, pressButton, renderApp, waitForPathname } from '@/__tests__/support/renderApp';
+import {
+  goOffline,
+  pressButton,
+  renderApp,
+  selectOption,
+  toggleSwitch,
+  waitForPathname,
+} from '@/__tests__/support/renderApp';
 import type { User } from '@/lib/api/schema';
 
 function renderProfile(overrides: Partial<User> = {}) {
@@ -14,10 +21,6 @@ function renderProfile(overrides: Partial<User> = {}) {
 
 function findSwitch(name: string) {
   return screen.findByRole('switch', { name });
-}
-
-async function toggleSwitch(name: string) {
-  await userEvent.press(await findSwitch(name));
 }
 
 describe('menu', () => {
@@ -62,7 +65,7 @@ describe('menu', () => {
     await renderProfile();
 
     await pressButton(/^Appearance/);
-    await userEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+    await selectOption('Dark');
 
     expect(await screen.findByRole('button', { name: 'Appearance, Dark' })).toBeOnTheScreen();
   });

@@ -12,7 +12,9 @@ import {
   goOffline,
   pressButton,
   renderApp,
+  selectOption,
   shortenRequestTimeout,
+  toggleSwitch,
   waitForPathname,
 } from '@/__tests__/support/renderApp';
 import { setPhoneTimeZone } from '@/__tests__/support/timeZone';
@@ -36,10 +38,6 @@ async function renderForm(overrides: Partial<Listing> = {}, url = `${LISTING_URL
 
 function findOption(name: string | RegExp) {
   return screen.findByRole('radio', { name });
-}
-
-async function selectOption(name: string | RegExp) {
-  await userEvent.press(await findOption(name));
 }
 
 async function selectBuyer() {
@@ -285,7 +283,7 @@ describe('the listing agent', () => {
   const otherAgent = buildAgent({ name: 'Tom Becker' });
 
   async function enableBlockOverride() {
-    await userEvent.press(await screen.findByRole('switch', { name: 'Book over blocked time' }));
+    await toggleSwitch('Book over blocked time');
   }
 
   async function searchAgents(query: string) {

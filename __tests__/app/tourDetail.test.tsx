@@ -4,9 +4,14 @@ import { Linking } from 'react-native';
 import { getRequests, hangRoute, overrideRoute } from '@/__tests__/support/api/router';
 import { emitLiveEvent } from '@/__tests__/support/api/server';
 import { setCurrentTime } from '@/__tests__/support/clock';
-import { pressButton, renderApp, waitForPathname } from '@/__tests__/support/renderApp';
 import {
-  addShowing,
+  pressButton,
+  renderApp,
+  selectOption,
+  waitForPathname,
+} from '@/__tests__/support/renderApp';
+import { addShowing } from '@/__tests__/support/showings';
+import {
   addTour,
   buildStops,
   expectStopOrder,
@@ -16,7 +21,6 @@ import {
   openTour,
   pressEnabledButton,
   SECOND_START,
-  selectRadio,
 } from '@/__tests__/support/tourFixtures';
 import type { Showing, TourConflict } from '@/lib/api/schema';
 
@@ -75,7 +79,7 @@ describe('saved tour', () => {
   });
 
   it("opens a stop's showing", async () => {
-    const showing = addShowing(LARCH);
+    const showing = addShowing({ listing: LARCH });
     await openTour({ stops: buildStops({ showingId: showing.id }) });
 
     await pressButton('9 Larch Rd');
@@ -157,8 +161,11 @@ describe('on the day', () => {
     return openTour({
       allowedActions: ['edit', 'reportLate', 'delete'],
       stops: buildStops(
-        { showingId: addShowing(LARCH, firstShowing).id, showingStatus: 'confirmed' },
-        { showingId: addShowing(HURON).id, showingStatus: 'confirmed' },
+        {
+          showingId: addShowing({ listing: LARCH, ...firstShowing }).id,
+          showingStatus: 'confirmed',
+        },
+        { showingId: addShowing({ listing: HURON }).id, showingStatus: 'confirmed' },
       ),
     });
   }
@@ -186,7 +193,7 @@ describe('on the day', () => {
   });
 
   it('offers Running late only when the server allows it', async () => {
-    await openTour({ stops: buildStops({ showingId: addShowing(LARCH).id }) });
+    await openTour({ stops: buildStops({ showingId: addShowing({ listing: LARCH }).id }) });
 
     expect(screen.queryByRole('button', { name: 'Running late' })).not.toBeOnTheScreen();
   });
@@ -195,7 +202,7 @@ describe('on the day', () => {
     await openTodaysTour();
 
     await pressButton('Running late');
-    await selectRadio('30 min');
+    await selectOption('30 min');
 
     expect(await screen.findByText('From 10:40 AM to 11:10 AM')).toBeOnTheScreen();
     expect(getRequests('post', '/tours/{id}/late')).toEqual([]);
@@ -230,7 +237,7 @@ describe('on the day', () => {
     await screen.findByText('From 10:00 AM to 10:10 AM');
     hangRoute('post', '/tours/{id}/late-preview');
 
-    await selectRadio('30 min');
+    await selectOption('30 min');
 
     expect(screen.getByRole('button', { name: /30 min late/ })).toBeDisabled();
   });
@@ -238,7 +245,7 @@ describe('on the day', () => {
   it('handles every stop in one action', async () => {
     await openTodaysTour();
     await pressButton('Running late');
-    await selectRadio('15 min');
+    await selectOption('15 min');
 
     await pressEnabledButton("Tell everyone I'm 15 min late");
 

@@ -10,6 +10,7 @@ import {
   pressButton,
   renderApp,
   restartApp,
+  selectOption,
   waitForPathname,
 } from '@/__tests__/support/renderApp';
 import {
@@ -21,7 +22,6 @@ import {
   openDraft,
   openTour,
   pressEnabledButton,
-  selectRadio,
 } from '@/__tests__/support/tourFixtures';
 
 const BUYER = buildClientLink({ name: 'Maya Patel' });
@@ -123,7 +123,7 @@ describe('date and departure', () => {
     await openTour();
 
     await pressButton('Date, Tomorrow');
-    await selectRadio('Friday, June 18');
+    await selectOption('Friday, June 18');
 
     await expectPlanRequest({ departure: '2027-06-18T13:50:00.000Z' });
   });
@@ -132,7 +132,7 @@ describe('date and departure', () => {
     await openTour();
 
     await pressButton('Leave at, 9:50 AM');
-    await selectRadio('11');
+    await selectOption('11');
     await pressButton(/11:50 AM/);
 
     expect(await screen.findByText('12:00 – 12:30 PM')).toBeOnTheScreen();

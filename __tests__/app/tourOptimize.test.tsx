@@ -4,8 +4,8 @@ import { device } from '@/__tests__/support/adapters';
 import { failRoute, getRequests, hangRoute, overrideRoute } from '@/__tests__/support/api/router';
 import { buildTour } from '@/__tests__/support/api/routes/tours';
 import { pressButton } from '@/__tests__/support/renderApp';
+import { addShowing } from '@/__tests__/support/showings';
 import {
-  addShowing,
   buildStops,
   expectStopOrder,
   FIRST_START,
@@ -58,7 +58,7 @@ describe('Optimize', () => {
   });
 
   it('shows the requested times that would move', async () => {
-    const showing = addShowing(LARCH, { status: 'requested', start: FIRST_START });
+    const showing = addShowing({ listing: LARCH, status: 'requested', start: FIRST_START });
     await openTour({ stops: buildStops({ showingId: showing.id }) });
 
     await pressButton('Optimize');

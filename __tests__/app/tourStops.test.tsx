@@ -4,10 +4,17 @@ import { getRequests } from '@/__tests__/support/api/router';
 import { listings } from '@/__tests__/support/api/routes/listings';
 import { buildTourStop } from '@/__tests__/support/api/routes/tours';
 import { buildListing } from '@/__tests__/support/builders';
-import { fillField, pressButton, renderApp, restartApp } from '@/__tests__/support/renderApp';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+  restartApp,
+  selectOption,
+  toggleCheckbox,
+} from '@/__tests__/support/renderApp';
+import { addShowing } from '@/__tests__/support/showings';
 import {
   addNumberedStops,
-  addShowing,
   addTour,
   buildStops,
   CLARK,
@@ -19,8 +26,6 @@ import {
   openTour,
   pressEnabledButton,
   SECOND_START,
-  selectRadio,
-  toggleHome,
   waitForTourUpdate,
 } from '@/__tests__/support/tourFixtures';
 import type { ShowingStatus } from '@/lib/api/schema';
@@ -37,25 +42,25 @@ describe('adding stops', () => {
     await fillField('Search listings', 'clark');
     await screen.findByRole('heading', { name: 'Results' });
 
-    await toggleHome(/24 Clark St/);
+    await toggleCheckbox(/24 Clark St/);
     await pressButton('Done');
 
     await expectStopOrder(LARCH, HURON, CLARK);
   });
 
   it("adds one of the day's showings", async () => {
-    const showing = addShowing(CLARK, { durationMin: 45 });
+    const showing = addShowing({ listing: CLARK, durationMin: 45 });
     await openTour();
     await pressButton('Add stops');
 
-    await toggleHome(/10:00 – 10:45 AM/);
+    await toggleCheckbox(/10:00 – 10:45 AM/);
     await pressButton('Done');
 
     expect((await saveStops())?.[2]).toMatchObject({ showingId: showing.id, durationMin: 45 });
   });
 
   it('does not offer a showing that is in another tour', async () => {
-    addShowing(CLARK, { tourId: addTour().id });
+    addShowing({ listing: CLARK, tourId: addTour().id });
     await openTour();
 
     await pressButton('Add stops');
@@ -76,7 +81,7 @@ describe('adding stops', () => {
     await openTour({ stops: addNumberedStops(12) });
     await pressButton('Add stops');
 
-    await toggleHome(/24 Clark St/);
+    await toggleCheckbox(/24 Clark St/);
 
     expect(await screen.findByText(/A tour can have up to 12 stops/)).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: /24 Clark St/ })).not.toBeChecked();
@@ -100,7 +105,7 @@ describe('changing stops', () => {
     await openTour();
 
     await pressButton('9 Larch Rd');
-    await selectRadio('45 min');
+    await selectOption('45 min');
     await pressButton('Close');
 
     expect(await screen.findByText('10:55 – 11:25 AM')).toBeOnTheScreen();
@@ -136,7 +141,7 @@ describe('changing stops', () => {
   });
 
   it("says that a removed stop's showing stays booked", async () => {
-    await openTour({ stops: buildStops({ showingId: addShowing(LARCH).id }) });
+    await openTour({ stops: buildStops({ showingId: addShowing({ listing: LARCH }).id }) });
 
     await pressButton('9 Larch Rd');
     await pressButton('Remove from tour');
@@ -152,7 +157,7 @@ describe('dropped stops', () => {
   ];
 
   function addDroppedStop(status: ShowingStatus, start = '2027-06-16T16:00:00Z') {
-    const showingId = addShowing(CLARK, { status, start }).id;
+    const showingId = addShowing({ listing: CLARK, status, start }).id;
     return buildTourStop({ listing: CLARK, start, showingId, showingStatus: status });
   }
 

@@ -8,6 +8,7 @@ import {
   pressButton,
   renderApp,
   restartApp,
+  selectOption,
   waitForPathname,
   waitUntilStored,
 } from '@/__tests__/support/renderApp';
@@ -19,7 +20,6 @@ import {
   HURON,
   LARCH,
   openTour,
-  selectRadio,
 } from '@/__tests__/support/tourFixtures';
 
 describe('Tours tab', () => {
@@ -82,7 +82,7 @@ describe('Tours tab', () => {
     addTour({ buyerName: 'Ben Okafor', departure: '2027-06-10T14:00:00Z' });
     await renderApp({ url: '/tours' });
 
-    await selectRadio('Past');
+    await selectOption('Past');
 
     expect(await screen.findByText('Tour for Ben Okafor')).toBeOnTheScreen();
     expect(screen.queryByText('Tour for Jordan Lee')).not.toBeOnTheScreen();

@@ -9,6 +9,8 @@ import type {
   User,
 } from '@/lib/api/schema';
 
+import { addMinutes } from './clock';
+
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
     id: randomUUID(),
@@ -108,7 +110,7 @@ export function buildShowing(overrides: Partial<Showing> = {}): Showing {
     isShowingAgent: true,
     isListingAgent: false,
     start,
-    end: new Date(Date.parse(start) + durationMin * 60_000).toISOString(),
+    end: addMinutes(start, durationMin),
     durationMin,
     status: 'confirmed',
     isNoShow: false,

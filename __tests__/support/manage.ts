@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import type { ListingSettings } from '@/lib/api/schema';
 
@@ -19,14 +19,6 @@ export async function renderManage(
   listings.push(buildListing({ isListingAgent: true, unbookableReason }));
   listingSettings.push(buildListingSettings(overrides));
   await renderApp({ url: MANAGE_URL, ...options });
-}
-
-export async function selectOption(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
-export async function toggleSwitch(name: string) {
-  await userEvent.press(await screen.findByRole('switch', { name }));
 }
 
 /** Returns the body of the first request that changes the settings. */

@@ -159,6 +159,18 @@ export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+export async function selectOption(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function toggleCheckbox(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+export async function toggleSwitch(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('switch', { name }));
+}
+
 /** Replaces the text of the field that has `label`. */
 export async function fillField(label: string | RegExp, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);

@@ -1,13 +1,12 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import type { Listing, Showing, Tour, TourStop } from '@/lib/api/schema';
+import type { Listing, Tour, TourStop } from '@/lib/api/schema';
 
 import { getRequests } from './api/router';
 import { listings } from './api/routes/listings';
-import { showings } from './api/routes/showings';
 import { buildTour, buildTourStop, tours } from './api/routes/tours';
-import { buildListing, buildShowing } from './builders';
-import { pressButton, renderApp } from './renderApp';
+import { buildListing } from './builders';
+import { pressButton, renderApp, toggleCheckbox } from './renderApp';
 
 export const LARCH = buildListing({
   mlsNumber: '101',
@@ -59,12 +58,6 @@ export function addTour(overrides: Partial<Tour> = {}) {
   return tour;
 }
 
-export function addShowing(listing: Listing, overrides: Partial<Showing> = {}) {
-  const showing = buildShowing({ listing, ...overrides });
-  showings.push(showing);
-  return showing;
-}
-
 export async function openTour(overrides: Partial<Tour> = {}) {
   const tour = addTour(overrides);
   await renderApp({ url: `/tour/${tour.id}` });
@@ -77,22 +70,14 @@ export async function openDraft() {
   await renderApp({ url: '/tours' });
   await pressButton('New tour');
   await pressButton('Choose homes');
-  await toggleHome(/9 Larch Rd/);
-  await toggleHome(/207 Huron Ave/);
+  await toggleCheckbox(/9 Larch Rd/);
+  await toggleCheckbox(/207 Huron Ave/);
   await pressButton('Done');
 }
 
 export async function chooseCurrentLocation() {
   await pressButton('Start point');
   await pressButton('Use my current location');
-}
-
-export async function toggleHome(name: RegExp) {
-  await userEvent.press(await screen.findByRole('checkbox', { name }));
-}
-
-export async function selectRadio(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
 /** Waits for the button, which is disabled while times are being planned. */

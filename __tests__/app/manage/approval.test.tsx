@@ -6,10 +6,14 @@ import {
   buildFieldError,
   MANAGE_URL,
   renderManage,
-  selectOption,
   waitForSettingsChange,
 } from '@/__tests__/support/manage';
-import { fillField, pressButton, waitForPathname } from '@/__tests__/support/renderApp';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+  waitForPathname,
+} from '@/__tests__/support/renderApp';
 
 const OCCUPANT_MODE = 'Occupant and I approve';
 

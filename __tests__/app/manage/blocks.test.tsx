@@ -4,14 +4,14 @@ import { failRoute, getRequests } from '@/__tests__/support/api/router';
 import { blocks, buildBlock } from '@/__tests__/support/api/routes/blocks';
 import { showings } from '@/__tests__/support/api/routes/showings';
 import { buildShowing } from '@/__tests__/support/builders';
+import { buildFieldError, MANAGE_URL, renderManage } from '@/__tests__/support/manage';
 import {
-  buildFieldError,
-  MANAGE_URL,
-  renderManage,
+  fillField,
+  pressButton,
   selectOption,
   toggleSwitch,
-} from '@/__tests__/support/manage';
-import { fillField, pressButton, waitForPathname } from '@/__tests__/support/renderApp';
+  waitForPathname,
+} from '@/__tests__/support/renderApp';
 
 const BLOCKS_URL = `${MANAGE_URL}/blocks`;
 

@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { failRoute } from '@/__tests__/support/api/router';
 import { buildContact, contacts } from '@/__tests__/support/api/routes/contacts';
+import { buildFieldError, MANAGE_URL, renderManage } from '@/__tests__/support/manage';
 import {
-  buildFieldError,
-  MANAGE_URL,
-  renderManage,
+  fillField,
+  pressButton,
   selectOption,
   toggleSwitch,
-} from '@/__tests__/support/manage';
-import { fillField, pressButton, waitForPathname } from '@/__tests__/support/renderApp';
+  waitForPathname,
+} from '@/__tests__/support/renderApp';
 
 const CONTACTS_URL = `${MANAGE_URL}/contacts`;
 const EMPTY_TITLE = 'No owners or occupants yet';

@@ -34,13 +34,20 @@ it('saves the showing instructions', async () => {
   expect(await waitForSettingsChange()).toEqual({ showingInstructions: 'Park in the driveway.' });
 });
 
-it('saves the access notes and returns to the overview', async () => {
+it('saves the access notes', async () => {
+  await editAccessNotes('Alarm 7734');
+
+  await pressButton('Save');
+
+  expect(await waitForSettingsChange()).toEqual({ accessNotes: 'Alarm 7734' });
+});
+
+it('returns to the overview after saving', async () => {
   await editAccessNotes('Alarm 7734');
 
   await pressButton('Save');
 
   await waitForPathname(MANAGE_URL);
-  expect(await waitForSettingsChange()).toEqual({ accessNotes: 'Alarm 7734' });
 });
 
 it('never writes access notes to AsyncStorage', async () => {

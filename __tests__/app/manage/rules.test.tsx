@@ -1,14 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { failRoute, hangRoute } from '@/__tests__/support/api/router';
-import {
-  buildFieldError,
-  renderManage,
-  selectOption,
-  toggleSwitch,
-  waitForSettingsChange,
-} from '@/__tests__/support/manage';
-import { pressButton } from '@/__tests__/support/renderApp';
+import { buildFieldError, renderManage, waitForSettingsChange } from '@/__tests__/support/manage';
+import { pressButton, selectOption, toggleSwitch } from '@/__tests__/support/renderApp';
 
 describe('limits', () => {
   it.each([

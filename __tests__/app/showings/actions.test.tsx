@@ -1,8 +1,14 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { failRoute, getRequests } from '@/__tests__/support/api/router';
 import { openSlots } from '@/__tests__/support/api/routes/slots';
-import { fillField, pressButton, renderApp, waitForPathname } from '@/__tests__/support/renderApp';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+  selectOption,
+  waitForPathname,
+} from '@/__tests__/support/renderApp';
 import {
   addShowing,
   AS_LISTING_AGENT,
@@ -70,7 +76,7 @@ describe('on the day', () => {
     await renderShowing({ start: LATER_TODAY, allowedActions: ['reportLate'] });
 
     await pressButton('Running late');
-    await userEvent.press(screen.getByRole('radio', { name: '15 min' }));
+    await selectOption('15 min');
     await pressButton('Tell them');
 
     expect(await screen.findByText("You're running 15 min late.")).toBeOnTheScreen();
@@ -118,7 +124,7 @@ describe('changing the time', () => {
 
   async function selectSlot(buttonName: string, slotName = '3:00 PM') {
     await pressButton(buttonName);
-    await userEvent.press(await screen.findByRole('radio', { name: slotName }));
+    await selectOption(slotName);
   }
 
   it('reschedules a request without a warning', async () => {

@@ -1,11 +1,16 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { ErrorResponse } from '@/__tests__/support/api/errors';
 import { getRequests, overrideRoute } from '@/__tests__/support/api/router';
 import { emitLiveEvent } from '@/__tests__/support/api/server';
 import { buildUser } from '@/__tests__/support/builders';
-import { fillField, pressButton } from '@/__tests__/support/renderApp';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+  toggleCheckbox,
+} from '@/__tests__/support/renderApp';
 import {
   INCOMING_PROPOSAL,
   INCOMING_REQUEST,
@@ -39,7 +44,7 @@ describe('a request', () => {
     await renderShowing(INCOMING_REQUEST);
 
     await pressButton('Decline');
-    await userEvent.press(screen.getByRole('radio', { name: 'Need more notice' }));
+    await selectOption('Need more notice');
     await pressButton('Decline request');
 
     expect(await screen.findByText('“Need more notice”')).toBeOnTheScreen();
@@ -125,7 +130,7 @@ describe('an operator', () => {
     await renderShowing(INCOMING_REQUEST, { actingAgent });
 
     await pressButton('Approve');
-    await userEvent.press(screen.getByRole('checkbox', { name: CALLBACK_CHECKBOX }));
+    await toggleCheckbox(CALLBACK_CHECKBOX);
     await pressButton('Record yes');
 
     expect(await screen.findByText('Confirmed')).toBeOnTheScreen();

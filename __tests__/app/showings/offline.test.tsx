@@ -24,7 +24,7 @@ async function restartOffline(url = '/') {
 }
 
 describe('showings', () => {
-  it('lists cached items and disables Request in airplane mode', async () => {
+  it('lists cached items in airplane mode', async () => {
     addShowing();
     await renderApp();
     await screen.findByText('64 Standish St');
@@ -32,10 +32,19 @@ describe('showings', () => {
     await goOffline();
 
     expect(screen.getByText('64 Standish St')).toBeOnTheScreen();
+  });
+
+  it('disables Request in airplane mode', async () => {
+    addShowing();
+    await renderApp();
+    await screen.findByText('64 Standish St');
+
+    await goOffline();
+
     expect(screen.getByRole('button', { name: 'Request showing' })).toBeDisabled();
   });
 
-  it('lists cached items and disables Request after a restart in airplane mode', async () => {
+  it('lists cached items after a restart in airplane mode', async () => {
     addShowing();
     await renderApp();
     await waitUntilStored('64 Standish St');
@@ -43,6 +52,15 @@ describe('showings', () => {
     await restartOffline();
 
     expect(screen.getByText('64 Standish St')).toBeOnTheScreen();
+  });
+
+  it('disables Request after a restart in airplane mode', async () => {
+    addShowing();
+    await renderApp();
+    await waitUntilStored('64 Standish St');
+
+    await restartOffline();
+
     expect(screen.getByRole('button', { name: 'Request showing' })).toBeDisabled();
   });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { AccessibilityInfo, BackHandler, Text } from 'react-native';
@@ -9,6 +9,8 @@ import {
   goOffline,
   pressButton,
   renderApp,
+  selectOption,
+  toggleSwitch,
   waitForPathname,
 } from '@/__tests__/support/renderApp';
 import { renderScreen } from '@/__tests__/support/renderScreen';
@@ -39,10 +41,6 @@ async function renderControl<Value>(
     });
   });
   return onChange;
-}
-
-async function selectRadio(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
 describe('TextField', () => {
@@ -123,7 +121,7 @@ describe('date and time pickers', () => {
   it('reports the tapped day on a phone west of UTC', async () => {
     const onChange = await renderDatePicker();
 
-    await selectRadio('Tuesday, June 15');
+    await selectOption('Tuesday, June 15');
 
     expect(onChange).toHaveBeenCalledWith('2027-06-15');
   });
@@ -142,8 +140,8 @@ describe('date and time pickers', () => {
       <DateRangePicker value={value} onChange={setValue} minDate="2027-06-01" />
     ));
 
-    await selectRadio('Wednesday, June 16');
-    await selectRadio(secondDay);
+    await selectOption('Wednesday, June 16');
+    await selectOption(secondDay);
 
     expect(onChange).toHaveBeenLastCalledWith(expectedRange);
   });
@@ -153,7 +151,7 @@ describe('date and time pickers', () => {
       <TimePicker value={value} onChange={setValue} />
     ));
 
-    for (const name of ['12', ':30', 'PM']) await selectRadio(name);
+    for (const name of ['12', ':30', 'PM']) await selectOption(name);
 
     expect(onChange).toHaveBeenLastCalledWith(12 * 60 + 30);
   });
@@ -243,7 +241,7 @@ it('toggles a SwitchRow on a press', async () => {
     <SwitchRow label="Email" value={value} onChange={onChange} />
   ));
 
-  await userEvent.press(await screen.findByRole('switch', { name: 'Email' }));
+  await toggleSwitch('Email');
 
   expect(screen.getByRole('switch', { name: 'Email' })).toBeChecked();
 });

@@ -1,7 +1,8 @@
 import type { Showing, ShowingAction, ShowingTimeInput, ShowingView } from '@/lib/api/schema';
-import { getToday, MINUTE_MS, toLocalTime } from '@/lib/format/zone';
+import { getToday, toLocalTime } from '@/lib/format/zone';
 
 import { buildListingReference, buildShowing } from '../../builders';
+import { addMinutes } from '../../clock';
 import { ErrorResponse } from '../errors';
 import { createRecords, findRecord, getPage } from '../records';
 import { defineRoute } from '../router';
@@ -19,10 +20,6 @@ const VIEW_FILTERS: Record<ShowingView, (showing: Showing) => boolean> = {
 
 function getDate({ start, listing }: Showing) {
   return toLocalTime(start, listing.timeZone).date;
-}
-
-function addMinutes(instant: string, minutes: number) {
-  return new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
 }
 
 function toTimeRange({ start, durationMin }: ShowingTimeInput) {

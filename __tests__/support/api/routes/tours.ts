@@ -10,9 +10,10 @@ import type {
   TourPlanInput,
   TourStop,
 } from '@/lib/api/schema';
-import { getToday, MINUTE_MS, toLocalTime } from '@/lib/format/zone';
+import { getToday, toLocalTime } from '@/lib/format/zone';
 
 import { buildListingReference } from '../../builders';
+import { addMinutes } from '../../clock';
 import { createRecords, findRecord, getPage } from '../records';
 import { defineRoute } from '../router';
 import { findListing } from './listings';
@@ -25,10 +26,6 @@ const SAVED_DRIVE_MIN = 14;
 
 export const tours = createRecords<Tour>();
 export const addresses = createRecords<AddressSuggestion>();
-
-function addMinutes(instant: string, minutes: number) {
-  return new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
-}
 
 export function buildTourStop(overrides: Partial<TourStop> = {}): TourStop {
   const {
