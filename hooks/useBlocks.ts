@@ -7,10 +7,11 @@ import { i18n } from '@/lib/i18n';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 
 /** One-time blocks come before weekly ones, each group in the server's order. */
-export function useBlocksQuery(mls: string): UseQueryResult<BlockedTimeList> {
+export function useBlocksQuery(mlsNumber: string): UseQueryResult<BlockedTimeList> {
   return useQuery({
-    queryKey: ['listings', 'blocks', mls],
-    queryFn: ({ signal }) => apiClient.get('/listings/{mls}/blocks', { path: { mls }, signal }),
+    queryKey: ['listings', 'blocks', mlsNumber],
+    queryFn: ({ signal }) =>
+      apiClient.get('/listings/{mls}/blocks', { path: { mls: mlsNumber }, signal }),
     select: groupByRecurrence,
   });
 }
@@ -22,25 +23,32 @@ function groupByRecurrence({ items }: BlockedTimeList): BlockedTimeList {
 }
 
 /** Validates a block and returns the showings that it would overlap. It stores nothing. */
-export function usePreviewBlockMutation(mls: string): ApiMutation<ShowingList, BlockedTimeInput> {
+export function usePreviewBlockMutation(
+  mlsNumber: string,
+): ApiMutation<ShowingList, BlockedTimeInput> {
   return useApiMutation({
-    mutationFn: (body) => apiClient.post('/listings/{mls}/block-preview', { path: { mls }, body }),
+    mutationFn: (body) =>
+      apiClient.post('/listings/{mls}/block-preview', { path: { mls: mlsNumber }, body }),
     reporting: 'silent',
   });
 }
 
-export function useCreateBlockMutation(mls: string): ApiMutation<BlockedTime, BlockedTimeInput> {
+export function useCreateBlockMutation(
+  mlsNumber: string,
+): ApiMutation<BlockedTime, BlockedTimeInput> {
   return useApiMutation({
-    mutationFn: (body) => apiClient.post('/listings/{mls}/blocks', { path: { mls }, body }),
+    mutationFn: (body) =>
+      apiClient.post('/listings/{mls}/blocks', { path: { mls: mlsNumber }, body }),
     invalidates: ['listings', 'showings'],
     successMessage: i18n.t('manage:blocks.created'),
     reporting: 'inline',
   });
 }
 
-export function useDeleteBlockMutation({ mlsNumber: mls, id }: BlockedTime): ApiMutation<void> {
+export function useDeleteBlockMutation({ mlsNumber, id }: BlockedTime): ApiMutation<void> {
   return useApiMutation({
-    mutationFn: () => apiClient.delete('/listings/{mls}/blocks/{id}', { path: { mls, id } }),
+    mutationFn: () =>
+      apiClient.delete('/listings/{mls}/blocks/{id}', { path: { mls: mlsNumber, id } }),
     invalidates: ['listings'],
   });
 }

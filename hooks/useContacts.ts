@@ -5,31 +5,33 @@ import type { ListingContact, ListingContactInput, ListingContactList } from '@/
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 
-export function useContactsQuery(mls: string): UseQueryResult<ListingContactList> {
+export function useContactsQuery(mlsNumber: string): UseQueryResult<ListingContactList> {
   return useQuery({
-    queryKey: ['listings', 'contacts', mls],
-    queryFn: ({ signal }) => apiClient.get('/listings/{mls}/contacts', { path: { mls }, signal }),
+    queryKey: ['listings', 'contacts', mlsNumber],
+    queryFn: ({ signal }) =>
+      apiClient.get('/listings/{mls}/contacts', { path: { mls: mlsNumber }, signal }),
   });
 }
 
 /** Replaces the contact with `id`, or creates one if `id` is undefined. */
 export function useSaveContactMutation(
-  mls: string,
+  mlsNumber: string,
   id: string | undefined,
 ): ApiMutation<ListingContact, ListingContactInput> {
   return useApiMutation({
     mutationFn: (body) =>
       id
-        ? apiClient.put('/listings/{mls}/contacts/{id}', { path: { mls, id }, body })
-        : apiClient.post('/listings/{mls}/contacts', { path: { mls }, body }),
+        ? apiClient.put('/listings/{mls}/contacts/{id}', { path: { mls: mlsNumber, id }, body })
+        : apiClient.post('/listings/{mls}/contacts', { path: { mls: mlsNumber }, body }),
     invalidates: ['listings', 'showings'],
     reporting: 'inline',
   });
 }
 
-export function useDeleteContactMutation(mls: string): ApiMutation<void, string> {
+export function useDeleteContactMutation(mlsNumber: string): ApiMutation<void, string> {
   return useApiMutation({
-    mutationFn: (id) => apiClient.delete('/listings/{mls}/contacts/{id}', { path: { mls, id } }),
+    mutationFn: (id) =>
+      apiClient.delete('/listings/{mls}/contacts/{id}', { path: { mls: mlsNumber, id } }),
     invalidates: ['listings', 'showings'],
     reporting: 'inline',
   });

@@ -8,7 +8,7 @@ import { useActingAgent } from '@/lib/stores/session';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
-export const inboxKeys = {
+const inboxKeys = {
   list: (filter: InboxFilter | undefined) => ['inbox', 'list', { filter }] as const,
   unreadCount: ['inbox', 'unreadCount'] as const,
 };

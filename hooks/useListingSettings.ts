@@ -7,38 +7,41 @@ import type { RootedQueryKey } from '@/lib/query/roots';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 
-function getSettingsKey(mls: string): RootedQueryKey {
-  return ['listings', 'settings', mls];
+function getSettingsKey(mlsNumber: string): RootedQueryKey {
+  return ['listings', 'settings', mlsNumber];
 }
 
 /** Never persisted: the response contains the access notes. */
-export function useListingSettingsQuery(mls: string): UseQueryResult<ListingSettings> {
+export function useListingSettingsQuery(mlsNumber: string): UseQueryResult<ListingSettings> {
   return useQuery({
-    queryKey: getSettingsKey(mls),
-    queryFn: ({ signal }) => apiClient.get('/listings/{mls}/settings', { path: { mls }, signal }),
+    queryKey: getSettingsKey(mlsNumber),
+    queryFn: ({ signal }) =>
+      apiClient.get('/listings/{mls}/settings', { path: { mls: mlsNumber }, signal }),
   });
 }
 
 export function useUpdateSettingsMutation(
-  mls: string,
+  mlsNumber: string,
   reporting: 'toast' | 'inline' = 'toast',
 ): ApiMutation<ListingSettings, ListingSettingsInput> {
   const queryClient = useQueryClient();
   return useApiMutation({
-    mutationFn: (body) => apiClient.patch('/listings/{mls}/settings', { path: { mls }, body }),
-    onSuccess: (settings) => queryClient.setQueryData(getSettingsKey(mls), settings),
+    mutationFn: (body) =>
+      apiClient.patch('/listings/{mls}/settings', { path: { mls: mlsNumber }, body }),
+    onSuccess: (settings) => queryClient.setQueryData(getSettingsKey(mlsNumber), settings),
     invalidates: ['listings', 'showings'],
     reporting,
   });
 }
 
 export function useCopySettingsMutation(
-  mls: string,
+  mlsNumber: string,
 ): ApiMutation<ListingSettings, SettingsCopyInput> {
   const queryClient = useQueryClient();
   return useApiMutation({
-    mutationFn: (body) => apiClient.post('/listings/{mls}/settings/copy', { path: { mls }, body }),
-    onSuccess: (settings) => queryClient.setQueryData(getSettingsKey(mls), settings),
+    mutationFn: (body) =>
+      apiClient.post('/listings/{mls}/settings/copy', { path: { mls: mlsNumber }, body }),
+    onSuccess: (settings) => queryClient.setQueryData(getSettingsKey(mlsNumber), settings),
     invalidates: ['listings', 'showings'],
     successMessage: i18n.t('manage:copy.done'),
     reporting: 'inline',

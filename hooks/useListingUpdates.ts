@@ -6,11 +6,11 @@ import { showToast } from '@/lib/toast';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 
 export function useSendListingUpdateMutation(
-  mls: string,
+  mlsNumber: string,
 ): ApiMutation<ListingUpdateResult, MessageInput> {
   return useApiMutation({
     mutationFn: (body, idempotencyKey) =>
-      apiClient.post('/listings/{mls}/updates', { path: { mls }, body, idempotencyKey }),
+      apiClient.post('/listings/{mls}/updates', { path: { mls: mlsNumber }, body, idempotencyKey }),
     onSuccess: ({ recipientCount: count }) => {
       if (count > 0) showToast('success', i18n.t('manage:update.sent', { count }));
     },

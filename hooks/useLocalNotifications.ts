@@ -3,15 +3,11 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAdapters } from '@/lib/adapters/context';
-import { apiClient } from '@/lib/api/client';
 import type { LiveEvent } from '@/lib/api/schema';
 import { getNoticeHref } from '@/lib/inbox/routes';
-import { getInstallationId } from '@/lib/installation';
 import { addLiveEventListener } from '@/lib/realtime/events';
-import { useIsOffline } from '@/lib/stores/connectivity';
 import { getAccountScope, useSessionStore } from '@/lib/stores/session';
 
-import { useApiMutation } from './useApiMutation';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /** Shows each `push` event as a local notification, and opens its screen on a tap. */
@@ -47,20 +43,4 @@ export function useLocalNotifications(): void {
       }),
     [notifications],
   );
-}
-
-/** Registers this installation with the push gateway, once it can show notifications. */
-export function usePushRegistration(): void {
-  const permission = useNotificationPermission();
-  const isOffline = useIsOffline();
-  const { mutate, isSuccess } = useApiMutation({
-    mutationFn: async () =>
-      apiClient.put('/me/push-token', { body: { token: await getInstallationId() } }),
-    reporting: 'silent',
-  });
-  const registerInstallation = useEffectEvent(() => mutate());
-
-  useEffect(() => {
-    if (permission === 'granted' && !isOffline && !isSuccess) registerInstallation();
-  }, [permission, isOffline, isSuccess]);
 }

@@ -5,27 +5,29 @@ import type { ListingManager, ListingManagerInput, ListingManagerList } from '@/
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 
-export function useManagersQuery(mls: string): UseQueryResult<ListingManagerList> {
+export function useManagersQuery(mlsNumber: string): UseQueryResult<ListingManagerList> {
   return useQuery({
-    queryKey: ['listings', 'managers', mls],
-    queryFn: ({ signal }) => apiClient.get('/listings/{mls}/managers', { path: { mls }, signal }),
+    queryKey: ['listings', 'managers', mlsNumber],
+    queryFn: ({ signal }) =>
+      apiClient.get('/listings/{mls}/managers', { path: { mls: mlsNumber }, signal }),
   });
 }
 
 export function useAddManagerMutation(
-  mls: string,
+  mlsNumber: string,
 ): ApiMutation<ListingManager, ListingManagerInput> {
   return useApiMutation({
-    mutationFn: (body) => apiClient.post('/listings/{mls}/managers', { path: { mls }, body }),
+    mutationFn: (body) =>
+      apiClient.post('/listings/{mls}/managers', { path: { mls: mlsNumber }, body }),
     invalidates: ['listings'],
     reporting: 'inline',
   });
 }
 
-export function useRemoveManagerMutation(mls: string, agentId: string): ApiMutation<void> {
+export function useRemoveManagerMutation(mlsNumber: string, agentId: string): ApiMutation<void> {
   return useApiMutation({
     mutationFn: () =>
-      apiClient.delete('/listings/{mls}/managers/{id}', { path: { mls, id: agentId } }),
+      apiClient.delete('/listings/{mls}/managers/{id}', { path: { mls: mlsNumber, id: agentId } }),
     invalidates: ['listings', 'showings'],
   });
 }

@@ -9,7 +9,7 @@ import { updateSessionUser } from '@/lib/stores/session';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 
-export const profileKeys = {
+const profileKeys = {
   user: ['profile', 'user'] as const,
 };
 

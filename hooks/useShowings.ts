@@ -34,7 +34,7 @@ type ShowingMutationOptions<Variables> = Omit<
   'invalidates'
 >;
 
-export const showingKeys = {
+const showingKeys = {
   lists: ['showings', 'list'] as const,
   list: (filters: ShowingFilters) => ['showings', 'list', filters] as const,
   detail: (id: string) => ['showings', 'detail', id] as const,

@@ -24,7 +24,7 @@ interface ActivityReportProps {
   feedbackFooter?: ReactNode;
 }
 
-/** How a listing is doing, for its agent and its seller. The server filters `activity` for each. */
+/** A listing's showings and feedback. The server filters `activity` for the agent or the seller. */
 export function ActivityReport({ activity, feedbackFooter }: ActivityReportProps): ReactElement {
   const { t } = useTranslation('portal');
   const { listing, totals } = activity;

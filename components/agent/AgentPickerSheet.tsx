@@ -1,17 +1,11 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
-import { FullBleed } from '@/components/ui/FullBleed';
 import { ListItem } from '@/components/ui/ListItem';
-import { LoadingPlaceholder, PlaceholderBlock } from '@/components/ui/LoadingPlaceholder';
 import { ModalSheet, type SheetProps } from '@/components/ui/ModalSheet';
-import { Notice } from '@/components/ui/Notice';
-import { QueryView } from '@/components/ui/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
+import { SheetResults } from '@/components/ui/SheetResults';
 import { useAgentSearchQuery } from '@/hooks/useAgents';
 import type { Agent } from '@/lib/api/schema';
 import { joinDetails } from '@/lib/format/text';
@@ -43,15 +37,10 @@ export function AgentPickerSheet({
   );
 }
 
-function AgentSearch(resultProps: AgentSearchProps): ReactElement {
+function AgentSearch({ onSelect, isWrite }: AgentSearchProps): ReactElement {
   const { t } = useTranslation('listing');
   const [query, setQuery] = useState('');
   const agentsQuery = useAgentSearchQuery(query);
-  const placeholder = (
-    <LoadingPlaceholder repeatCount={3} style={styles.placeholder}>
-      <PlaceholderBlock height={52} />
-    </LoadingPlaceholder>
-  );
 
   return (
     <>
@@ -62,50 +51,24 @@ function AgentSearch(resultProps: AgentSearchProps): ReactElement {
         query={query}
         onSearch={setQuery}
       />
-      <View style={styles.results}>
-        {agentsQuery.isEnabled ? (
-          <QueryView query={agentsQuery} loading={placeholder}>
-            {({ items }) => <AgentResults agents={items} {...resultProps} />}
-          </QueryView>
-        ) : (
-          <AppText variant="detail" color="textTertiary">
-            {t('agent.searchHint')}
-          </AppText>
+      <SheetResults
+        query={agentsQuery}
+        hint={t('agent.searchHint')}
+        emptyMessage={t('agent.noMatch')}
+        renderItem={(agent) => (
+          <ListItem
+            key={agent.id}
+            label={agent.name}
+            description={joinDetails(
+              agent.officeName,
+              agent.licenseNo && t('agent.license', { licenseNo: agent.licenseNo }),
+            )}
+            leading={<Avatar name={agent.name} size={40} />}
+            isWrite={isWrite}
+            onPress={() => onSelect(agent)}
+          />
         )}
-      </View>
+      />
     </>
   );
 }
-
-interface AgentResultsProps extends AgentSearchProps {
-  agents: Agent[];
-}
-
-function AgentResults({ agents, onSelect, isWrite }: AgentResultsProps): ReactElement {
-  const { t } = useTranslation('listing');
-  if (agents.length === 0) return <Notice icon={SearchX} message={t('agent.noMatch')} />;
-
-  return (
-    <FullBleed>
-      {agents.map((agent) => (
-        <ListItem
-          key={agent.id}
-          label={agent.name}
-          description={joinDetails(
-            agent.officeName,
-            agent.licenseNo && t('agent.license', { licenseNo: agent.licenseNo }),
-          )}
-          leading={<Avatar name={agent.name} size={40} />}
-          isWrite={isWrite}
-          onPress={() => onSelect(agent)}
-        />
-      ))}
-    </FullBleed>
-  );
-}
-
-const styles = StyleSheet.create({
-  // Keeps the sheet from resizing on each keystroke.
-  results: { minHeight: 200 },
-  placeholder: { padding: 0 },
-});

@@ -15,7 +15,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useShowingRequest } from '@/hooks/useShowingRequest';
-import { useSlotSelection } from '@/hooks/useSlots';
+import { useSlotSelection } from '@/hooks/useSlotSelection';
 import type { Agent, Listing, Slot } from '@/lib/api/schema';
 import { joinDetails } from '@/lib/format/text';
 import { formatZoneName } from '@/lib/format/zone';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ChoiceGrid } from '@/components/ui/ChoiceTile';
 import { Column } from '@/components/ui/Flex';
@@ -9,7 +8,7 @@ import { LoadingPlaceholder, PlaceholderBlock } from '@/components/ui/LoadingPla
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
-import type { SlotSelection } from '@/hooks/useSlots';
+import type { SlotSelection } from '@/hooks/useSlotSelection';
 import { DURATIONS_MIN } from '@/lib/api/limits';
 
 import { DaySelector } from './DaySelector';
@@ -55,7 +54,7 @@ export function SlotPicker({ selection }: SlotPickerProps): ReactElement {
 
 function SlotsPlaceholder(): ReactElement {
   return (
-    <LoadingPlaceholder repeatCount={2} style={styles.placeholder}>
+    <LoadingPlaceholder repeatCount={2} isFlush>
       <PlaceholderBlock width={88} height={18} />
       <Grid columnCount={SLOT_COLUMN_COUNT}>
         {Array.from({ length: 3 * SLOT_COLUMN_COUNT }, (_, index) => (
@@ -65,7 +64,3 @@ function SlotsPlaceholder(): ReactElement {
     </LoadingPlaceholder>
   );
 }
-
-const styles = StyleSheet.create({
-  placeholder: { padding: 0 },
-});

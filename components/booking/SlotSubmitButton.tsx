@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import type { SlotSelection } from '@/hooks/useSlots';
+import type { SlotSelection } from '@/hooks/useSlotSelection';
 import type { Slot } from '@/lib/api/schema';
 import { countDaysBetween, formatDate } from '@/lib/format/date';
 import { formatTimeRange } from '@/lib/format/time';

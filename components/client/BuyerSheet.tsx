@@ -11,12 +11,12 @@ import { Grid } from '@/components/ui/Grid';
 import { ListItem } from '@/components/ui/ListItem';
 import { ModalSheet, type SheetProps } from '@/components/ui/ModalSheet';
 import { SearchField } from '@/components/ui/SearchField';
+import { SheetResults } from '@/components/ui/SheetResults';
 import { useClientForm } from '@/hooks/useClientForm';
 import { useClientsQuery } from '@/hooks/useClients';
 import type { ClientLink } from '@/lib/api/schema';
 
 import { AddClientSheet } from './AddClientSheet';
-import { SheetResults } from './SheetResults';
 
 /** `clientId` is the `buyerClientId` of a showing or tour. */
 export type Buyer = Pick<ClientLink, 'clientId' | 'name'>;

@@ -11,12 +11,11 @@ import { ListItem } from '@/components/ui/ListItem';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { Photo } from '@/components/ui/Photo';
 import { SearchField } from '@/components/ui/SearchField';
+import { SheetResults } from '@/components/ui/SheetResults';
 import { useListingsQuery } from '@/hooks/useListings';
 import { useSheet } from '@/hooks/useSheet';
 import type { ListingSummary } from '@/lib/api/schema';
 import { formatLocality } from '@/lib/format/address';
-
-import { SheetResults } from './SheetResults';
 
 interface HomeSearchProps {
   onChange: (listing: ListingSummary) => void;

@@ -1,12 +1,11 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { DisclosureIcon } from '@/components/ui/DisclosureIcon';
 import { Column, Row } from '@/components/ui/Flex';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Touchable } from '@/components/ui/Touchable';
@@ -46,7 +45,7 @@ export function FeedbackCard({
           {caption}
         </AppText>
       </Column>
-      {onAuthorPress && <AppIcon icon={ChevronRight} size={18} color="textTertiary" />}
+      {onAuthorPress && <DisclosureIcon />}
     </Row>
   );
 

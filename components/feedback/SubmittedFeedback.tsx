@@ -1,7 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -25,7 +24,7 @@ export function SubmittedFeedback({ showing }: SubmittedFeedbackProps): ReactEle
   const { t } = useTranslation('feedback');
   const feedbackQuery = useShowingFeedbackQuery(showing.id);
   const placeholder = (
-    <LoadingPlaceholder repeatCount={4} style={styles.placeholder}>
+    <LoadingPlaceholder repeatCount={4} isFlush>
       <PlaceholderBlock height={84} />
     </LoadingPlaceholder>
   );
@@ -73,7 +72,3 @@ function ReadOnlyForm({ feedback, timeZone }: ReadOnlyFormProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  placeholder: { padding: 0 },
-});

@@ -9,11 +9,11 @@ import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { InputBox } from '@/components/ui/InputBox';
 import { MIN_TOUCH_TARGET, RADII } from '@/constants/theme';
+import { MAX_MESSAGE_LENGTH } from '@/lib/api/limits';
 import { formatNumber } from '@/lib/format/number';
 import { countCharacters } from '@/lib/format/text';
 import { setMessageDraft, useMessageDraftStore } from '@/lib/stores/messageDrafts';
 
-const CHARACTER_LIMIT = 2000;
 const COUNTER_THRESHOLD = 1800;
 
 interface MessageComposerProps {
@@ -32,7 +32,7 @@ export function MessageComposer({
   const draft = useMessageDraftStore((state) => state.draftsByShowingId[showingId] ?? '');
   const text = draft.trim();
   const characterCount = countCharacters(text);
-  const isTooLong = characterCount > CHARACTER_LIMIT;
+  const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
 
   function submitDraft(): void {
     onSend(text);
@@ -72,8 +72,8 @@ export function MessageComposer({
 
 function LengthStatus({ characterCount }: { characterCount: number }): ReactElement {
   const { t } = useTranslation('inbox');
-  const isTooLong = characterCount > CHARACTER_LIMIT;
-  const limit = formatNumber(CHARACTER_LIMIT);
+  const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
+  const limit = formatNumber(MAX_MESSAGE_LENGTH);
   return (
     <Row align="flex-end">
       <Column fill>

@@ -1,4 +1,5 @@
-import { useLocalNotifications, usePushRegistration } from '@/hooks/useLocalNotifications';
+import { useLocalNotifications } from '@/hooks/useLocalNotifications';
+import { usePushRegistration } from '@/hooks/usePushRegistration';
 
 /** Runs the push channel of a signed-in agent. An operator acting for one does not mount it. */
 export function NotificationServices(): null {

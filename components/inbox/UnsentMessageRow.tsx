@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
-import type { Outbox } from '@/hooks/useThread';
+import type { Outbox } from '@/hooks/useOutbox';
 import { restoreAsDraft, type UnsentMessage } from '@/lib/stores/messageDrafts';
 
 import { MessageBubble } from './MessageBubble';

@@ -54,7 +54,7 @@ export function ListingDetails({ listing }: ListingDetailsProps): ReactElement {
 
 export function ListingDetailsPlaceholder(): ReactElement {
   return (
-    <LoadingPlaceholder style={styles.placeholder}>
+    <LoadingPlaceholder isFlush>
       <PlaceholderBlock height={PAGER_HEIGHT} radius={0} />
       <Column gap="md" style={styles.body}>
         <PlaceholderBlock width="45%" height={28} />
@@ -72,5 +72,4 @@ export function ListingDetailsPlaceholder(): ReactElement {
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: SCREEN_MARGIN },
-  placeholder: { padding: 0 },
 });

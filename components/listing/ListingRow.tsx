@@ -1,9 +1,8 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
-import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { DisclosureIcon } from '@/components/ui/DisclosureIcon';
 import { Column, Row } from '@/components/ui/Flex';
 import { Photo } from '@/components/ui/Photo';
 import type { ListingReference } from '@/lib/api/schema';
@@ -11,13 +10,11 @@ import type { ListingReference } from '@/lib/api/schema';
 interface ListingRowProps {
   listing: Pick<ListingReference, 'address' | 'photo'>;
   caption?: string;
-  /** Replaces the chevron of a pressable row. */
-  trailing?: ReactNode;
   onPress?: () => void;
 }
 
 /** A listing's thumbnail and address on a sunken card. */
-export function ListingRow({ listing, caption, trailing, onPress }: ListingRowProps): ReactElement {
+export function ListingRow({ listing, caption, onPress }: ListingRowProps): ReactElement {
   return (
     <Card variant="sunken" onPress={onPress}>
       <Row gap="md">
@@ -32,7 +29,7 @@ export function ListingRow({ listing, caption, trailing, onPress }: ListingRowPr
             </AppText>
           )}
         </Column>
-        {trailing ?? (onPress && <AppIcon icon={ChevronRight} size={18} color="textTertiary" />)}
+        {onPress && <DisclosureIcon />}
       </Row>
     </Card>
   );

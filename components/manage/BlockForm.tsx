@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateBlockMutation, usePreviewBlockMutation } from '@/hooks/useBlocks';
-import { useDraft } from '@/hooks/useDraft';
+import { useFormDraft } from '@/hooks/useFormDraft';
 import type { BlockedTimeInput, Showing } from '@/lib/api/schema';
 import { playErrorHaptic } from '@/lib/haptics';
 import { createBlockDraft, toBlockInput } from '@/lib/manage/blockDraft';
@@ -15,7 +15,7 @@ import type { SettingsProps } from './settingsProps';
 /** Saves a block at once if it overlaps no showing, and otherwise asks which ones to cancel. */
 export function BlockForm({ settings: { mlsNumber, timeZone } }: SettingsProps): ReactElement {
   const { t } = useTranslation('manage');
-  const { draft, updateDraft, hasChanges } = useDraft(createBlockDraft(timeZone));
+  const { draft, updateDraft, hasChanges } = useFormDraft(createBlockDraft(timeZone));
   const [overlap, setOverlap] = useState<{ block: BlockedTimeInput; showings: Showing[] }>();
   const previewMutation = usePreviewBlockMutation(mlsNumber);
   const createMutation = useCreateBlockMutation(mlsNumber);

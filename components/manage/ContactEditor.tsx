@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { ApiMutation } from '@/hooks/useApiMutation';
 import { useDeleteContactMutation, useSaveContactMutation } from '@/hooks/useContacts';
-import { useDraft } from '@/hooks/useDraft';
+import { useFormDraft } from '@/hooks/useFormDraft';
 import { useSheet } from '@/hooks/useSheet';
 import type { ListingContact } from '@/lib/api/schema';
 import { createContactDraft, toContactInput } from '@/lib/manage/contactDraft';
@@ -27,7 +27,7 @@ interface ContactEditorProps extends SettingsProps {
 
 export function ContactEditor({ settings, contact }: ContactEditorProps): ReactElement {
   const { t } = useTranslation(['manage', 'common']);
-  const { draft, updateDraft, hasChanges } = useDraft(createContactDraft(contact));
+  const { draft, updateDraft, hasChanges } = useFormDraft(createContactDraft(contact));
   const saveMutation = useSaveContactMutation(settings.mlsNumber, contact?.id);
   const deleteMutation = useDeleteContactMutation(settings.mlsNumber);
   const input = toContactInput(draft);

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -31,7 +30,7 @@ export function CopyRulesSheet({ mlsNumber, source, onClose }: CopyRulesSheetPro
   const mutation = useCopySettingsMutation(mlsNumber);
   const missingContactMessage = mutation.fieldErrors.approvalMode;
   const placeholder = (
-    <LoadingPlaceholder repeatCount={3} style={styles.placeholder}>
+    <LoadingPlaceholder repeatCount={3} isFlush>
       <PlaceholderBlock height={56} />
     </LoadingPlaceholder>
   );
@@ -81,7 +80,3 @@ function RuleTiles({ settings }: SettingsProps): ReactElement {
     </Grid>
   );
 }
-
-const styles = StyleSheet.create({
-  placeholder: { padding: 0 },
-});

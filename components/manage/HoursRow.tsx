@@ -9,7 +9,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Column, Row } from '@/components/ui/Flex';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { Stepper } from '@/components/ui/Stepper';
-import { useDraft } from '@/hooks/useDraft';
+import { useFormDraft } from '@/hooks/useFormDraft';
 import { useUpdateSettingsMutation } from '@/hooks/useListingSettings';
 import { useSheet } from '@/hooks/useSheet';
 import { formatHour } from '@/lib/format/time';
@@ -49,7 +49,7 @@ interface HoursFormProps extends SettingsProps {
 function HoursForm({ settings, onSaved }: HoursFormProps): ReactElement {
   const { t } = useTranslation(['manage', 'common']);
   const { mlsNumber, openHour, closeHour, timeZone } = settings;
-  const { draft, updateDraft } = useDraft({ openHour, closeHour });
+  const { draft, updateDraft } = useFormDraft({ openHour, closeHour });
   const mutation = useUpdateSettingsMutation(mlsNumber, 'inline');
 
   function saveHours(): void {

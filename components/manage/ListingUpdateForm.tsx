@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { useSendListingUpdateMutation } from '@/hooks/useListingUpdates';
+import { MAX_MESSAGE_LENGTH } from '@/lib/api/limits';
 
 import { FormBody } from './FormBody';
 import type { SettingsProps } from './settingsProps';
-
-const MAX_UPDATE_LENGTH = 2000;
 
 export function ListingUpdateForm({ settings }: SettingsProps): ReactElement {
   const { t } = useTranslation('manage');
@@ -32,7 +31,7 @@ export function ListingUpdateForm({ settings }: SettingsProps): ReactElement {
         autoComplete="off"
         label={t('update.field')}
         placeholder={t('update.placeholder')}
-        characterLimit={MAX_UPDATE_LENGTH}
+        characterLimit={MAX_MESSAGE_LENGTH}
         value={text}
         onChangeText={setText}
         error={mutation.fieldErrors.text}

@@ -26,7 +26,7 @@ export function ManageShortcuts({ settings }: SettingsProps): ReactElement {
           key={subroute}
           icon={icon}
           label={t(`links.${subroute}`)}
-          onPress={() => router.navigate(`${getListingHref(settings.mlsNumber)}/${subroute}`)}
+          onPress={() => router.navigate(getListingHref(settings.mlsNumber, subroute))}
         />
       ))}
     </Grid>

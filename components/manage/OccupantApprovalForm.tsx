@@ -8,7 +8,7 @@ import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { useSaveContactMutation } from '@/hooks/useContacts';
-import { useDraft } from '@/hooks/useDraft';
+import { useFormDraft } from '@/hooks/useFormDraft';
 import { useUpdateSettingsMutation } from '@/hooks/useListingSettings';
 import type { ListingContact } from '@/lib/api/schema';
 import { createContactDraft, toContactInput } from '@/lib/manage/contactDraft';
@@ -29,7 +29,7 @@ export function OccupantApprovalForm({
 }: OccupantApprovalFormProps): ReactElement {
   const { t } = useTranslation('manage');
   const [contactId, setContactId] = useState<string>();
-  const { draft, updateDraft, hasChanges } = useDraft(createContactDraft());
+  const { draft, updateDraft, hasChanges } = useFormDraft(createContactDraft());
   const contact = contacts.find(({ id }) => id === contactId);
   const contactMutation = useSaveContactMutation(settings.mlsNumber, contact?.id);
   const settingsMutation = useUpdateSettingsMutation(settings.mlsNumber);

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RouteMap } from '@/components/tour/RouteMap';
-import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { DisclosureIcon } from '@/components/ui/DisclosureIcon';
 import { Column, Row } from '@/components/ui/Flex';
 import { Touchable } from '@/components/ui/Touchable';
 import type { BuyerTour } from '@/lib/api/schema';
@@ -40,7 +39,7 @@ export function BuyerTourCard({ tour, isExpanded = false }: BuyerTourCardProps):
               {summary}
             </AppText>
           </Column>
-          <AppIcon icon={ChevronRight} size={18} color="textTertiary" />
+          <DisclosureIcon />
         </Row>
         {isExpanded && <RouteMap stops={tour.stops} style={styles.map} />}
       </Touchable>

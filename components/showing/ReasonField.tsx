@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/ui/TextField';
 
-const REASON_CHARACTER_LIMIT = 500;
+const MAX_REASON_LENGTH = 500;
 
 interface ReasonFieldProps {
   value: string;
@@ -19,7 +19,7 @@ export function ReasonField(fieldProps: ReasonFieldProps): ReactElement {
       multiline
       label={t('reason.label')}
       hint={t('reason.hint')}
-      characterLimit={REASON_CHARACTER_LIMIT}
+      characterLimit={MAX_REASON_LENGTH}
     />
   );
 }

@@ -6,8 +6,7 @@ import { ChoiceGrid } from '@/components/ui/ChoiceTile';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { useReportLateMutation } from '@/hooks/useShowingActions';
-import { DELAYS_MIN } from '@/lib/api/limits';
-import type { DelayMin } from '@/lib/api/schema';
+import { DEFAULT_DELAY_MIN, DELAYS_MIN } from '@/lib/api/limits';
 import { formatDuration } from '@/lib/format/time';
 
 import type { ShowingSheetProps } from './sheetProps';
@@ -23,7 +22,7 @@ export function RunningLateSheet({ showing, onClose }: ShowingSheetProps): React
 
 function ShowingDelaySheet({ showing, onClose }: ShowingSheetProps): ReactElement {
   const { t } = useTranslation('showing');
-  const [delayMin, setDelayMin] = useState<DelayMin>(10);
+  const [delayMin, setDelayMin] = useState(DEFAULT_DELAY_MIN);
   const mutation = useReportLateMutation(showing.id);
 
   function submitDelay(): void {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Info from 'lucide-react-native/icons/info';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
@@ -8,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import type { Showing } from '@/lib/api/schema';
-import { getListingHref } from '@/lib/listing/routes';
+import { openManageScreen } from '@/lib/manage/routes';
 import { getActiveDelay, isShowingActive } from '@/lib/showing/state';
 import { describeOutcome } from '@/lib/showing/text';
 
@@ -16,7 +15,7 @@ interface ShowingNoticesProps {
   showing: Showing;
 }
 
-/** Everything about a showing that is not going to plan. */
+/** Notices for a decline, a cancellation, a delay, a pending listing and unreachable contacts. */
 export function ShowingNotices({ showing }: ShowingNoticesProps): ReactElement {
   const { t } = useTranslation('showing');
   const { status, listing, unreachableContactNames } = showing;
@@ -52,8 +51,7 @@ export function ShowingNotices({ showing }: ShowingNoticesProps): ReactElement {
           message={t('unreachable.message')}
           action={{
             label: t('unreachable.action'),
-            onPress: () =>
-              router.navigate(`${getListingHref(listing.mlsNumber, 'manage')}/contacts`),
+            onPress: () => openManageScreen(listing.mlsNumber, 'contacts'),
           }}
         />
       )}

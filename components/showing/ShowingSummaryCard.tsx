@@ -15,10 +15,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { BRAND_GRADIENT, SPACING } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import type { Showing } from '@/lib/api/schema';
-import { formatDollars } from '@/lib/format/number';
 import { joinDetails } from '@/lib/format/text';
 import { formatTimeRange } from '@/lib/format/time';
 import { getListingHref } from '@/lib/listing/routes';
+import { describeListing } from '@/lib/listing/text';
 import { describeTiming, formatShowingDay } from '@/lib/showing/text';
 
 import { ShowingStatusChip } from './ShowingStatusChip';
@@ -36,7 +36,7 @@ interface ShowingSummaryCardProps {
 export function ShowingSummaryCard({ showing }: ShowingSummaryCardProps): ReactElement {
   const { t } = useTranslation('showing');
   const nowMs = useNow();
-  const { address, city, price, photo, timeZone } = showing.listing;
+  const { address, photo, timeZone } = showing.listing;
   return (
     <Card isFlush>
       <Touchable
@@ -50,7 +50,7 @@ export function ShowingSummaryCard({ showing }: ShowingSummaryCardProps): ReactE
                 {address}
               </AppText>
               <AppText variant="detail" color="onFill">
-                {joinDetails(city, price !== undefined && formatDollars(price))}
+                {describeListing(showing.listing)}
               </AppText>
             </Column>
             <AppIcon icon={ChevronRight} color="onFill" />

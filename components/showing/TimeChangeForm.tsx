@@ -10,7 +10,7 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { type TimeChangeAction, useChangeTimeMutation } from '@/hooks/useShowingActions';
-import { useSlotSelection } from '@/hooks/useSlots';
+import { useSlotSelection } from '@/hooks/useSlotSelection';
 import type { Showing, Slot } from '@/lib/api/schema';
 import { formatDayAndTimeRange } from '@/lib/format/time';
 

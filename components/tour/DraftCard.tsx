@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
-import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { DisclosureIcon } from '@/components/ui/DisclosureIcon';
 import { Column, Row } from '@/components/ui/Flex';
 import { Photo } from '@/components/ui/Photo';
 import type { TourDraft } from '@/lib/tour/draft';
@@ -26,7 +25,7 @@ export function DraftCard({ tourId, draft }: DraftCardProps): ReactElement {
             {describeDraft(draft)}
           </AppText>
         </Column>
-        <AppIcon icon={ChevronRight} size={18} color="textTertiary" />
+        <DisclosureIcon />
       </Row>
     </Card>
   );

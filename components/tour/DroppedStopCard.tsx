@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { DisclosureIcon } from '@/components/ui/DisclosureIcon';
 import { Column, Row } from '@/components/ui/Flex';
 import { Photo } from '@/components/ui/Photo';
 import { Touchable } from '@/components/ui/Touchable';
@@ -41,7 +40,7 @@ export function DroppedStopCard({ tour, stop, hasActions }: DroppedStopCardProps
               {describeDroppedStop(stop)}
             </AppText>
           </Column>
-          <AppIcon icon={ChevronRight} size={18} color="textTertiary" />
+          <DisclosureIcon />
         </Row>
       </Touchable>
       {hasActions && <DroppedStopActions tour={tour} stop={stop} />}

@@ -28,7 +28,7 @@ interface NextStopCardProps {
   tour: Tour;
 }
 
-/** Where to go now, on the day of the tour. */
+/** The current or next stop, on the day of the tour. */
 export function NextStopCard({ tour }: NextStopCardProps): ReactElement | null {
   const { t } = useTranslation('tour');
   const styles = useStyles();

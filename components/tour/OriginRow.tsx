@@ -1,10 +1,9 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
+import { DisclosureIcon } from '@/components/ui/DisclosureIcon';
 import { Column, Row } from '@/components/ui/Flex';
 import { RADII } from '@/constants/theme';
 import { useIsDisabled } from '@/hooks/useIsDisabled';
@@ -43,7 +42,7 @@ export function OriginRow({ editor, onPress }: OriginRowProps): ReactElement {
             {origin ? (origin.address ?? t('origin.phoneLocation')) : t('origin.choose')}
           </AppText>
         </Column>
-        {!isDisabled && <AppIcon icon={ChevronRight} size={18} color="textTertiary" />}
+        {!isDisabled && <DisclosureIcon />}
       </Row>
     </TimelineRow>
   );

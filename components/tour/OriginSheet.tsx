@@ -3,23 +3,17 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
-import { FullBleed } from '@/components/ui/FullBleed';
 import { ListItem } from '@/components/ui/ListItem';
-import { LoadingPlaceholder, PlaceholderBlock } from '@/components/ui/LoadingPlaceholder';
 import { ModalSheet, type SheetProps } from '@/components/ui/ModalSheet';
 import { Notice } from '@/components/ui/Notice';
-import { QueryView } from '@/components/ui/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
+import { SheetResults } from '@/components/ui/SheetResults';
 import { useAddressSuggestionsQuery } from '@/hooks/useAddresses';
 import { useAdapters } from '@/lib/adapters/context';
-import type { AddressSuggestion } from '@/lib/api/schema';
 import { useActingAgent } from '@/lib/stores/session';
 import type { TourOrigin } from '@/lib/tour/draft';
 
@@ -75,11 +69,6 @@ function AddressSearch({ onChange }: OriginInputProps): ReactElement {
   const { t } = useTranslation('tour');
   const [query, setQuery] = useState('');
   const suggestionsQuery = useAddressSuggestionsQuery(query);
-  const placeholder = (
-    <LoadingPlaceholder repeatCount={3} style={styles.placeholder}>
-      <PlaceholderBlock height={44} />
-    </LoadingPlaceholder>
-  );
 
   return (
     <>
@@ -91,45 +80,20 @@ function AddressSearch({ onChange }: OriginInputProps): ReactElement {
         query={query}
         onSearch={setQuery}
       />
-      <View style={styles.results}>
-        {suggestionsQuery.isEnabled ? (
-          <QueryView query={suggestionsQuery} loading={placeholder}>
-            {({ items }) => <SuggestionList suggestions={items} onChange={onChange} />}
-          </QueryView>
-        ) : (
-          <AppText variant="detail" color="textTertiary">
-            {t('origin.hint')}
-          </AppText>
+      <SheetResults
+        query={suggestionsQuery}
+        hint={t('origin.hint')}
+        emptyMessage={t('origin.noMatch')}
+        renderItem={({ label, lat, lng, precision }, index) => (
+          <ListItem
+            key={index}
+            icon={precision === 'address' ? MapPin : CircleDashed}
+            label={label}
+            description={precision === 'address' ? undefined : t(`origin.${precision}`)}
+            onPress={() => onChange({ lat, lng, address: label })}
+          />
         )}
-      </View>
+      />
     </>
   );
 }
-
-interface SuggestionListProps extends OriginInputProps {
-  suggestions: AddressSuggestion[];
-}
-
-function SuggestionList({ suggestions, onChange }: SuggestionListProps): ReactElement {
-  const { t } = useTranslation('tour');
-  if (suggestions.length === 0) return <Notice icon={SearchX} message={t('origin.noMatch')} />;
-  return (
-    <FullBleed>
-      {suggestions.map(({ label, lat, lng, precision }, index) => (
-        <ListItem
-          key={index}
-          icon={precision === 'address' ? MapPin : CircleDashed}
-          label={label}
-          description={precision === 'address' ? undefined : t(`origin.${precision}`)}
-          onPress={() => onChange({ lat, lng, address: label })}
-        />
-      ))}
-    </FullBleed>
-  );
-}
-
-const styles = StyleSheet.create({
-  // Keeps the sheet from resizing on each keystroke.
-  results: { minHeight: 200 },
-  placeholder: { padding: 0 },
-});

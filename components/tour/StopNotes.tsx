@@ -19,7 +19,7 @@ interface StopNotesProps {
   showing?: Showing;
 }
 
-/** What a stop's time and status leave out. */
+/** A stop's conflict, moved time, reported delay and approximate location. */
 export function StopNotes({ stop, showing }: StopNotesProps): ReactElement {
   const { t } = useTranslation('tour');
   const delayMin = showing && getActiveDelay(showing);

@@ -30,11 +30,11 @@ interface StopOptionProps {
   /** The showing that the stop is added with. */
   showing?: Showing;
   caption: string;
-  /** Says why the home cannot be added. */
+  /** Says why the listing cannot be added. */
   unavailableReason?: string;
 }
 
-/** A checkbox that adds a home to the tour or removes it, so no home can be added twice. */
+/** A checkbox that adds a listing to the tour or removes it, so that none can be added twice. */
 export function StopOption({
   editor: { draft, setDraft },
   listing,

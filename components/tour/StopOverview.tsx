@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Photo } from '@/components/ui/Photo';
 import type { ListingReference, TourStop } from '@/lib/api/schema';
 import { formatTimeRange } from '@/lib/format/time';
-import { describeListing } from '@/lib/tour/summary';
+import { describeListing } from '@/lib/listing/text';
 
 import { StopChip } from './StopChip';
 import { StopNotes } from './StopNotes';

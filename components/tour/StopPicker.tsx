@@ -14,9 +14,9 @@ import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useListingsQuery } from '@/hooks/useListings';
 import type { TourEditor } from '@/hooks/useTourEditor';
 import type { ListingSummary } from '@/lib/api/schema';
+import { describeListing } from '@/lib/listing/text';
 import { goBack } from '@/lib/navigation';
 import { MAX_STOP_COUNT } from '@/lib/tour/draft';
-import { describeListing } from '@/lib/tour/summary';
 
 import { ShowingOptions } from './ShowingOptions';
 import { StopOption } from './StopOption';

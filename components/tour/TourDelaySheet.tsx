@@ -15,8 +15,8 @@ import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
 import type { Tone } from '@/constants/theme';
 import { useDelayPreviewQuery, useReportTourDelayMutation } from '@/hooks/useTours';
-import { DELAYS_MIN } from '@/lib/api/limits';
-import type { DelayMin, StopDelay, StopDelayEffect } from '@/lib/api/schema';
+import { DEFAULT_DELAY_MIN, DELAYS_MIN } from '@/lib/api/limits';
+import type { StopDelay, StopDelayEffect } from '@/lib/api/schema';
 import { formatDuration, formatTime } from '@/lib/format/time';
 
 const EFFECT_TONES: Record<StopDelayEffect, Tone> = {
@@ -45,11 +45,11 @@ export function TourDelaySheet({
 
 function DelayForm({ tourId, showingId, onClose }: DelayFormProps): ReactElement {
   const { t } = useTranslation('tour');
-  const [delayMin, setDelayMin] = useState<DelayMin>(10);
+  const [delayMin, setDelayMin] = useState(DEFAULT_DELAY_MIN);
   const previewQuery = useDelayPreviewQuery(tourId, { delayMin, showingId });
   const reportMutation = useReportTourDelayMutation(tourId);
   const placeholder = (
-    <LoadingPlaceholder repeatCount={3} style={styles.placeholder}>
+    <LoadingPlaceholder repeatCount={3} isFlush>
       <PlaceholderBlock height={44} />
     </LoadingPlaceholder>
   );
@@ -118,6 +118,5 @@ function StopDelayRow({ stopDelay }: { stopDelay: StopDelay }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  placeholder: { padding: 0 },
   outdated: { opacity: 0.45 },
 });

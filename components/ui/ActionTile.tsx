@@ -1,16 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { CARD_SHADOW, RADII, SPACING } from '@/constants/theme';
-import { createThemedStyles, useColors } from '@/lib/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import type { ButtonAction } from './ActionButton';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-interface ActionTileProps extends ButtonAction {
+interface ActionTileProps extends Omit<ButtonAction, 'isLoading'> {
   icon: LucideIcon;
 }
 
@@ -19,24 +18,19 @@ export function ActionTile({
   icon,
   label,
   onPress,
-  isLoading = false,
   ...disablingProps
 }: ActionTileProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isLoading}
+
       {...disablingProps}
       onPress={() => onPress()}
       style={styles.tile}
     >
-      {isLoading ? (
-        <ActivityIndicator aria-hidden color={colors.brand} />
-      ) : (
-        <AppIcon icon={icon} color="brand" />
-      )}
+      <AppIcon icon={icon} color="brand" />
+
       <AppText variant="caption" weight="semibold" align="center">
         {label}
       </AppText>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { Column } from './Flex';
 import { ModalSheet, type SheetProps } from './ModalSheet';
@@ -8,8 +8,6 @@ import type { ChoiceGroupProps } from './Selectable';
 interface ChoiceSheetProps<Value>
   extends SheetProps, Omit<ChoiceGroupProps<Value, OptionContent & { value: Value }>, 'label'> {
   title: string;
-  /** Shown below the options. */
-  children?: ReactNode;
 }
 
 /** Picks one option and closes. */
@@ -20,7 +18,6 @@ export function ChoiceSheet<Value>({
   options,
   value,
   onChange,
-  children,
   ...disablingProps
 }: ChoiceSheetProps<Value>): ReactElement {
   function selectValue(selectedValue: Value): void {
@@ -41,7 +38,6 @@ export function ChoiceSheet<Value>({
           />
         ))}
       </Column>
-      {children}
     </ModalSheet>
   );
 }

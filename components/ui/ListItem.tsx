@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
@@ -9,6 +8,7 @@ import { createThemedStyles } from '@/lib/theme';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
+import { DisclosureIcon } from './DisclosureIcon';
 import { Column } from './Flex';
 import { Touchable } from './Touchable';
 
@@ -60,10 +60,7 @@ export function ListItem({
           {value}
         </AppText>
       )}
-      {trailing ??
-        (onPress && !isDestructive && (
-          <AppIcon icon={ChevronRight} size={18} color="textTertiary" />
-        ))}
+      {trailing ?? (onPress && !isDestructive && <DisclosureIcon />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

@@ -25,6 +25,8 @@ interface LoadingPlaceholderProps {
   /** The shape of the content, made of `PlaceholderBlock`s. Defaults to a card with a thumbnail. */
   children?: ReactNode;
   repeatCount?: number;
+  /** Removes the padding, for use inside padded content. */
+  isFlush?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,6 +34,7 @@ interface LoadingPlaceholderProps {
 export function LoadingPlaceholder({
   children = <PlaceholderCard />,
   repeatCount = 1,
+  isFlush = false,
   style,
 }: LoadingPlaceholderProps): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +52,7 @@ export function LoadingPlaceholder({
       accessible
       role="progressbar"
       aria-label={t('loading')}
-      style={[styles.container, style, pulseStyle]}
+      style={[styles.container, isFlush && styles.flush, style, pulseStyle]}
     >
       {Array.from({ length: repeatCount }, (_, index) => (
         <Column key={index} gap="md">
@@ -92,4 +95,5 @@ function PlaceholderCard(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flexShrink: 1, gap: SPACING.md, padding: SCREEN_MARGIN, overflow: 'hidden' },
+  flush: { padding: 0 },
 });

@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useIsOffline } from '@/lib/stores/connectivity';
@@ -18,11 +18,13 @@ type Pagination = Pick<
   'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError' | 'fetchNextPage'
 >;
 
-interface PagedListProps<Item> extends Pick<FlatListProps<Item>, 'contentContainerStyle'> {
+/** The result of `usePagedQuery`, or of any query whose data has `items`. */
+export type ListQuery<Item> = QueryState<{ items: Item[] }> & Partial<Pagination>;
+
+interface PagedListProps<Item> {
   /** Accessible name. */
   label: string;
-  /** The result of `usePagedQuery`, or of any query whose data has `items`. */
-  query: QueryState<{ items: Item[] }> & Partial<Pagination>;
+  query: ListQuery<Item>;
   getKey: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement;
   /** A heading is shown above each item whose title differs from that of the previous item. */
@@ -46,7 +48,6 @@ export function PagedList<Item>({
   loading,
   header,
   layout = 'cards',
-  contentContainerStyle,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -107,7 +108,6 @@ export function PagedList<Item>({
               styles.content,
               layout === 'cards' && styles.cards,
               { paddingBottom: insets.bottom + SPACING.xs },
-              contentContainerStyle,
             ]}
           />
           {error && !isOffline && (

@@ -1,15 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, isNotFound } from '@/lib/api/errors';
-import { goBack } from '@/lib/navigation';
 import { useIsOffline } from '@/lib/stores/connectivity';
 
 import { EmptyPlaceholder } from './EmptyPlaceholder';
 import { LoadingPlaceholder } from './LoadingPlaceholder';
+import { NotFoundPlaceholder } from './NotFoundPlaceholder';
 
 /** The part of a TanStack Query result that decides which state is shown. */
 export interface QueryState<Data> {
@@ -63,16 +62,4 @@ export function QueryView<Data>({
     );
   }
   return loading;
-}
-
-export function NotFoundPlaceholder({ title }: { title?: string }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <EmptyPlaceholder
-      icon={SearchX}
-      title={title ?? t('notFound.title')}
-      message={t('notFound.message')}
-      action={{ label: t('notFound.action'), onPress: goBack }}
-    />
-  );
 }

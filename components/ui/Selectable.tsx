@@ -6,7 +6,7 @@ import { playSelectionHaptic } from '@/lib/haptics';
 
 import { Touchable } from './Touchable';
 
-export interface ChoiceOption<Value> {
+interface ChoiceOption<Value> {
   value: Value;
   label: string;
 }

@@ -17,21 +17,15 @@ interface StackHeaderProps {
   subtitle?: string;
   /** One `IconButton`. */
   trailing?: ReactNode;
-  onBack?: () => void;
 }
 
-export function StackHeader({
-  title,
-  subtitle,
-  trailing,
-  onBack = goBack,
-}: StackHeaderProps): ReactElement {
+export function StackHeader({ title, subtitle, trailing }: StackHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useScreenInsets();
   return (
     <Row gap="xs" style={[styles.header, { paddingTop: insets.top }]}>
-      <IconButton icon={ChevronLeft} iconSize={26} label={t('back')} onPress={onBack} />
+      <IconButton icon={ChevronLeft} iconSize={26} label={t('back')} onPress={goBack} />
       <Column fill>
         <AppText
           role="heading"

@@ -2,7 +2,7 @@ import type { ListingContact, ListingContactInput } from '@/lib/api/schema';
 import { formatPhone } from '@/lib/format/phone';
 
 /** `notifySms` and `notifyEmail` are unset until the user or a saved contact decides them. */
-export interface ContactDraft extends ListingContactInput {
+interface ContactDraft extends ListingContactInput {
   phone: string;
   email: string;
   mustConfirm: boolean;

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export type AppearancePreference = 'system' | 'light' | 'dark';
+type AppearancePreference = 'system' | 'light' | 'dark';
 
 interface AppearanceState {
   preference: AppearancePreference;

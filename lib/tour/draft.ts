@@ -1,4 +1,5 @@
 import type { Coordinate } from '@/lib/adapters/types';
+import { DEFAULT_DURATION_MIN } from '@/lib/api/limits';
 import type { ClientLink, ListingReference, Showing, Tour, TourStop } from '@/lib/api/schema';
 import { addDays } from '@/lib/format/date';
 import { getPhoneTimeZone, getToday, MINUTE_MS, toInstant, toLocalTime } from '@/lib/format/zone';
@@ -10,7 +11,6 @@ export const MAX_STOP_COUNT = 12;
 export const DEPARTURE_STEP_MIN = 5;
 
 const DEFAULT_DEPARTURE_MINUTE = 9 * 60 + 30;
-const DEFAULT_DURATION_MIN = 30;
 /** How long before a booked showing the tour departs, if it would otherwise depart after it. */
 const DEPARTURE_LEAD_MIN = 30;
 

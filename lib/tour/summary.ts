@@ -1,7 +1,6 @@
 import type { Tone } from '@/constants/theme';
-import type { ListingReference, ShowingStatus, Tour } from '@/lib/api/schema';
+import type { ShowingStatus, Tour } from '@/lib/api/schema';
 import { formatRelativeDate } from '@/lib/format/date';
-import { formatDollars } from '@/lib/format/number';
 import { joinDetails } from '@/lib/format/text';
 import { formatDuration } from '@/lib/format/time';
 import { i18n } from '@/lib/i18n';
@@ -9,7 +8,7 @@ import { i18n } from '@/lib/i18n';
 import { getTourTimeZone, type TourDraft } from './draft';
 import { hasConflict } from './stop';
 
-export interface TourStatus {
+interface TourStatus {
   label: string;
   tone: Tone;
 }
@@ -22,11 +21,6 @@ export function getDraftTitle({ buyer }: TourDraft): string {
 export function describeDraft(draft: TourDraft): string {
   const day = formatRelativeDate(draft.date, getTourTimeZone(draft));
   return joinDetails(day, describeRoute(draft.stops.length));
-}
-
-/** "Cambridge · $1,249,000" */
-export function describeListing({ city, price }: ListingReference): string {
-  return joinDetails(city, price !== undefined && formatDollars(price));
 }
 
 /** "4 stops · 31 min driving" */

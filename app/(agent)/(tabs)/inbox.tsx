@@ -10,7 +10,7 @@ import type { InboxFilter } from '@/lib/api/schema';
 
 const FILTERS = [undefined, 'messages', 'notifications'] as const;
 
-export default function InboxTab(): ReactElement {
+export default function AgentInboxScreen(): ReactElement {
   const { t } = useTranslation('inbox');
   const [filter, setFilter] = useState<InboxFilter>();
   const options = FILTERS.map((value) => ({ value, label: t(`filters.${value ?? 'all'}`) }));

@@ -11,7 +11,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { useProfileQuery } from '@/hooks/useProfile';
 import { useActingAgent, useSessionUser } from '@/lib/stores/session';
 
-export default function ProfileTab(): ReactElement {
+export default function AgentAgentProfileScreen(): ReactElement {
   const { t } = useTranslation('profile');
   const query = useProfileQuery();
   const sessionUser = useSessionUser();

@@ -17,7 +17,7 @@ function openNewTour(): void {
   router.navigate(`/tour/${getNewTourId()}`);
 }
 
-export default function ToursRoute(): ReactElement {
+export default function ToursScreen(): ReactElement {
   const { t } = useTranslation('tour');
   const [view, setView] = useState<TourView>('upcoming');
   const newTourButton = (

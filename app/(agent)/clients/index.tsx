@@ -8,24 +8,21 @@ import { useTranslation } from 'react-i18next';
 import { ClientRow } from '@/components/client/ClientRow';
 import { ChoiceChipRow } from '@/components/ui/ChoiceChip';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
-import { Column } from '@/components/ui/Flex';
+import { FilterBar } from '@/components/ui/FilterBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadingPlaceholder, PlaceholderBlock } from '@/components/ui/LoadingPlaceholder';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useClientsQuery } from '@/hooks/useClients';
 import type { ClientKind } from '@/lib/api/schema';
 import { joinDetails } from '@/lib/format/text';
-import { createThemedStyles } from '@/lib/theme';
 
 const KIND_FILTERS = ['all', 'buyer', 'seller'] as const;
 
 export default function ClientsScreen(): ReactElement {
   const { t } = useTranslation('client');
-  const styles = useStyles();
   const [query, setQuery] = useState('');
   const [kindFilter, setKindFilter] = useState<ClientKind | 'all'>('all');
   const kind = kindFilter === 'all' ? undefined : kindFilter;
@@ -42,7 +39,7 @@ export default function ClientsScreen(): ReactElement {
         <StackHeader title={t('title')} trailing={<IconButton icon={Plus} {...addAction} />} />
       }
     >
-      <Column gap="sm" style={styles.filters}>
+      <FilterBar>
         <SearchField
           label={t('list.search')}
           placeholder={t('list.searchPlaceholder')}
@@ -56,7 +53,7 @@ export default function ClientsScreen(): ReactElement {
           value={kindFilter}
           onChange={setKindFilter}
         />
-      </Column>
+      </FilterBar>
       <PagedList
         label={t('title')}
         layout="rows"
@@ -82,13 +79,3 @@ export default function ClientsScreen(): ReactElement {
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  filters: {
-    paddingVertical: SPACING.md,
-    paddingHorizontal: SCREEN_MARGIN,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-}));

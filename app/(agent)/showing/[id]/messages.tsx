@@ -9,8 +9,9 @@ import { ThreadPlaceholder } from '@/components/inbox/ThreadPlaceholder';
 import { ThreadShowingLink } from '@/components/inbox/ThreadShowingLink';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { useOutbox } from '@/hooks/useOutbox';
 import { useShowingQuery } from '@/hooks/useShowings';
-import { useOutbox, useThreadQuery, useThreadReadMarker } from '@/hooks/useThread';
+import { useThreadQuery, useThreadReadMarker } from '@/hooks/useThread';
 import { isNotFound } from '@/lib/api/errors';
 
 export default function ThreadScreen(): ReactElement {

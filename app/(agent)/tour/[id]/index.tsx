@@ -7,7 +7,7 @@ import { useTourEditor } from '@/hooks/useTourEditor';
 
 type TourParams = { id: string };
 
-export default function TourRoute(): ReactElement {
+export default function TourBuilderScreen(): ReactElement {
   const { id } = useLocalSearchParams<TourParams>();
   const navigation = useNavigation<{ setParams: (params: TourParams) => void }>();
   const editor = useTourEditor(id);

@@ -5,7 +5,7 @@ import { FullTourMap } from '@/components/tour/FullTourMap';
 import { TourFallback } from '@/components/tour/TourFallback';
 import { useTourEditor } from '@/hooks/useTourEditor';
 
-export default function TourMapRoute(): ReactElement {
+export default function TourMapScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const editor = useTourEditor(id);
 

@@ -5,7 +5,7 @@ import { StopPicker } from '@/components/tour/StopPicker';
 import { TourFallback } from '@/components/tour/TourFallback';
 import { useTourEditor } from '@/hooks/useTourEditor';
 
-export default function TourStopsRoute(): ReactElement {
+export default function TourStopsScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const editor = useTourEditor(id);
 

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ContactEditor } from '@/components/manage/ContactEditor';
 import { ManageScreen } from '@/components/manage/ManageScreen';
-import { NotFoundPlaceholder, QueryView } from '@/components/ui/QueryView';
+import { NotFoundPlaceholder } from '@/components/ui/NotFoundPlaceholder';
+import { QueryView } from '@/components/ui/QueryView';
 import { useContactsQuery } from '@/hooks/useContacts';
 import type { ListingContact, ListingSettings } from '@/lib/api/schema';
 

@@ -2,12 +2,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { apiClient } from '@/lib/api/client';
+import { DEFAULT_DURATION_MIN } from '@/lib/api/limits';
 import type { DurationMin, ListingReference, Slot, SlotList } from '@/lib/api/schema';
 import { toLocalTime } from '@/lib/format/zone';
 
 import { useNow } from './useNow';
-
-const DEFAULT_DURATION_MIN = 30;
 
 interface SlotParameters {
   date: string;

@@ -8,7 +8,7 @@ interface DraftState<Draft> {
 }
 
 /** The values of a form with several fields. Only the first `initialValue` is used. */
-export function useDraft<Draft extends object>(initialValue: Draft): DraftState<Draft> {
+export function useFormDraft<Draft extends object>(initialValue: Draft): DraftState<Draft> {
   const [initialDraft] = useState(initialValue);
   const [draft, setDraft] = useState(initialValue);
   return {
