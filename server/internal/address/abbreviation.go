@@ -1,6 +1,10 @@
 package address
 
+import "regexp"
+
 const unitWord = "unit"
+
+var streetPrefixPattern = regexp.MustCompile(`^(\d.*|[nsew]|[ns][ew])$`)
 
 // spellingsByAbbreviation lists the full spelling first, then other spellings in common use.
 var spellingsByAbbreviation = map[string][]string{
@@ -88,4 +92,9 @@ func expandWord(word string) string {
 		return spellings[0]
 	}
 	return word
+}
+
+// IsStreetPrefix reports whether word is a house number or a direction.
+func IsStreetPrefix(word string) bool {
+	return streetPrefixPattern.MatchString(NormalizeText(word))
 }

@@ -1,7 +1,6 @@
 package address
 
 import (
-	"cmp"
 	"slices"
 	"strings"
 )
@@ -17,11 +16,17 @@ func ListPhrases(text string) []string {
 		return nil
 	}
 	var words, wordsWithStateCode []string
+	hasStateCode := false
 	for _, term := range terms {
 		words = append(words, term.Spellings[0])
-		wordsWithStateCode = append(wordsWithStateCode, term.Spellings[len(term.Spellings)-1])
+		// Each word of a state's name has the state's code as its second spelling.
+		if len(term.Spellings) == 1 {
+			wordsWithStateCode = append(wordsWithStateCode, term.Spellings[0])
+		} else if !hasStateCode {
+			wordsWithStateCode, hasStateCode = append(wordsWithStateCode, term.Spellings[1]), true
+		}
 	}
-	phrases := []string{strings.Join(words, " "), strings.Join(slices.Compact(wordsWithStateCode), " ")}
+	phrases := []string{strings.Join(words, " "), strings.Join(wordsWithStateCode, " ")}
 	for _, completion := range listCompletions(terms[len(terms)-1].Word) {
 		words[len(words)-1] = completion
 		phrases = append(phrases, strings.Join(words, " "))
@@ -39,9 +44,4 @@ func listCompletions(partialWord string) []string {
 		}
 	}
 	return completions
-}
-
-// AbbreviateState returns the upper-case code of a state that is given by name or by code.
-func AbbreviateState(state string) string {
-	return strings.ToUpper(cmp.Or(stateCodeByName[strings.ToLower(state)], state))
 }

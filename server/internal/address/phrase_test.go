@@ -17,3 +17,7 @@ func TestPhrasesKeepALastWordThatCanStartALongerOne(t *testing.T) {
 func TestPhrasesAbbreviateAStateOfTwoWords(t *testing.T) {
 	assert.Contains(t, ListPhrases("Salem, New Hampshire"), "salem nh")
 }
+
+func TestPhrasesKeepARepeatedWordBeforeAStateName(t *testing.T) {
+	assert.Contains(t, ListPhrases("Walla Walla, Washington"), "walla walla wa")
+}

@@ -7,10 +7,9 @@ import (
 )
 
 var (
-	countryPattern      = regexp.MustCompile(`(?i)[,\s]+(usa|united states( of america)?)\s*$`)
-	zipPlusFourPattern  = regexp.MustCompile(`\b(\d{5})-\d{4}([\s,.]|$)`)
-	zipPattern          = regexp.MustCompile(`^\d{5}$`)
-	streetPrefixPattern = regexp.MustCompile(`^(\d.*|[nsew]|[ns][ew])$`)
+	countryPattern     = regexp.MustCompile(`(?i)[,\s]+(usa|united states( of america)?)\s*$`)
+	zipPlusFourPattern = regexp.MustCompile(`\b(\d{5})-\d{4}([\s,.]|$)`)
+	zipPattern         = regexp.MustCompile(`^\d{5}$`)
 )
 
 // Term is one word of a typed address. A search text matches it by containing one of its Spellings.

@@ -1,6 +1,9 @@
 package address
 
-import "strings"
+import (
+	"cmp"
+	"strings"
+)
 
 const maxStateNameWordCount = 3
 
@@ -24,9 +27,14 @@ var stateCodeByName = map[string]string{
 func findTrailingStateName(words []string) (code string, startIndex int) {
 	for index := max(0, len(words)-maxStateNameWordCount); index < len(words); index++ {
 		code, isStateName := stateCodeByName[strings.Join(words[index:], " ")]
-		if isStateName && index > 0 && !streetPrefixPattern.MatchString(abbreviateWord(words[index-1])) {
+		if isStateName && index > 0 && !IsStreetPrefix(words[index-1]) {
 			return code, index
 		}
 	}
 	return "", len(words)
+}
+
+// AbbreviateState returns the upper-case code of a state that is given by name or by code.
+func AbbreviateState(state string) string {
+	return strings.ToUpper(cmp.Or(stateCodeByName[strings.ToLower(state)], state))
 }
