@@ -2,7 +2,6 @@ package listing
 
 import (
 	"context"
-	"regexp"
 	"slices"
 	"strings"
 
@@ -10,10 +9,6 @@ import (
 	"github.com/keyhour/keyhour/server/internal/store"
 	"github.com/keyhour/keyhour/server/internal/timezone"
 )
-
-// timeZonePattern excludes files of the system's zone directory, such as "localtime", that Go can load
-// and a phone cannot.
-var timeZonePattern = regexp.MustCompile(`^(UTC|[A-Z]\w+(/[A-Z][\w+-]*)+)$`)
 
 // SettingsInput is a change of settings. A nil field keeps its value.
 type SettingsInput struct {
@@ -39,7 +34,7 @@ func (i SettingsInput) validateValues(record Record) error {
 		}
 		return apperror.NewInvalidField("closeHour", "Closing time must be after opening time.")
 	}
-	if name := strings.TrimSpace(getOrDefault(i.TimeZone, "")); name != "" && !isTimeZoneName(name) {
+	if name := strings.TrimSpace(getOrDefault(i.TimeZone, "")); name != "" && !timezone.IsValidName(name) {
 		return apperror.NewInvalidField("timeZone", "Enter a time zone such as America/New_York.")
 	}
 	return nil
@@ -71,14 +66,6 @@ func mergeOverride(input, currentOverride *string, resetValue string) *string {
 		return &text
 	}
 	return nil
-}
-
-func isTimeZoneName(name string) bool {
-	if !timeZonePattern.MatchString(name) {
-		return false
-	}
-	_, err := timezone.LoadLocation(name)
-	return err == nil
 }
 
 func validateApprovalMode(ctx context.Context, db store.DBTX, mlsNumber string, mode store.ApprovalMode) error {

@@ -69,7 +69,7 @@ func buildListingRow(change listingChange, previous listingRow, defaultTimeZone 
 }
 
 func selectTimeZone(record *reso.Listing, defaultTimeZone string) string {
-	if _, err := timezone.LoadLocation(record.TimeZone); err == nil {
+	if timezone.IsValidName(record.TimeZone) {
 		return record.TimeZone
 	}
 	if postalCode, isKnown := geocode.LookUpPostalCode(record.PostalCode); isKnown {

@@ -3,10 +3,16 @@ package timezone
 
 import (
 	"fmt"
+	"regexp"
 	"sync"
 	"time"
 	_ "time/tzdata" // The binary needs no file beside it.
 )
+
+// namePattern excludes two kinds of name that Go can load: files of the system's zone directory, such
+// as "localtime", which a phone cannot load, and abbreviations, such as "EST", which have no daylight
+// saving time.
+var namePattern = regexp.MustCompile(`^(UTC|[A-Z]\w+(/[A-Z][\w+-]*)+)$`)
 
 // locations avoids time.LoadLocation's file read on every request.
 var locations sync.Map
@@ -25,4 +31,13 @@ func LoadLocation(name string) (*time.Location, error) {
 	}
 	locations.Store(name, location)
 	return location, nil
+}
+
+// IsValidName reports whether name can be the time zone of a listing.
+func IsValidName(name string) bool {
+	if !namePattern.MatchString(name) {
+		return false
+	}
+	_, err := LoadLocation(name)
+	return err == nil
 }
