@@ -3,7 +3,6 @@ package account
 import (
 	"context"
 	"crypto/rand"
-	"errors"
 	"fmt"
 	"math/big"
 	"time"
@@ -14,7 +13,6 @@ import (
 	"github.com/keyhour/keyhour/server/internal/audit"
 	"github.com/keyhour/keyhour/server/internal/identity"
 	"github.com/keyhour/keyhour/server/internal/notification"
-	"github.com/keyhour/keyhour/server/internal/secret"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -51,11 +49,7 @@ func (s *Service) sendCode(ctx context.Context, job *river.Job[sendCodeArgs]) er
 	if err != nil {
 		return err
 	}
-	err = secret.RedactError(s.Email.Send(ctx, email), code)
-	if errors.Is(err, notification.ErrRejected) {
-		return river.JobCancel(err)
-	}
-	return err
+	return notification.SendCredentialEmail(ctx, s.Email, email, code)
 }
 
 func generateCode() (string, error) {

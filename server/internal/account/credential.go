@@ -37,7 +37,7 @@ func verifyCredential(hash, credential string) bool {
 func parseEmail(text string) (string, error) {
 	email, isValid := contactinfo.NormalizeEmail(text)
 	if !isValid {
-		return "", apperror.NewInvalidField("email", "Enter an email address, like name@example.com.")
+		return "", apperror.ErrInvalidEmail
 	}
 	return email, nil
 }

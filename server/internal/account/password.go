@@ -30,7 +30,7 @@ func (s *Service) SignInWithPassword(ctx context.Context, emailText, password, c
 	if err := s.claimAttempt(ctx, limits...); err != nil {
 		return Session{}, err
 	}
-	// Without an account PasswordHash is empty, which verifyCredential rejects in the usual time.
+	// Without an account PasswordHash is empty, which verifyCredential rejects after the same work.
 	user, _, err := findSignInUser(ctx, s.Database.Queries, email)
 	if err != nil {
 		return Session{}, err
@@ -71,7 +71,7 @@ func (s *Service) SetPassword(ctx context.Context, actor identity.Actor, passwor
 	if len(password) > maxCredentialBytes {
 		return apperror.NewInvalidField("password", "This password is too long. Use fewer characters.")
 	}
-	if err := s.checkCurrentPassword(ctx, actor, currentPassword); err != nil {
+	if err := s.verifyCurrentPassword(ctx, actor, currentPassword); err != nil {
 		return err
 	}
 	passwordHash, err := hashCredential(password)
@@ -85,7 +85,7 @@ func requiresCurrentPassword(row store.GetUserProfileRow) bool {
 	return row.User.PasswordHash != "" && !row.IsRecentCodeSession
 }
 
-func (s *Service) checkCurrentPassword(ctx context.Context, actor identity.Actor, currentPassword string) error {
+func (s *Service) verifyCurrentPassword(ctx context.Context, actor identity.Actor, currentPassword string) error {
 	row, err := s.loadProfileRow(ctx, s.Database.Queries, actor)
 	if err != nil || !requiresCurrentPassword(row) {
 		return err

@@ -38,8 +38,8 @@ type Profile struct {
 	SupportPhone            string
 }
 
-// ProfileChanges holds the fields to change. A nil field keeps its value.
-type ProfileChanges struct {
+// ProfileInput holds the fields to change. A nil field keeps its value.
+type ProfileInput struct {
 	Name        *string
 	OfficeName  *string
 	Phone       *string
@@ -90,10 +90,10 @@ func canEditLicenseNo(user store.User) bool {
 	return user.Role == store.UserRoleAgent && !user.IsLicenseFromRoster
 }
 
-// UpdateProfile applies changes to the account of actor. An invite session and an operator acting for
+// UpdateProfile applies input to the account of actor. An invite session and an operator acting for
 // an agent are Forbidden, as is a change of a license number from the roster. An incomplete phone
 // number, or SMS notifications without one, is InvalidInput.
-func (s *Service) UpdateProfile(ctx context.Context, actor identity.Actor, changes ProfileChanges) (Profile, error) {
+func (s *Service) UpdateProfile(ctx context.Context, actor identity.Actor, input ProfileInput) (Profile, error) {
 	if err := actor.RequireAccountOwner(); err != nil {
 		return Profile{}, err
 	}
@@ -103,7 +103,7 @@ func (s *Service) UpdateProfile(ctx context.Context, actor identity.Actor, chang
 		if err != nil {
 			return err
 		}
-		update, err := buildProfileUpdate(user, changes)
+		update, err := buildProfileUpdate(user, input)
 		if err != nil {
 			return err
 		}
@@ -124,23 +124,23 @@ func (s *Service) UpdateProfile(ctx context.Context, actor identity.Actor, chang
 	return profile, err
 }
 
-func buildProfileUpdate(user store.User, changes ProfileChanges) (store.UpdateUserProfileParams, error) {
+func buildProfileUpdate(user store.User, input ProfileInput) (store.UpdateUserProfileParams, error) {
 	update := store.UpdateUserProfileParams{
 		ID:          user.ID,
-		Name:        plaintext.CollapseWhitespace(*cmp.Or(changes.Name, &user.Name)),
-		OfficeName:  plaintext.CollapseWhitespace(*cmp.Or(changes.OfficeName, &user.OfficeName)),
-		LicenseNo:   plaintext.CollapseWhitespace(*cmp.Or(changes.LicenseNo, &user.LicenseNo)),
-		NotifyPush:  *cmp.Or(changes.NotifyPush, &user.NotifyPush),
-		NotifyEmail: *cmp.Or(changes.NotifyEmail, &user.NotifyEmail),
-		NotifySMS:   *cmp.Or(changes.NotifySMS, &user.NotifySMS),
+		Name:        plaintext.CollapseWhitespace(*cmp.Or(input.Name, &user.Name)),
+		OfficeName:  plaintext.CollapseWhitespace(*cmp.Or(input.OfficeName, &user.OfficeName)),
+		LicenseNo:   plaintext.CollapseWhitespace(*cmp.Or(input.LicenseNo, &user.LicenseNo)),
+		NotifyPush:  *cmp.Or(input.NotifyPush, &user.NotifyPush),
+		NotifyEmail: *cmp.Or(input.NotifyEmail, &user.NotifyEmail),
+		NotifySMS:   *cmp.Or(input.NotifySMS, &user.NotifySMS),
 	}
 	if update.LicenseNo != user.LicenseNo && !canEditLicenseNo(user) {
 		return update, apperror.New(apperror.Forbidden, "License numbers come from the MLS. Ask your MLS to change yours.")
 	}
 
-	phone := strings.TrimSpace(*cmp.Or(changes.Phone, &user.Phone))
+	phone := strings.TrimSpace(*cmp.Or(input.Phone, &user.Phone))
 	if phone == "" {
-		if changes.NotifySMS != nil && *changes.NotifySMS {
+		if input.NotifySMS != nil && *input.NotifySMS {
 			return update, apperror.NewInvalidField("notifySms", "Add a phone number to get text messages.")
 		}
 		update.NotifySMS = false
@@ -148,7 +148,7 @@ func buildProfileUpdate(user store.User, changes ProfileChanges) (store.UpdateUs
 	}
 	var isValid bool
 	if update.Phone, isValid = contactinfo.NormalizePhone(phone); !isValid {
-		return update, apperror.NewInvalidField("phone", "Enter a phone number with its area code.")
+		return update, apperror.ErrInvalidPhone
 	}
 	return update, nil
 }

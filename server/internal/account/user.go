@@ -54,25 +54,6 @@ func (s *Service) FindOrCreateClientUser(ctx context.Context, tx pgx.Tx, name, e
 	return userID, nil
 }
 
-// SearchAgents returns up to 20 active agents whose license number, name or phone matches query,
-// exact matches first. Agents and operators may call it; anyone else is Forbidden.
-func (s *Service) SearchAgents(ctx context.Context, actor identity.Actor, query string) ([]store.Agent, error) {
-	if actor.Role != identity.RoleOperator {
-		if err := actor.RequireAgent(); err != nil {
-			return nil, err
-		}
-	}
-	rows, err := s.Database.SearchAgents(ctx, query)
-	if err != nil {
-		return nil, fmt.Errorf("search agents: %w", err)
-	}
-	agents := make([]store.Agent, len(rows))
-	for index, row := range rows {
-		agents[index] = store.Agent(row)
-	}
-	return agents, nil
-}
-
 // lockUser serializes sign-in, profile and password changes, deactivation and the sync for one user.
 func lockUser(ctx context.Context, tx pgx.Tx, userID uuid.UUID) (store.User, error) {
 	user, err := store.New(tx).LockUser(ctx, userID)

@@ -1,4 +1,4 @@
-// Package address normalizes and parses US addresses as people type them. It does no I/O.
+// Package address normalizes, parses and formats US addresses. It does no I/O.
 package address
 
 import (

@@ -33,6 +33,12 @@ const (
 	Internal            Code = "internal"
 )
 
+// The errors of fields that several forms have.
+var (
+	ErrInvalidEmail = NewInvalidField("email", "Enter an email address like name@example.com.")
+	ErrInvalidPhone = NewInvalidField("phone", "Enter a phone number with its area code.")
+)
+
 // Error is a failure whose Message and Fields are written for the app's users.
 type Error struct {
 	Code    Code

@@ -13,7 +13,7 @@ const pickerStep = 15 * time.Minute
 // Slot is an interval that can be booked.
 type Slot struct {
 	Interval
-	// OverridesBlock marks a slot that is valid only with Options.OverrideBlocks.
+	// OverridesBlock marks a slot that is valid only with Options.OverridesBlocks.
 	OverridesBlock bool
 }
 

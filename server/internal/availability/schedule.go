@@ -57,7 +57,7 @@ type Schedule struct {
 type Options struct {
 	// ExcludedShowingID is a showing that is being moved, and so takes no capacity.
 	ExcludedShowingID uuid.UUID
-	OverrideBlocks    bool
+	OverridesBlocks   bool
 	// NoticeFrom, unless zero, replaces Now as the time from which the minimum notice is counted.
 	// A start before Now is still refused.
 	NoticeFrom time.Time

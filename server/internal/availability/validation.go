@@ -28,7 +28,7 @@ type daySchedule struct {
 	isBeyondHorizon   bool
 	hours             Interval
 	blocks            []Interval
-	overrideBlocks    bool
+	overridesBlocks   bool
 	isAtDailyMaximum  bool
 	bufferedIntervals []Interval
 	maxConcurrent     int
@@ -45,7 +45,7 @@ func (d *daySchedule) findViolation(slot Interval) violation {
 		return beyondHorizon
 	case slot.Start.Before(d.hours.Start) || slot.End.After(d.hours.End):
 		return outsideHours
-	case !d.overrideBlocks && d.isBlocked(slot):
+	case !d.overridesBlocks && d.isBlocked(slot):
 		return blocked
 	case d.isAtDailyMaximum:
 		return dailyMaximumReached
@@ -76,7 +76,7 @@ func (s Schedule) buildDay(date time.Time, options Options) *daySchedule {
 		earliestStart:    s.getEarliestStart(options),
 		isBeyondHorizon:  date.After(s.GetLastBookableDate(s.Now)),
 		hours:            s.GetHours(date),
-		overrideBlocks:   options.OverrideBlocks,
+		overridesBlocks:  options.OverridesBlocks,
 		isAtDailyMaximum: s.MaxPerDay > 0 && s.countBookingsOnDate(date, options) >= s.MaxPerDay,
 		maxConcurrent:    s.MaxConcurrent,
 	}

@@ -135,6 +135,6 @@ func TestValidateSlotOverridesOnlyBlocks(t *testing.T) {
 	schedule := buildSchedule(t)
 	schedule.Blocks, schedule.Bookings = []Block{buildBlock(12, 14)}, []Booking{buildBooking(13, 0)}
 
-	assert.NoError(t, schedule.ValidateSlot(buildSlot(12, 0), Options{OverrideBlocks: true}))
-	assert.Equal(t, apperror.SlotFull, getErrorCode(schedule.ValidateSlot(buildSlot(13, 0), Options{OverrideBlocks: true})))
+	assert.NoError(t, schedule.ValidateSlot(buildSlot(12, 0), Options{OverridesBlocks: true}))
+	assert.Equal(t, apperror.SlotFull, getErrorCode(schedule.ValidateSlot(buildSlot(13, 0), Options{OverridesBlocks: true})))
 }

@@ -3,17 +3,18 @@ package calendar
 import (
 	"context"
 	"fmt"
-	"slices"
 	"strconv"
-	"strings"
 	"time"
 
+	"github.com/keyhour/keyhour/server/internal/address"
 	"github.com/keyhour/keyhour/server/internal/apperror"
+	"github.com/keyhour/keyhour/server/internal/notification"
+	"github.com/keyhour/keyhour/server/internal/plaintext"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
 const (
-	feedHistory     = 30 * 24 * time.Hour
+	historyDuration = 30 * 24 * time.Hour
 	refreshInterval = "PT15M"
 )
 
@@ -49,7 +50,7 @@ func (s *Service) BuildFeed(ctx context.Context, token string) (string, error) {
 	}
 	now := s.Clock()
 	showings, err := s.Database.ListCalendarShowings(ctx, store.ListCalendarShowingsParams{
-		AgentID: agentID, MinStartAt: now.Add(-feedHistory), Now: now,
+		AgentID: agentID, MinStartAt: now.Add(-historyDuration), Now: now,
 	})
 	if err != nil {
 		return "", fmt.Errorf("list calendar showings of agent %s: %w", agentID, err)
@@ -90,11 +91,10 @@ func (s *Service) writeEvent(writer *contentWriter, showing store.ListCalendarSh
 	writer.writeProperty("TRANSP", transparency)
 	writer.writeProperty("SUMMARY", titlePrefixByShowingStatus[showing.Status]+title+listing.Address)
 	writer.writeProperty("LOCATION", formatLocation(listing))
-	writer.writeProperty("DESCRIPTION", "MLS #"+listing.MLSNumber+"\nLatest status and details: "+s.Config.PublicURL+"/open/showing/"+showing.ID.String())
+	writer.writeProperty("DESCRIPTION", "MLS #"+listing.MLSNumber+"\nLatest status and details: "+notification.BuildShowingURL(s.Config.PublicURL, showing.ID))
 	writer.writeProperty("END", "VEVENT")
 }
 
 func formatLocation(listing store.ListingReference) string {
-	parts := []string{listing.Address, listing.City, strings.TrimSpace(listing.State + " " + listing.PostalCode)}
-	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), ", ")
+	return plaintext.JoinNonEmpty(", ", listing.Address, address.FormatLocality(listing.City, listing.State, listing.PostalCode))
 }

@@ -74,7 +74,7 @@ func (s *Service) authorizeAddition(ctx context.Context, tx pgx.Tx, actor identi
 func normalizeInput(input Input) (Input, error) {
 	email, isValid := contactinfo.NormalizeEmail(input.Email)
 	if !isValid {
-		return input, apperror.NewInvalidField("email", "Enter an email address like name@example.com.")
+		return input, apperror.ErrInvalidEmail
 	}
 	if input.Kind == store.ClientKindBuyer && input.MLSNumber != "" {
 		return input, apperror.NewInvalidField("mlsNumber", "Only a seller is linked to a listing.")

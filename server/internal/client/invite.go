@@ -49,7 +49,7 @@ func (s *Service) RevokeInvite(ctx context.Context, actor identity.Actor, linkID
 
 func (s *Service) enqueueInvite(ctx context.Context, tx pgx.Tx, link *Link) error {
 	inviteID, now := store.GenerateID(), s.Clock()
-	if err := checkInviteLimits(ctx, tx, *link, now); err != nil {
+	if err := enforceInviteLimits(ctx, tx, *link, now); err != nil {
 		return err
 	}
 	if err := store.New(tx).InsertInvite(ctx, store.InsertInviteParams{ID: inviteID, ClientID: link.ClientID, CreatedAt: now}); err != nil {
@@ -62,7 +62,7 @@ func (s *Service) enqueueInvite(ctx context.Context, tx pgx.Tx, link *Link) erro
 	return saveInviteState(ctx, tx, *link)
 }
 
-func checkInviteLimits(ctx context.Context, tx pgx.Tx, link Link, now time.Time) error {
+func enforceInviteLimits(ctx context.Context, tx pgx.Tx, link Link, now time.Time) error {
 	counts, err := store.New(tx).CountRecentInvites(ctx, store.CountRecentInvitesParams{
 		AgentID: link.AgentID, ClientID: link.ClientID, CreatedAfter: now.Add(-inviteLimitWindow),
 	})

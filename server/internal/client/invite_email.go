@@ -38,11 +38,7 @@ func (s *Service) sendInvite(ctx context.Context, job *river.Job[sendInviteArgs]
 	if err != nil {
 		return err
 	}
-	err = secret.RedactError(s.Email.Send(ctx, email), token)
-	if errors.Is(err, notification.ErrRejected) {
-		return river.JobCancel(err)
-	}
-	return err
+	return notification.SendCredentialEmail(ctx, s.Email, email, token)
 }
 
 func buildInviteEmail(invite Invite, inviteURL string) (notification.Email, error) {

@@ -39,13 +39,13 @@ func (s *Service) ListLinks(ctx context.Context, actor identity.Actor, filter Fi
 	if err := actor.RequireAgent(); err != nil {
 		return pagination.Page[Link]{}, err
 	}
-	after, err := pagination.DecodeCursor(page, nameKey{})
+	cursor, err := pagination.DecodeCursor(page, nameKey{})
 	if err != nil {
 		return pagination.Page[Link]{}, err
 	}
 	links, err := s.Database.ListClientLinks(ctx, store.ListClientLinksParams{
 		AgentID: actor.AgentID, Kind: filter.Kind, MLSNumber: filter.MLSNumber, Query: plaintext.CollapseWhitespace(filter.Query),
-		AfterName: after.Name, AfterID: after.ID, RowLimit: page.RowLimit(),
+		CursorName: cursor.Name, CursorID: cursor.ID, RowLimit: page.RowLimit(),
 	})
 	if err != nil {
 		return pagination.Page[Link]{}, fmt.Errorf("list client links of agent %s: %w", actor.AgentID, err)
@@ -110,12 +110,10 @@ func (s *Service) recordChange(ctx context.Context, tx pgx.Tx, actor identity.Ac
 	if err := audit.RecordEntry(ctx, tx, actor, entry); err != nil {
 		return err
 	}
-	return event.PublishEvents(ctx, tx,
-		event.NewEnvelope(event.TopicClient, "", link.AgentID),
-		event.NewEnvelope(event.TopicPortal, "", link.UserID),
-		// A profile says whether its user has a portal.
-		event.NewEnvelope(event.TopicProfile, "", link.UserID),
-	)
+	if err := event.PublishEvents(ctx, tx, event.NewEnvelope(event.TopicClient, "", link.AgentID)); err != nil {
+		return err
+	}
+	return event.PublishPortalChange(ctx, tx, []uuid.UUID{link.UserID})
 }
 
 func getInviteStatus(link Link, now time.Time) store.InviteStatus {

@@ -15,7 +15,7 @@ func PublishToClients(ctx context.Context, tx store.DBTX, agentIDs ...uuid.UUID)
 	if err != nil {
 		return fmt.Errorf("list clients of %d agents: %w", len(agentIDs), err)
 	}
-	return publishPortalChange(ctx, tx, userIDs)
+	return PublishPortalChange(ctx, tx, userIDs)
 }
 
 // PublishToSellers refreshes the portals that show one of the listings, or did until this change.
@@ -24,10 +24,10 @@ func PublishToSellers(ctx context.Context, tx store.DBTX, mlsNumbers ...string) 
 	if err != nil {
 		return fmt.Errorf("list sellers of %d listings: %w", len(mlsNumbers), err)
 	}
-	return publishPortalChange(ctx, tx, userIDs)
+	return PublishPortalChange(ctx, tx, userIDs)
 }
 
-// publishPortalChange includes the profile, which says whether its user has a portal.
-func publishPortalChange(ctx context.Context, tx store.DBTX, userIDs []uuid.UUID) error {
+// PublishPortalChange refreshes the portals of userIDs, and their profiles, which say whether they have one.
+func PublishPortalChange(ctx context.Context, tx store.DBTX, userIDs []uuid.UUID) error {
 	return PublishEvents(ctx, tx, NewEnvelope(TopicPortal, "", userIDs...), NewEnvelope(TopicProfile, "", userIDs...))
 }

@@ -31,12 +31,12 @@ func (s *Service) ListListingFeedback(ctx context.Context, actor identity.Actor,
 	if _, err := listing.LoadManagedRecord(ctx, s.Database.Pool, actor, mlsNumber); err != nil {
 		return pagination.Page[Item]{}, err
 	}
-	before, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
+	cursor, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
 	if err != nil {
 		return pagination.Page[Item]{}, err
 	}
 	items, err := s.Database.ListListingFeedback(ctx, store.ListListingFeedbackParams{
-		MLSNumber: mlsNumber, BeforeTime: before.Time, BeforeID: before.ID, RowLimit: page.RowLimit(),
+		MLSNumber: mlsNumber, CursorTime: cursor.Time, CursorID: cursor.ID, RowLimit: page.RowLimit(),
 	})
 	if err != nil {
 		return pagination.Page[Item]{}, fmt.Errorf("list feedback of listing %s: %w", mlsNumber, err)

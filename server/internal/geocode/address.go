@@ -63,7 +63,7 @@ func (a Address) hasLocality() bool {
 }
 
 func (a Address) formatLocality() string {
-	return strings.Trim(a.City+", "+strings.TrimSpace(a.State+" "+a.PostalCode), ", ")
+	return address.FormatLocality(a.City, a.State, a.PostalCode)
 }
 
 // splitStreetAddress returns the house number of text, or "", and the rest without its unit.

@@ -66,7 +66,8 @@ func openAddressFile(source io.Reader) (*addressFile, error) {
 	file := &addressFile{lines: bufio.NewScanner(text), lineBuffer: bufio.NewReader(nil)}
 	file.lines.Split(scanTextLines)
 	for file.lineNumber < maxHeaderLineNumber && file.scanLine() {
-		for _, file.delimiter = range delimiters {
+		for _, delimiter := range delimiters {
+			file.delimiter = delimiter
 			file.columns = file.splitLine(strings.ToUpper(file.lines.Text()))
 			if !slices.ContainsFunc(requiredColumns, file.lacksColumn) {
 				return file, nil

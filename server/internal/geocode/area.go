@@ -13,7 +13,7 @@ import (
 type area struct {
 	// name is normalized: "02139", "cambridge" or "cambridge ma".
 	name string
-	// postalCodeCount stands in for population, which the ZIP table lacks.
+	// postalCodeCount approximates the population, which the ZIP table lacks.
 	postalCodeCount int
 	center          *Suggestion
 }

@@ -40,7 +40,7 @@ func (h *Handlers) GetProfile(ctx context.Context, _ openapi.GetProfileRequestOb
 }
 
 func (h *Handlers) UpdateProfile(ctx context.Context, request openapi.UpdateProfileRequestObject) (openapi.UpdateProfileResponseObject, error) {
-	profile, err := h.Accounts.UpdateProfile(ctx, getActor(ctx), account.ProfileChanges{
+	profile, err := h.Accounts.UpdateProfile(ctx, getActor(ctx), account.ProfileInput{
 		Name:        request.Body.Name,
 		OfficeName:  request.Body.OfficeName,
 		Phone:       request.Body.Phone,

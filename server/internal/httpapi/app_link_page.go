@@ -10,6 +10,8 @@ import (
 	"github.com/keyhour/keyhour/server/internal/apperror"
 )
 
+const appURL = "keyhour://"
+
 func (h *Handlers) registerAppLinkRoutes(router gin.IRoutes) {
 	router.Match([]string{http.MethodGet, http.MethodHead}, "/open/showing/:id", h.openShowing)
 }
@@ -25,7 +27,7 @@ func (h *Handlers) openShowing(c *gin.Context) {
 		Icon:         "calendar",
 		Title:        "This showing is in the app",
 		Message:      "Open it on the phone where you use Keyhour.",
-		Action:       &pageLink{Label: "Open in Keyhour", URL: template.URL("keyhour://showing/" + showingID.String())},
+		Action:       &pageLink{Label: "Open in Keyhour", URL: template.URL(appURL + "showing/" + showingID.String())},
 		Footnote:     "Away from the app?",
 		FootnoteLink: &pageLink{Label: "Call support", URL: template.URL("tel:" + h.Config.SupportPhone)},
 	})

@@ -4,6 +4,7 @@ import (
 	"html/template"
 	"strings"
 
+	"github.com/keyhour/keyhour/server/internal/address"
 	"github.com/keyhour/keyhour/server/internal/availability"
 	"github.com/keyhour/keyhour/server/internal/showing"
 	"github.com/keyhour/keyhour/server/internal/store"
@@ -90,7 +91,7 @@ func buildShowingDetails(linkShowing showing.LinkShowing) []pageDetail {
 	slot, location, listing := linkShowing.Slot, linkShowing.Location, linkShowing.Listing
 	return []pageDetail{
 		{Icon: "calendar", Title: slot.Start.In(location).Format("Monday, January 2"), Subtitle: timezone.FormatClockRange(slot.Start, slot.GetEnd(), location)},
-		{Icon: "map-pin", Title: listing.Address, Subtitle: strings.Trim(listing.City+", "+listing.State, ", ")},
+		{Icon: "map-pin", Title: listing.Address, Subtitle: address.FormatLocality(listing.City, listing.State, "")},
 		{Icon: "user-round", Title: linkShowing.ShowingAgentName, Subtitle: linkShowing.ShowingAgentOfficeName},
 	}
 }

@@ -14,8 +14,6 @@ import (
 	"github.com/keyhour/keyhour/server/internal/httpapi/openapi"
 )
 
-const appURL = "keyhour://"
-
 // unusableInvitePages take their Message, which says what to do next, from the error.
 var unusableInvitePages = map[apperror.Code]htmlPage{
 	apperror.TokenUsed: {
@@ -27,10 +25,10 @@ var unusableInvitePages = map[apperror.Code]htmlPage{
 }
 
 func (h *Handlers) registerInviteRoutes(router gin.IRoutes) {
-	router.Match([]string{http.MethodGet, http.MethodHead}, "/invite/:token", h.showInvite)
+	router.Match([]string{http.MethodGet, http.MethodHead}, "/invite/:token", h.getInvite)
 }
 
-func (h *Handlers) showInvite(c *gin.Context) {
+func (h *Handlers) getInvite(c *gin.Context) {
 	token := c.Param("token")
 	invite, err := h.Clients.GetInvite(c.Request.Context(), token)
 	switch {

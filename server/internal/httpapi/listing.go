@@ -24,11 +24,11 @@ func (h *Handlers) SearchListings(ctx context.Context, request openapi.SearchLis
 }
 
 func (h *Handlers) GetListing(ctx context.Context, request openapi.GetListingRequestObject) (openapi.GetListingResponseObject, error) {
-	detail, err := h.Listings.GetListing(ctx, getActor(ctx), request.MLS)
+	details, err := h.Listings.GetListing(ctx, getActor(ctx), request.MLS)
 	if err != nil {
 		return nil, err
 	}
-	return openapi.GetListing200JSONResponse(convertListingDetail(detail)), nil
+	return openapi.GetListing200JSONResponse(convertListingDetails(details)), nil
 }
 
 func convertListingSearch(parameters openapi.SearchListingsParams) listing.SearchRequest {
@@ -72,39 +72,39 @@ func convertListingSummary(summary listing.Summary) openapi.ListingSummary {
 	}
 }
 
-func convertListingDetail(detail listing.Detail) openapi.Listing {
+func convertListingDetails(details listing.Details) openapi.Listing {
 	return openapi.Listing{
-		MLSNumber:             detail.MLSNumber,
-		Address:               detail.Address,
-		City:                  detail.City,
-		State:                 detail.State,
-		PostalCode:            detail.PostalCode,
-		Area:                  detail.Area,
-		Lat:                   detail.Lat,
-		Lng:                   detail.Lng,
-		IsLocationApproximate: detail.IsLocationApproximate,
-		TimeZone:              detail.TimeZone,
-		Price:                 detail.Price,
-		Status:                openapi.ListingStatus(detail.Status),
-		Label:                 (*openapi.ListingLabel)(detail.Label),
-		Photo:                 detail.CoverPhoto,
-		Photos:                detail.Photos,
-		Description:           detail.Description,
-		Beds:                  detail.Beds,
-		Baths:                 detail.Baths,
-		LivingAreaSqFt:        detail.LivingAreaSqFt,
-		YearBuilt:             detail.YearBuilt,
-		ApprovalMode:          openapi.ApprovalMode(detail.ApprovalMode),
-		MinNoticeMin:          detail.MinNoticeMin,
-		OpenHour:              detail.OpenHour,
-		CloseHour:             detail.CloseHour,
-		ShowingInstructions:   detail.GetShowingInstructions(),
-		UnbookableReason:      convertUnbookableReason(detail.GetUnbookableReason()),
-		NextOpening:           detail.NextOpening,
-		IsListingAgent:        detail.IsListingAgent,
-		ListingAgent:          convertOptional(detail.ListingAgent, convertAgent),
-		ListingAgentMLSID:     detail.ListingAgentMLSID,
-		ModifiedAt:            detail.ModifiedAt,
+		MLSNumber:             details.MLSNumber,
+		Address:               details.Address,
+		City:                  details.City,
+		State:                 details.State,
+		PostalCode:            details.PostalCode,
+		Area:                  details.Area,
+		Lat:                   details.Lat,
+		Lng:                   details.Lng,
+		IsLocationApproximate: details.IsLocationApproximate,
+		TimeZone:              details.TimeZone,
+		Price:                 details.Price,
+		Status:                openapi.ListingStatus(details.Status),
+		Label:                 (*openapi.ListingLabel)(details.Label),
+		Photo:                 details.CoverPhoto,
+		Photos:                details.Photos,
+		Description:           details.Description,
+		Beds:                  details.Beds,
+		Baths:                 details.Baths,
+		LivingAreaSqFt:        details.LivingAreaSqFt,
+		YearBuilt:             details.YearBuilt,
+		ApprovalMode:          openapi.ApprovalMode(details.ApprovalMode),
+		MinNoticeMin:          details.MinNoticeMin,
+		OpenHour:              details.OpenHour,
+		CloseHour:             details.CloseHour,
+		ShowingInstructions:   details.GetShowingInstructions(),
+		UnbookableReason:      convertUnbookableReason(details.GetUnbookableReason()),
+		NextOpening:           details.NextOpening,
+		IsListingAgent:        details.IsListingAgent,
+		ListingAgent:          convertOptional(details.ListingAgent, convertAgent),
+		ListingAgentMLSID:     details.ListingAgentMLSID,
+		ModifiedAt:            details.ModifiedAt,
 	}
 }
 

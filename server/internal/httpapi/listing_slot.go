@@ -11,11 +11,11 @@ import (
 
 func (h *Handlers) ListSlots(ctx context.Context, request openapi.ListSlotsRequestObject) (openapi.ListSlotsResponseObject, error) {
 	list, err := h.Listings.ListSlots(ctx, getActor(ctx), listing.SlotRequest{
-		MLSNumber:     request.MLS,
-		Date:          request.Params.Date.Time,
-		Duration:      time.Duration(request.Params.DurationMin) * time.Minute,
-		ShowingID:     request.Params.ShowingID,
-		OverrideBlock: request.Params.OverrideBlock,
+		MLSNumber:      request.MLS,
+		Date:           request.Params.Date.Time,
+		Duration:       time.Duration(request.Params.DurationMin) * time.Minute,
+		ShowingID:      request.Params.ShowingID,
+		OverridesBlock: request.Params.OverrideBlock,
 	})
 	if err != nil {
 		return nil, err

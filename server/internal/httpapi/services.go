@@ -16,7 +16,7 @@ import (
 	"github.com/keyhour/keyhour/server/internal/tour"
 )
 
-// Services are the services that the handlers call.
+// Services are the services of one instance. Handlers, commands and the sync schedule call them.
 type Services struct {
 	Accounts      *account.Service
 	Calendar      *calendar.Service

@@ -7,16 +7,16 @@ import (
 	"github.com/keyhour/keyhour/server/internal/showing"
 )
 
-func convertShowingFilter(params openapi.ListShowingsParams) showing.Filter {
-	filter := showing.Filter{MLSNumber: params.MLSNumber}
-	if params.View != nil {
-		filter.View = showing.View(*params.View)
+func convertShowingFilter(parameters openapi.ListShowingsParams) showing.Filter {
+	filter := showing.Filter{MLSNumber: parameters.MLSNumber}
+	if parameters.View != nil {
+		filter.View = showing.View(*parameters.View)
 	}
-	if params.Role != nil {
-		filter.Role = showing.Role(*params.Role)
+	if parameters.Role != nil {
+		filter.Role = showing.Role(*parameters.Role)
 	}
-	if params.Date != nil {
-		filter.Date = &params.Date.Time
+	if parameters.Date != nil {
+		filter.Date = &parameters.Date.Time
 	}
 	return filter
 }

@@ -62,6 +62,14 @@ func (a Actor) RequireOperator() error {
 	return nil
 }
 
+// RequireAgentOrOperator is RequireAgent that also accepts an operator who acts for nobody.
+func (a Actor) RequireAgentOrOperator() error {
+	if a.Role == RoleOperator {
+		return nil
+	}
+	return a.RequireAgent()
+}
+
 // RequireAccountOwner returns Forbidden for an invite session and for an operator acting for an agent.
 func (a Actor) RequireAccountOwner() error {
 	if a.IsInviteSession || a.IsOperatorForAgent() {

@@ -37,7 +37,7 @@ func (s *Service) ListEntries(ctx context.Context, actor identity.Actor, filter 
 	if err := actor.RequireAgent(); err != nil {
 		return pagination.Page[Entry]{}, err
 	}
-	before, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
+	cursor, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
 	if err != nil {
 		return pagination.Page[Entry]{}, err
 	}
@@ -45,8 +45,8 @@ func (s *Service) ListEntries(ctx context.Context, actor identity.Actor, filter 
 		UserID:          actor.AgentID,
 		IncludesNotices: filter != FilterMessages,
 		IncludesThreads: filter != FilterNotifications,
-		BeforeAt:        before.Time,
-		BeforeID:        before.ID,
+		CursorTime:      cursor.Time,
+		CursorID:        cursor.ID,
 		RowLimit:        page.RowLimit(),
 	})
 	if err != nil {

@@ -32,12 +32,12 @@ func (s *Service) ListMessages(ctx context.Context, actor identity.Actor, showin
 	if _, err := s.Showings.LoadRecord(ctx, s.Database.Pool, actor, showingID); err != nil {
 		return pagination.Page[Message]{}, err
 	}
-	before, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
+	cursor, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
 	if err != nil {
 		return pagination.Page[Message]{}, err
 	}
 	messages, err := s.Database.ListMessages(ctx, store.ListMessagesParams{
-		ShowingID: showingID, BeforeAt: before.Time, BeforeID: before.ID, RowLimit: page.RowLimit(),
+		ShowingID: showingID, CursorTime: cursor.Time, CursorID: cursor.ID, RowLimit: page.RowLimit(),
 	})
 	if err != nil {
 		return pagination.Page[Message]{}, fmt.Errorf("list messages of showing %s: %w", showingID, err)

@@ -76,7 +76,7 @@ func (s *Service) InsertBlock(ctx context.Context, tx pgx.Tx, actor identity.Act
 	if err != nil {
 		return store.BlockedTime{}, fmt.Errorf("insert block of listing %s: %w", record.MLSNumber, err)
 	}
-	if err := s.reportChange(ctx, tx, actor, record, audit.BlockCreate, block.ID.String()); err != nil {
+	if err := s.recordChange(ctx, tx, actor, record, audit.BlockCreate, block.ID.String()); err != nil {
 		return store.BlockedTime{}, err
 	}
 	action := notification.OperatorAction{Description: "blocked a time", MLSNumber: record.MLSNumber}
@@ -108,7 +108,7 @@ func (s *Service) DeleteBlock(ctx context.Context, actor identity.Actor, mlsNumb
 		if rowCount == 0 {
 			return apperror.NewNotFound("block")
 		}
-		return s.reportChange(ctx, tx, actor, record, audit.BlockDelete, blockID.String())
+		return s.recordChange(ctx, tx, actor, record, audit.BlockDelete, blockID.String())
 	})
 }
 

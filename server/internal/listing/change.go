@@ -28,8 +28,8 @@ func (s *Service) changeListing(ctx context.Context, actor identity.Actor, mlsNu
 	})
 }
 
-// reportChange audits a write and publishes it to the listing's managers.
-func (s *Service) reportChange(ctx context.Context, tx pgx.Tx, actor identity.Actor, record Record, action audit.Action, entityID string) error {
+// recordChange audits a write and publishes it to the listing's managers.
+func (s *Service) recordChange(ctx context.Context, tx pgx.Tx, actor identity.Actor, record Record, action audit.Action, entityID string) error {
 	entry := audit.Entry{Action: action, EntityID: entityID, MLSNumber: record.MLSNumber, At: s.Clock()}
 	if err := audit.RecordEntry(ctx, tx, actor, entry); err != nil {
 		return err

@@ -43,7 +43,7 @@ func (s *Service) CreateContact(ctx context.Context, actor identity.Actor, mlsNu
 		if err := saveContact(ctx, tx, contact); err != nil {
 			return err
 		}
-		return s.reportChange(ctx, tx, actor, record, audit.ContactCreate, contact.ID.String())
+		return s.recordChange(ctx, tx, actor, record, audit.ContactCreate, contact.ID.String())
 	})
 	return contact, err
 }
@@ -77,7 +77,7 @@ func (s *Service) UpdateContact(
 		if err := s.publishOpenRequests(ctx, tx, record); err != nil {
 			return err
 		}
-		return s.reportChange(ctx, tx, actor, record, audit.ContactUpdate, contactID.String())
+		return s.recordChange(ctx, tx, actor, record, audit.ContactUpdate, contactID.String())
 	})
 	return contact, err
 }
@@ -103,7 +103,7 @@ func (s *Service) DeleteContact(ctx context.Context, actor identity.Actor, mlsNu
 		if err := s.publishOpenRequests(ctx, tx, record); err != nil {
 			return err
 		}
-		return s.reportChange(ctx, tx, actor, record, audit.ContactDelete, contactID.String())
+		return s.recordChange(ctx, tx, actor, record, audit.ContactDelete, contactID.String())
 	})
 }
 
@@ -154,30 +154,6 @@ func listContacts(ctx context.Context, db store.DBTX, mlsNumber string) ([]store
 func saveContact(ctx context.Context, tx pgx.Tx, contact store.ListingContact) error {
 	if err := store.New(tx).UpsertListingContact(ctx, store.UpsertListingContactParams(contact)); err != nil {
 		return fmt.Errorf("save contact %s: %w", contact.ID, err)
-	}
-	return nil
-}
-
-func revokeLinks(ctx context.Context, tx pgx.Tx, contactID uuid.UUID) error {
-	if err := store.New(tx).RevokeContactConfirmations(ctx, contactID); err != nil {
-		return fmt.Errorf("revoke confirmations of contact %s: %w", contactID, err)
-	}
-	return nil
-}
-
-// replaceLinks asks again at the new phone or email, so that correcting one never waives an answer.
-func (s *Service) replaceLinks(ctx context.Context, tx pgx.Tx, contactID uuid.UUID) error {
-	if err := revokeLinks(ctx, tx, contactID); err != nil {
-		return err
-	}
-	showingIDs, err := store.New(tx).RenewContactConfirmations(ctx, store.RenewContactConfirmationsParams{ContactID: contactID, Now: s.Clock()})
-	if err != nil {
-		return fmt.Errorf("renew confirmations of contact %s: %w", contactID, err)
-	}
-	for _, showingID := range showingIDs {
-		if err := s.Notifications.RequestContactAnswer(ctx, tx, showingID, contactID); err != nil {
-			return err
-		}
 	}
 	return nil
 }

@@ -26,11 +26,11 @@ type ContactInput struct {
 func (i ContactInput) buildContact(id uuid.UUID, mlsNumber string) (store.ListingContact, error) {
 	phone, isPhoneValid := contactinfo.NormalizePhone(i.Phone)
 	if !isPhoneValid && strings.TrimSpace(i.Phone) != "" {
-		return store.ListingContact{}, apperror.NewInvalidField("phone", "Enter a phone number with its area code.")
+		return store.ListingContact{}, apperror.ErrInvalidPhone
 	}
 	email, isEmailValid := contactinfo.NormalizeEmail(i.Email)
 	if !isEmailValid && strings.TrimSpace(i.Email) != "" {
-		return store.ListingContact{}, apperror.NewInvalidField("email", "Enter an email address such as name@example.com.")
+		return store.ListingContact{}, apperror.ErrInvalidEmail
 	}
 	contact := store.ListingContact{
 		ID: id, MLSNumber: mlsNumber, Kind: i.Kind, Name: plaintext.CollapseWhitespace(i.Name),

@@ -47,7 +47,10 @@ func revokeDelegatedAccess(ctx context.Context, tx pgx.Tx, mlsNumbers []string) 
 	if err != nil {
 		return fmt.Errorf("delete seller links of %d listings: %w", len(mlsNumbers), err)
 	}
-	envelopes := []event.Envelope{event.NewEnvelope(event.TopicPortal, "", sellerIDs...)}
+	if err := event.PublishPortalChange(ctx, tx, sellerIDs); err != nil {
+		return err
+	}
+	var envelopes []event.Envelope
 	for _, coManager := range coManagers {
 		envelopes = append(envelopes, event.NewEnvelope(event.TopicListing, coManager.MLSNumber, coManager.UserID))
 	}

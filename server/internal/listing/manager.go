@@ -49,7 +49,7 @@ func (s *Service) AddManager(ctx context.Context, actor identity.Actor, mlsNumbe
 			return err
 		}
 		record.ManagerIDs = append(record.ManagerIDs, agentID)
-		return s.reportManagerChange(ctx, tx, actor, record, audit.ManagerAdd, agentID)
+		return s.recordManagerChange(ctx, tx, actor, record, audit.ManagerAdd, agentID)
 	})
 	return manager, err
 }
@@ -68,19 +68,19 @@ func (s *Service) RemoveManager(ctx context.Context, actor identity.Actor, mlsNu
 		if err := store.New(tx).DeleteCoManager(ctx, store.DeleteCoManagerParams{MLSNumber: mlsNumber, UserID: agentID}); err != nil {
 			return fmt.Errorf("delete co-manager %s: %w", agentID, err)
 		}
-		return s.reportManagerChange(ctx, tx, actor, record, audit.ManagerRemove, agentID)
+		return s.recordManagerChange(ctx, tx, actor, record, audit.ManagerRemove, agentID)
 	})
 }
 
-// reportManagerChange includes the sellers, whose access lasts while their agent manages the listing.
-func (s *Service) reportManagerChange(ctx context.Context, tx pgx.Tx, actor identity.Actor, record Record, action audit.Action, agentID uuid.UUID) error {
+// recordManagerChange includes the sellers, whose access lasts while their agent manages the listing.
+func (s *Service) recordManagerChange(ctx context.Context, tx pgx.Tx, actor identity.Actor, record Record, action audit.Action, agentID uuid.UUID) error {
 	if err := s.publishOpenRequests(ctx, tx, record); err != nil {
 		return err
 	}
 	if err := event.PublishToSellers(ctx, tx, record.MLSNumber); err != nil {
 		return err
 	}
-	return s.reportChange(ctx, tx, actor, record, action, agentID.String())
+	return s.recordChange(ctx, tx, actor, record, action, agentID.String())
 }
 
 func validateNewManager(ctx context.Context, tx pgx.Tx, record Record, agentID uuid.UUID) error {

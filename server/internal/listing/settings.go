@@ -90,7 +90,7 @@ func (s *Service) saveSettings(ctx context.Context, tx pgx.Tx, actor identity.Ac
 			return Settings{}, fmt.Errorf("save access notes of listing %s: %w", record.MLSNumber, err)
 		}
 	}
-	if err := s.reportChange(ctx, tx, actor, record, audit.SettingsUpdate, record.MLSNumber); err != nil {
+	if err := s.recordChange(ctx, tx, actor, record, audit.SettingsUpdate, record.MLSNumber); err != nil {
 		return Settings{}, err
 	}
 	return loadSettings(ctx, tx, record)

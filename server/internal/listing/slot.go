@@ -21,8 +21,8 @@ type SlotRequest struct {
 	Date     time.Time
 	Duration time.Duration
 	// ShowingID is a showing that is being moved, or nil.
-	ShowingID     *uuid.UUID
-	OverrideBlock bool
+	ShowingID      *uuid.UUID
+	OverridesBlock bool
 }
 
 // Slot is a valid slot as one agent sees it.
@@ -40,7 +40,7 @@ type SlotList struct {
 }
 
 // ListSlots returns the slots of one day. Agents and operators acting for one may call it; others get
-// Forbidden, as does OverrideBlock from anyone but a manager. A ShowingID is NotFound unless it is on
+// Forbidden, as does OverridesBlock from anyone but a manager. A ShowingID is NotFound unless it is on
 // this listing and the actor is one of its agents.
 func (s *Service) ListSlots(ctx context.Context, actor identity.Actor, request SlotRequest) (SlotList, error) {
 	if err := actor.RequireAgent(); err != nil {
@@ -68,8 +68,8 @@ func (s *Service) ListSlots(ctx context.Context, actor identity.Actor, request S
 }
 
 func (s *Service) authorizeSlotOptions(ctx context.Context, actor identity.Actor, record Record, request SlotRequest) (availability.Options, error) {
-	options := availability.Options{OverrideBlocks: request.OverrideBlock}
-	if request.OverrideBlock {
+	options := availability.Options{OverridesBlocks: request.OverridesBlock}
+	if request.OverridesBlock {
 		if err := record.RequireManager(actor); err != nil {
 			return options, err
 		}

@@ -22,7 +22,7 @@ func (w listingWrite) isNew() bool {
 	return w.previous.ListingKey == ""
 }
 
-// listingBatch works out which rows the changes of one page write.
+// listingBatch determines which rows the changes of one page write.
 type listingBatch struct {
 	now               time.Time
 	defaultTimeZone   string
@@ -47,11 +47,12 @@ func (b *listingBatch) indexRow(row listingRow) {
 	b.rowsByKey[row.ListingKey], b.keysByMLSNumber[row.MLSNumber] = row, row.ListingKey
 }
 
-// addChange returns errMLSNumberTaken for a record that would overwrite another home, whose contacts
+// addChange returns errMLSNumberTaken for a record that would overwrite another listing, whose contacts
 // and access notes it must not inherit.
 func (b *listingBatch) addChange(change listingChange) error {
 	previous, isStored := b.findRow(change)
-	if isApplicable := change.Record != nil || (change.IsRemoved && isStored); !isApplicable || b.isOutdated(change, previous) {
+	isApplicable := change.Record != nil || (change.IsRemoved && isStored)
+	if !isApplicable || b.isOutdated(change, previous) {
 		return nil
 	}
 	row := buildListingRow(change, previous, b.defaultTimeZone)

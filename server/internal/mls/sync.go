@@ -54,7 +54,7 @@ func (s *Service) SyncFeed(ctx context.Context, options SyncOptions) (Report, er
 	case err == nil:
 		return run.report, s.Database.RecordSyncSuccess(ctx, s.Clock())
 	case ctx.Err() != nil:
-		// A shutdown says nothing about the feed.
+		// A shutdown is not recorded as a failure of the feed.
 		return run.report, err
 	default:
 		return run.report, errors.Join(err, s.Database.RecordSyncFailure(ctx))

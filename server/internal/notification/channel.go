@@ -1,7 +1,6 @@
 package notification
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 	"strings"
@@ -13,31 +12,15 @@ import (
 
 const (
 	// maxSMSRuneCount bounds the text before the link, so that a gateway never cuts the link off.
-	maxSMSRuneCount       = 400
-	maxSubjectRuneCount   = 150
-	maxPushBodyRuneCount  = 300
-	confirmationLinkLabel = "Confirm or decline"
+	maxSMSRuneCount      = 400
+	maxSubjectRuneCount  = 150
+	maxPushBodyRuneCount = 300
 )
 
 var errNoSMSGateway = fmt.Errorf("SMS_URL is not set: %w", ErrRejected)
 
 // smsPunctuation keeps typographic characters from forcing UCS-2, which more than doubles the parts.
 var smsPunctuation = strings.NewReplacer("–", "-", "—", "-", " · ", ", ", "“", `"`, "”", `"`, "‘", "'", "’", "'", "…", "...")
-
-var showingLinkLabels = map[Kind]string{
-	KindMessage:           "Reply in Keyhour",
-	KindProposed:          "Accept or decline",
-	KindFeedbackRequested: "Give feedback",
-	KindFeedbackReceived:  "Read the feedback",
-}
-
-// link is the next step of a notice. Its zero value is no link.
-type link struct {
-	label string
-	url   string
-	// token is the secret in url, if any.
-	token string
-}
 
 func (s *Service) sendDelivery(ctx context.Context, delivery *delivery) error {
 	record := delivery.Notification
@@ -61,52 +44,16 @@ func (s *Service) sendDelivery(ctx context.Context, delivery *delivery) error {
 	return secret.RedactError(s.Email.Send(ctx, email), link.token)
 }
 
-// createLink stores a new token's hash for a contact who must answer. The token itself exists only in
-// the message.
-func (s *Service) createLink(ctx context.Context, delivery *delivery) (link, error) {
-	record := delivery.Notification
-	if record.UserID != nil {
-		return buildShowingLink(s.Config.PublicURL, record), nil
-	}
-	if record.ConfirmationID == nil {
-		return link{}, nil
-	}
-	token, tokenHash := secret.GenerateToken()
-	insertedCount, err := s.Database.InsertContactToken(ctx, store.InsertContactTokenParams{
-		TokenHash: tokenHash, ConfirmationID: *record.ConfirmationID, CreatedAt: s.Clock(),
-		ContactID: *record.ContactID, Phone: delivery.Phone, Email: delivery.Email,
-	})
-	if err != nil {
-		return link{}, fmt.Errorf("insert token of confirmation %s: %w", record.ConfirmationID, err)
-	}
-	if insertedCount == 0 {
-		return link{}, fmt.Errorf("contact %s changed during the delivery", record.ContactID)
-	}
-	return link{label: confirmationLinkLabel, url: s.Config.PublicURL + "/confirm/" + token, token: token}, nil
-}
-
-// buildShowingLink leads into the app through a page, because email clients link no custom scheme.
-func buildShowingLink(publicURL string, record store.Notification) link {
-	if record.ShowingID == nil {
-		return link{}
-	}
-	label := cmp.Or(showingLinkLabels[Kind(record.Kind)], "Open the showing")
-	if record.ConfirmationID != nil {
-		label = "Answer the request"
-	}
-	return link{label: label, url: publicURL + "/open/showing/" + record.ShowingID.String()}
-}
-
 func (d *delivery) formatSubject() string {
-	subject := joinNonEmpty(" · ", d.Notification.Title, d.Notification.Address)
-	return truncateText(plaintext.CollapseWhitespace(subject), maxSubjectRuneCount)
+	subject := plaintext.JoinNonEmpty(" · ", d.Notification.Title, d.Notification.Address)
+	return truncateWithEllipsis(plaintext.CollapseWhitespace(subject), maxSubjectRuneCount)
 }
 
 func (d *delivery) buildPush() Push {
 	record := d.Notification
 	return Push{
 		UserID: *record.UserID, Kind: Kind(record.Kind), ShowingID: record.ShowingID,
-		Title: d.formatSubject(), Body: truncateText(record.Body, maxPushBodyRuneCount),
+		Title: d.formatSubject(), Body: truncateWithEllipsis(record.Body, maxPushBodyRuneCount),
 	}
 }
 
@@ -115,7 +62,7 @@ func (d *delivery) buildSMS(link link) SMS {
 	if Kind(d.Notification.Kind) == KindMessage {
 		heading += ", " + d.showing.formatTime()
 	}
-	text := smsPunctuation.Replace(truncateText(heading+"\n"+d.Notification.Body, maxSMSRuneCount))
+	text := smsPunctuation.Replace(truncateWithEllipsis(heading+"\n"+d.Notification.Body, maxSMSRuneCount))
 	if link.url != "" {
 		text += "\n" + link.label + ": " + link.url
 	}

@@ -61,7 +61,8 @@ func (w *deliveryWorker) Work(ctx context.Context, job *river.Job[deliveryArgs])
 }
 
 func (w *deliveryWorker) NextRetry(job *river.Job[deliveryArgs]) time.Time {
-	return w.service.Clock().Add(retryDelays[min(max(job.Attempt, 1), len(retryDelays))-1])
+	delayIndex := min(max(job.Attempt, 1), len(retryDelays)) - 1
+	return w.service.Clock().Add(retryDelays[delayIndex])
 }
 
 // delivery is a queued notification with the current state of its recipient and showing.
@@ -126,10 +127,10 @@ func (d *delivery) isStale(now time.Time) bool {
 		return true
 	case record.ConfirmationID != nil && (!d.IsAnswerOutstanding || !now.Before(d.showing.StartAt)):
 		return true
-	case rules[kind].isReminder && skipQuietHours(now, d.showing.location).After(now):
+	case rulesByKind[kind].isReminder && skipQuietHours(now, d.showing.location).After(now):
 		return true
 	default:
-		return !d.showing.isNoticeTrue(kind, record.ShowingRevision, now)
+		return !d.showing.isNoticeCurrent(kind, record.ShowingRevision, now)
 	}
 }
 
@@ -153,7 +154,7 @@ func (s *Service) recordSuccess(ctx context.Context, delivery *delivery) error {
 	return event.PublishEvents(ctx, s.Database.Pool, delivery.showing.buildContactEvents()...)
 }
 
-// markSent outlasts a lost database connection, because a retry of the job would send the message again.
+// markSent retries after a database error, because a retry of the job would send the message again.
 func (s *Service) markSent(ctx context.Context, notificationID uuid.UUID) error {
 	sentAt := s.Clock()
 	for attempt := 1; ; attempt++ {

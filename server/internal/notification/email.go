@@ -53,9 +53,9 @@ func renderEmailText(content EmailContent) string {
 	blocks = append(blocks,
 		content.Code,
 		strings.Join(details, "\n"),
-		joinNonEmpty(": ", content.ButtonLabel, content.ButtonURL),
+		plaintext.JoinNonEmpty(": ", content.ButtonLabel, content.ButtonURL),
 		content.Footnote,
 		"Keyhour",
 	)
-	return joinNonEmpty("\n\n", blocks...) + "\n"
+	return plaintext.JoinNonEmpty("\n\n", blocks...) + "\n"
 }

@@ -1,7 +1,6 @@
 package notification
 
 import (
-	"slices"
 	"strings"
 	"time"
 
@@ -41,12 +40,7 @@ func formatQuote(label, text string) string {
 	return label + ": “" + text + "”"
 }
 
-// joinNonEmpty joins the parts that are not empty.
-func joinNonEmpty(separator string, parts ...string) string {
-	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), separator)
-}
-
-func truncateText(text string, maxRuneCount int) string {
+func truncateWithEllipsis(text string, maxRuneCount int) string {
 	runes := []rune(text)
 	if len(runes) <= maxRuneCount {
 		return text

@@ -76,7 +76,7 @@ func (s *Service) sendReminder(ctx context.Context, job *river.Job[reminderArgs]
 
 func (b *batch) addDueReminder(change change, args reminderArgs) {
 	showing := change.showing
-	if !showing.isNoticeTrue(args.NoticeKind, args.Revision, b.now) {
+	if !showing.isNoticeCurrent(args.NoticeKind, args.Revision, b.now) {
 		return
 	}
 	isFirstFeedbackRequest := args.NoticeKind == KindFeedbackRequested && !args.IsRepeat

@@ -55,7 +55,7 @@ func (s *Service) EnqueueShowingEvent(ctx context.Context, tx pgx.Tx, actor iden
 		return err
 	}
 	return s.NotifyOperatorAction(ctx, tx, actor, OperatorAction{
-		Description: rules[showingEvent.Kind].operatorDescription,
+		Description: rulesByKind[showingEvent.Kind].operatorDescription,
 		MLSNumber:   change.showing.MLSNumber,
 		change:      &change,
 	})
@@ -100,7 +100,7 @@ func loadChange(ctx context.Context, tx pgx.Tx, actorID uuid.UUID, showingEvent 
 
 func dropReplacedNotices(ctx context.Context, tx pgx.Tx, change change) error {
 	var kinds []string
-	for _, kind := range rules[change.Kind].replaces {
+	for _, kind := range rulesByKind[change.Kind].replaces {
 		kinds = append(kinds, string(kind))
 	}
 	if len(kinds) == 0 {
@@ -134,7 +134,7 @@ func (c change) hasRole(to recipient, roles audience) bool {
 
 func (c change) isNotified(to recipient) bool {
 	isActor := to.ID == c.actorID || (c.ContactID != nil && to.ID == *c.ContactID)
-	return !isActor && c.hasRole(to, rules[c.Kind].audience)
+	return !isActor && c.hasRole(to, rulesByKind[c.Kind].audience)
 }
 
 func (c change) isAnswerRequested(to recipient) bool {

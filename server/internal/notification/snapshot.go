@@ -8,7 +8,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"github.com/keyhour/keyhour/server/internal/event"
 	"github.com/keyhour/keyhour/server/internal/store"
 	"github.com/keyhour/keyhour/server/internal/timezone"
 )
@@ -70,58 +69,16 @@ func (s snapshot) getRoles(to recipient, actorID uuid.UUID) audience {
 	return roles
 }
 
-// isNoticeTrue reports whether a notice of kind that was written at revision still holds at now.
-func (s snapshot) isNoticeTrue(kind Kind, revision int, now time.Time) bool {
+// isNoticeCurrent reports whether a notice of kind that was written at revision still holds at now.
+func (s snapshot) isNoticeCurrent(kind Kind, revision int, now time.Time) bool {
 	switch {
 	case kind == KindFeedbackRequested:
 		return revision == s.Revision && s.InterestRating == nil && !s.IsNoShow
-	case rules[kind].expiry == expiresAtStart:
+	case rulesByKind[kind].expiry == expiresAtStart:
 		return revision == s.Revision && now.Before(s.StartAt)
-	case rules[kind].expiry == expiresAtEnd:
+	case rulesByKind[kind].expiry == expiresAtEnd:
 		return revision == s.Revision && now.Before(s.EndAt)
 	default:
 		return true
 	}
-}
-
-// buildChangeEvents addresses a change of the showing to everyone who can see it.
-func (s snapshot) buildChangeEvents() []event.Envelope {
-	envelopes := []event.Envelope{
-		s.buildAgentEvent(event.TopicShowing),
-		event.NewEnvelope(event.TopicPortal, "", s.PortalUserIds...),
-	}
-	if s.TourID != nil {
-		envelopes = append(envelopes, event.NewEnvelope(event.TopicTour, s.TourID.String(), s.ShowingAgentID))
-	}
-	return envelopes
-}
-
-// buildContactEvents announces that a contact became unreachable or reachable again.
-func (s snapshot) buildContactEvents() []event.Envelope {
-	return []event.Envelope{
-		event.NewEnvelope(event.TopicShowing, s.ID.String(), s.ManagerIds...),
-		event.NewEnvelope(event.TopicListing, s.MLSNumber, s.ManagerIds...),
-	}
-}
-
-func (s snapshot) buildLiveEvents(kind Kind) []event.Envelope {
-	switch {
-	case rules[kind].isReminder:
-		return nil
-	case kind == KindMessage:
-		return []event.Envelope{s.buildAgentEvent(event.TopicMessage)}
-	case kind == KindContactUnreachable:
-		return s.buildContactEvents()
-	case kind == KindFeedbackReceived && !s.IsFeedbackShared:
-		// A portal event would tell the sellers that the feedback exists.
-		return []event.Envelope{s.buildAgentEvent(event.TopicShowing), s.buildAgentEvent(event.TopicFeedback)}
-	case kind == KindFeedbackReceived:
-		return append(s.buildChangeEvents(), s.buildAgentEvent(event.TopicFeedback))
-	default:
-		return s.buildChangeEvents()
-	}
-}
-
-func (s snapshot) buildAgentEvent(topic event.Topic) event.Envelope {
-	return event.NewEnvelope(topic, s.ID.String(), s.listAgentIDs()...)
 }

@@ -26,15 +26,15 @@ var formulaPattern = regexp.MustCompile(`(^|[;\t\r\n])([\p{Z}"]*[=+\-@＝＋－�
 func (s *Service) ExportAuditLog(ctx context.Context, output io.Writer, start, end time.Time) error {
 	writer := csv.NewWriter(output)
 	records := [][]string{csvHeader}
-	batch := store.ListAuditEntriesInRangeParams{CursorAt: start, EndAt: end}
+	batch := store.ListAuditEntriesInRangeParams{CursorTime: start, EndAt: end}
 	for {
 		entries, err := s.Database.ListAuditEntriesInRange(ctx, batch)
 		if err != nil {
-			return fmt.Errorf("list audit entries from %s: %w", batch.CursorAt.Format(time.RFC3339), err)
+			return fmt.Errorf("list audit entries from %s: %w", batch.CursorTime.Format(time.RFC3339), err)
 		}
 		for _, entry := range entries {
 			records = append(records, formatRecord(entry, start.Location()))
-			batch.CursorAt, batch.CursorID = entry.At, entry.ID
+			batch.CursorTime, batch.CursorID = entry.At, entry.ID
 		}
 		if err := writer.WriteAll(records); err != nil {
 			return fmt.Errorf("write CSV: %w", err)

@@ -16,10 +16,8 @@ import (
 func (s *Service) ListAuditEntries(
 	ctx context.Context, actor identity.Actor, request pagination.Request,
 ) (pagination.Page[store.AuditEntry], error) {
-	if actor.Role != identity.RoleOperator {
-		if err := actor.RequireAgent(); err != nil {
-			return pagination.Page[store.AuditEntry]{}, err
-		}
+	if err := actor.RequireAgentOrOperator(); err != nil {
+		return pagination.Page[store.AuditEntry]{}, err
 	}
 	cursor, err := pagination.DecodeCursor(request, pagination.MaxTimeKey)
 	if err != nil {
@@ -28,11 +26,11 @@ func (s *Service) ListAuditEntries(
 	var entries []store.AuditEntry
 	if actor.AgentID == uuid.Nil {
 		entries, err = s.Database.ListOperatorAuditEntries(ctx, store.ListOperatorAuditEntriesParams{
-			OperatorID: actor.UserID, CursorAt: cursor.Time, CursorID: cursor.ID, RowLimit: request.RowLimit(),
+			OperatorID: actor.UserID, CursorTime: cursor.Time, CursorID: cursor.ID, RowLimit: request.RowLimit(),
 		})
 	} else {
 		entries, err = s.Database.ListAgentAuditEntries(ctx, store.ListAgentAuditEntriesParams{
-			AgentID: actor.AgentID, CursorAt: cursor.Time, CursorID: cursor.ID, RowLimit: request.RowLimit(),
+			AgentID: actor.AgentID, CursorTime: cursor.Time, CursorID: cursor.ID, RowLimit: request.RowLimit(),
 		})
 	}
 	if err != nil {

@@ -35,7 +35,7 @@ func (s *Service) ListCallQueue(ctx context.Context, actor identity.Actor, reque
 		return pagination.Page[Call]{}, err
 	}
 	rows, err := s.Database.ListCallQueue(ctx, store.ListCallQueueParams{
-		Now: s.Clock(), CursorStart: cursor.Time, CursorID: cursor.ID, RowLimit: request.RowLimit(),
+		Now: s.Clock(), CursorTime: cursor.Time, CursorID: cursor.ID, RowLimit: request.RowLimit(),
 	})
 	if err != nil {
 		return pagination.Page[Call]{}, fmt.Errorf("list call queue: %w", err)

@@ -94,9 +94,9 @@ func buildActivity(
 	slices.Reverse(pastShowings)
 	return Activity{
 		Listing:          listingRow.ListingReference,
-		DaysListed:       countDaysListed(listingRow, now.In(location)),
+		DaysListed:       countDaysListed(listingRow, now, location),
 		Totals:           calculateTotals(showings, len(feedback)),
-		ShowingsPerDay:   countShowingsPerDay(showings, now.In(location)),
+		ShowingsPerDay:   countShowingsPerDay(showings, now, location),
 		AverageRatings:   calculateAverageRatings(feedback),
 		Feedback:         truncateList(feedback),
 		UpcomingShowings: truncateList(upcomingShowings),

@@ -7,11 +7,12 @@ import (
 
 	"github.com/google/uuid"
 
+	"github.com/keyhour/keyhour/server/internal/availability"
 	"github.com/keyhour/keyhour/server/internal/store"
 	"github.com/keyhour/keyhour/server/internal/timezone"
 )
 
-const buyerHistory = 30 * day
+const buyerHistoryDuration = 30 * day
 
 // BuyerView is what a buyer sees of their search with one agent, from 30 days ago onward.
 type BuyerView struct {
@@ -39,7 +40,7 @@ func (s *Service) loadBuyerViews(ctx context.Context, links []store.ListPortalLi
 	}
 	now := s.Clock()
 	showings, err := s.Database.ListBuyerShowings(ctx, store.ListBuyerShowingsParams{
-		ClientIds: clientIDs, MinStartAt: now.Add(-buyerHistory), Now: now,
+		ClientIds: clientIDs, MinStartAt: now.Add(-buyerHistoryDuration), Now: now,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list showings of clients %v: %w", clientIDs, err)
@@ -61,7 +62,7 @@ func (s *Service) loadBuyerViews(ctx context.Context, links []store.ListPortalLi
 
 // loadBuyerTours returns tours by client id. It leaves out a tour with no stop left on its route.
 func (s *Service) loadBuyerTours(ctx context.Context, clientIDs []uuid.UUID, now time.Time) (map[uuid.UUID][]BuyerTour, error) {
-	tours, err := s.Database.ListBuyerTours(ctx, store.ListBuyerToursParams{ClientIds: clientIDs, MinDepartureAt: now.Add(-buyerHistory)})
+	tours, err := s.Database.ListBuyerTours(ctx, store.ListBuyerToursParams{ClientIds: clientIDs, MinDepartureAt: now.Add(-buyerHistoryDuration)})
 	if err != nil {
 		return nil, fmt.Errorf("list tours of clients %v: %w", clientIDs, err)
 	}
@@ -85,7 +86,7 @@ func (s *Service) loadBuyerTours(ctx context.Context, clientIDs []uuid.UUID, now
 			return nil, err
 		}
 		toursByClient[tour.ClientID] = append(toursByClient[tour.ClientID], BuyerTour{
-			ID: tour.ID, Date: getDate(tour.DepartureAt.In(location)), TimeZone: tour.TimeZone, Stops: stopsByTour[tour.ID],
+			ID: tour.ID, Date: availability.GetLocalDate(tour.DepartureAt, location), TimeZone: tour.TimeZone, Stops: stopsByTour[tour.ID],
 		})
 	}
 	return toursByClient, nil

@@ -3,6 +3,7 @@ package portal
 import (
 	"time"
 
+	"github.com/keyhour/keyhour/server/internal/availability"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -52,32 +53,27 @@ func hasTakenPlace(showing store.ListActivityShowingsRow) bool {
 	return showing.Status == store.ShowingStatusCompleted && !showing.IsNoShow
 }
 
-func countShowingsPerDay(showings []store.ListActivityShowingsRow, localNow time.Time) []DailyCount {
+func countShowingsPerDay(showings []store.ListActivityShowingsRow, now time.Time, location *time.Location) []DailyCount {
 	countByDate := map[time.Time]int{}
 	for _, showing := range showings {
 		if hasTakenPlace(showing) {
-			countByDate[getDate(showing.StartAt.In(localNow.Location()))]++
+			countByDate[availability.GetLocalDate(showing.StartAt, location)]++
 		}
 	}
 	counts := make([]DailyCount, chartDayCount)
 	for index := range counts {
-		date := getDate(localNow).AddDate(0, 0, index+1-chartDayCount)
+		date := availability.GetLocalDate(now, location).AddDate(0, 0, index+1-chartDayCount)
 		counts[index] = DailyCount{Date: date, Count: countByDate[date]}
 	}
 	return counts
 }
 
-func countDaysListed(listing store.ListActivityListingsRow, localNow time.Time) *int {
+func countDaysListed(listing store.ListActivityListingsRow, now time.Time, location *time.Location) *int {
 	if status := listing.ListingReference.Status; status == store.ListingStatusSold || status == store.ListingStatusWithdrawn {
 		return nil
 	}
-	listedDate := getDate(listing.ListedAt.In(localNow.Location()))
-	return new(max(0, int(getDate(localNow).Sub(listedDate)/day)))
-}
-
-// getDate returns the date of localTime as midnight in UTC, where every day has 24 hours.
-func getDate(localTime time.Time) time.Time {
-	return time.Date(localTime.Year(), localTime.Month(), localTime.Day(), 0, 0, 0, 0, time.UTC)
+	listedDate := availability.GetLocalDate(listing.ListedAt, location)
+	return new(max(0, int(availability.GetLocalDate(now, location).Sub(listedDate)/day)))
 }
 
 func calculateAverageRatings(feedback []store.ListActivityFeedbackRow) *AverageRatings {

@@ -23,11 +23,11 @@ type Point struct {
 
 // EstimateDriveMin returns the minutes of driving between two points, from their distance alone.
 func EstimateDriveMin(origin, destination Point) int {
-	return int(math.Round(driveCoefficient * math.Pow(measureDistanceKm(origin, destination), driveExponent)))
+	return int(math.Round(driveCoefficient * math.Pow(calculateDistanceKm(origin, destination), driveExponent)))
 }
 
-// measureDistanceKm returns the great-circle distance by the haversine formula.
-func measureDistanceKm(origin, destination Point) float64 {
+// calculateDistanceKm returns the great-circle distance by the haversine formula.
+func calculateDistanceKm(origin, destination Point) float64 {
 	const radiansPerDegree = math.Pi / 180
 	latSine := math.Sin((destination.Lat - origin.Lat) * radiansPerDegree / 2)
 	lngSine := math.Sin((destination.Lng - origin.Lng) * radiansPerDegree / 2)

@@ -26,9 +26,9 @@ func (p *planner) buildRemainingDrives() [][]int {
 	return remaining
 }
 
-// computeLowerBound returns a cost that dominates every route that begins with prefix, a path through
+// calculateLowerBound returns a cost that dominates every route that begins with prefix, a path through
 // the stops in visited.
-func (p *planner) computeLowerBound(prefix path, visited stopSet) Cost {
+func (p *planner) calculateLowerBound(prefix path, visited stopSet) Cost {
 	remainingDriveMin := p.remainingDriveMin[visited][prefix.lastIndex]
 	bound := prefix.Cost
 	bound.DriveMin += remainingDriveMin

@@ -49,7 +49,7 @@ func (p *planner) searchBestRoute(isAcceptable func(Cost) bool) *Route {
 			candidates = p.extendPaths(candidates[:0], pathsBySubset[subset.removeStop(lastIndex)], lastIndex)
 			for _, candidate := range candidates {
 				isChronological := p.Stops[lastIndex].getScheduledStart(candidate.Finish) <= nextFixedStart
-				if isChronological && isAcceptable(p.computeLowerBound(candidate, subset)) {
+				if isChronological && isAcceptable(p.calculateLowerBound(candidate, subset)) {
 					accepted = append(accepted, candidate)
 				}
 			}

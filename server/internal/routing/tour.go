@@ -14,7 +14,7 @@ type Tour struct {
 	Stops     []Stop
 }
 
-// Stop is a home to visit.
+// Stop is a listing to visit.
 type Stop struct {
 	Location    Point
 	DurationMin int

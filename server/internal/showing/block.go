@@ -88,6 +88,6 @@ func filterOverlapping(records []Record, listingRecord listing.Record, block ava
 		return nil, err
 	}
 	return slices.DeleteFunc(records, func(record Record) bool {
-		return !block.OverlapsInterval(record.GetSlot().getInterval(), rules.Location)
+		return !block.OverlapsInterval(record.GetSlot().GetInterval(), rules.Location)
 	}), nil
 }

@@ -32,7 +32,7 @@ func buildProposal(record Record, managers []store.Agent) *Proposal {
 		return nil
 	}
 	return &Proposal{
-		Slot:               newSlot(*record.ProposedStartAt, *record.ProposedEndAt),
+		Slot:               NewSlot(*record.ProposedStartAt, *record.ProposedEndAt),
 		ProposerName:       proposer.Name,
 		IsOwn:              proposer.ID == record.actor.AgentID,
 		isFromShowingAgent: proposer.ID == record.ShowingAgentID,
@@ -46,10 +46,10 @@ func (s *Service) ProposeTime(ctx context.Context, actor identity.Actor, showing
 		if err := c.RequireAction(ActionPropose); err != nil {
 			return err
 		}
-		if slot.isEqual(c.GetSlot()) {
+		if slot.Equal(c.GetSlot()) {
 			return apperror.NewInvalidField("start", "The showing is already at this time.")
 		}
-		if isRetry := c.hasProposalFromOwnSide() && slot.isEqual(c.Proposal.Slot); isRetry {
+		if isRetry := c.hasProposalFromOwnSide() && slot.Equal(c.Proposal.Slot); isRetry {
 			return nil
 		}
 		if err := c.validateMove(ctx, c.tx, c.lockedListing, c.buildMove(slot)); err != nil {

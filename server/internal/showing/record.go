@@ -151,7 +151,7 @@ func findAgent(agents []store.Agent, agentID uuid.UUID) *store.Agent {
 
 // GetSlot returns the time of the showing.
 func (r Record) GetSlot() Slot {
-	return newSlot(r.StartAt, r.EndAt)
+	return NewSlot(r.StartAt, r.EndAt)
 }
 
 // isExpiryDue reports whether the request has expired and its row does not say so yet.

@@ -45,7 +45,7 @@ func (c change) rescheduleShowing(ctx context.Context, slot Slot) error {
 	if err := c.RequireAction(ActionReschedule); err != nil {
 		return err
 	}
-	if slot.isEqual(c.GetSlot()) {
+	if slot.Equal(c.GetSlot()) {
 		return nil
 	}
 	return c.applyMove(ctx, c.buildMove(slot))

@@ -16,7 +16,8 @@ type Slot struct {
 	DurationMin int
 }
 
-func newSlot(start, end time.Time) Slot {
+// NewSlot returns the slot from start until end.
+func NewSlot(start, end time.Time) Slot {
 	return Slot{Start: start, DurationMin: int(end.Sub(start).Minutes())}
 }
 
@@ -25,30 +26,32 @@ func (s Slot) GetEnd() time.Time {
 	return s.Start.Add(time.Duration(s.DurationMin) * time.Minute)
 }
 
-func (s Slot) getInterval() availability.Interval {
+// GetInterval returns the slot as the slot validator takes it.
+func (s Slot) GetInterval() availability.Interval {
 	return availability.Interval{Start: s.Start, End: s.GetEnd()}
 }
 
-func (s Slot) isEqual(other Slot) bool {
+// Equal reports whether the slots have the same start and duration.
+func (s Slot) Equal(other Slot) bool {
 	return s.Start.Equal(other.Start) && s.DurationMin == other.DurationMin
 }
 
 // validateRequestedSlot also reports whether the slot is valid only because it overrides a block.
 func (c change) validateRequestedSlot(ctx context.Context, request Request) (isOverBlock bool, err error) {
-	interval := request.Slot.getInterval()
+	interval := request.Slot.GetInterval()
 	schedule, err := listing.LoadSchedule(ctx, c.tx, c.lockedListing, interval, c.now)
 	if err != nil {
 		return false, err
 	}
 	err = schedule.ValidateSlot(interval, availability.Options{})
 	if request.OverridesBlock && apperror.HasCode(err, apperror.SlotBlocked) {
-		return true, schedule.ValidateSlot(interval, availability.Options{OverrideBlocks: true})
+		return true, schedule.ValidateSlot(interval, availability.Options{OverridesBlocks: true})
 	}
 	return false, err
 }
 
 func (r Record) validateMove(ctx context.Context, db store.DBTX, listingRecord listing.Record, m move) error {
-	interval := m.slot.getInterval()
+	interval := m.slot.GetInterval()
 	schedule, err := listing.LoadSchedule(ctx, db, listingRecord, interval, r.now)
 	if err != nil {
 		return err

@@ -12,7 +12,7 @@ import (
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
-// FinishShowing lets the showing agent, but no operator, tell the household once that the visit is
+// FinishShowing lets the showing agent, but no operator, tell the contacts once that the visit is
 // over. Before the start, and from overrunAllowance after the end, it returns InvalidStatus.
 func (s *Service) FinishShowing(ctx context.Context, actor identity.Actor, showingID uuid.UUID) (Details, error) {
 	return s.runChange(ctx, actor, showingID, func(c change) error {

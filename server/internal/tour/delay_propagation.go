@@ -69,7 +69,7 @@ func (t *Tour) propagateDelay(delay Delay) ([]delayedStop, error) {
 }
 
 // listRemainingStops returns the route through the unrequested stops and the expected ones. It uses
-// the times that the households know, even where the tour plans to move a showing.
+// the booked times, even where the tour plans to move a showing.
 func (t *Tour) listRemainingStops() []Stop {
 	var stops []Stop
 	for _, stop := range t.Stops {

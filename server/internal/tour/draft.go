@@ -15,9 +15,9 @@ import (
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
-// reviewAllowance is added to every minimum notice while planning, so that the planned starts are
+// noticeMargin is added to every minimum notice while planning, so that the planned starts are
 // still valid when the agent has read the plan and requests them.
-const reviewAllowance = 5 * time.Minute
+const noticeMargin = 5 * time.Minute
 
 // Draft is a tour as the agent enters it. The API limits it to 2–12 stops.
 type Draft struct {
@@ -60,12 +60,12 @@ func loadDraft(ctx context.Context, db store.DBTX, agentID uuid.UUID, draft Draf
 		if err := validateShowing(draftStop, stops[index], agentID, day); err != nil {
 			return itinerary{}, err
 		}
-		stops[index].Slot = chooseSlot(draftStop, stops[index])
+		stops[index].Slot = selectSlot(draftStop, stops[index])
 	}
 	return itinerary{origin: draft.Origin, departure: draft.Departure.Truncate(time.Minute), day: day, stops: stops}, nil
 }
 
-func chooseSlot(draftStop DraftStop, stop Stop) showing.Slot {
+func selectSlot(draftStop DraftStop, stop Stop) showing.Slot {
 	if stop.Showing == nil || stop.hasStatus(store.ShowingStatusRequested) {
 		return showing.Slot{Start: draftStop.Start, DurationMin: draftStop.DurationMin}
 	}
@@ -118,7 +118,7 @@ func newStopsError(format, listingName string) error {
 }
 
 // loadPlanningSchedules sets the schedules from which new starts are chosen. They are stricter than
-// the listings' rules: they add reviewAllowance, and block the times that the agent was refused.
+// the listings' rules: they add noticeMargin, and block the times that the agent was refused.
 func (i *itinerary) loadPlanningSchedules(ctx context.Context, db store.DBTX, agentID uuid.UUID, now time.Time) (err error) {
 	if i.schedules, err = loadSchedules(ctx, db, i.stops, i.day, now); err != nil {
 		return err
@@ -130,7 +130,7 @@ func (i *itinerary) loadPlanningSchedules(ctx context.Context, db store.DBTX, ag
 		return fmt.Errorf("list refused times of agent %s: %w", agentID, err)
 	}
 	for mlsNumber, schedule := range i.schedules {
-		schedule.MinNotice += reviewAllowance
+		schedule.MinNotice += noticeMargin
 		for _, refused := range refusedTimes {
 			if refused.MLSNumber == mlsNumber {
 				interval := availability.Interval{Start: refused.StartAt, End: refused.EndAt}

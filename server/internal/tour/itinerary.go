@@ -119,7 +119,7 @@ func (i itinerary) convertRoute(route routing.Route) Route {
 
 func (i itinerary) findConflict(stop Stop, visit routing.Visit) *Conflict {
 	if schedule, ok := i.schedules[stop.Listing.MLSNumber]; ok && stop.needsRequest() {
-		err := schedule.ValidateSlot(availability.Interval{Start: stop.Start, End: stop.GetEnd()}, stop.buildSlotOptions())
+		err := schedule.ValidateSlot(stop.GetInterval(), stop.buildSlotOptions())
 		if refusal, ok := errors.AsType[*apperror.Error](err); ok {
 			return &Conflict{Reason: string(refusal.Code)}
 		}

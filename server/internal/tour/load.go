@@ -81,7 +81,7 @@ func loadRoutes(ctx context.Context, db store.DBTX, tours []*Tour, now time.Time
 		return err
 	}
 	for _, tour := range tours {
-		tour.measureRoute(schedules)
+		tour.calculateRoute(schedules)
 	}
 	return nil
 }

@@ -95,7 +95,7 @@ func (d Draft) listMLSNumbers() []string {
 }
 
 // keepBookedShowings gives each stop without a showing the one that the saved tour has for its listing.
-// Otherwise a draft from before "Request all" would book every home a second time.
+// Otherwise a draft from before "Request all" would book every stop a second time.
 func keepBookedShowings(draft Draft, saved *Tour) []DraftStop {
 	if !saved.day.Contains(draft.Departure) {
 		return draft.Stops

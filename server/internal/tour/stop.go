@@ -21,7 +21,7 @@ type Conflict struct {
 	LateMin *int
 }
 
-// Stop is one home of a tour.
+// Stop is one listing of a tour.
 type Stop struct {
 	// Slot has a zero Start until the stop is planned.
 	showing.Slot
@@ -47,7 +47,7 @@ type Route struct {
 }
 
 func (s StopShowing) getSlot() showing.Slot {
-	return showing.Slot{Start: s.StartAt, DurationMin: int(s.EndAt.Sub(s.StartAt).Minutes())}
+	return showing.NewSlot(s.StartAt, s.EndAt)
 }
 
 func (s Stop) hasStatus(status store.ShowingStatus) bool {
@@ -60,7 +60,7 @@ func (s Stop) isDeclinedOrCancelled() bool {
 
 // needsReschedule reports whether the stop is planned for another slot than its showing requests.
 func (s Stop) needsReschedule() bool {
-	return s.hasStatus(store.ShowingStatusRequested) && (!s.Start.Equal(s.Showing.StartAt) || !s.GetEnd().Equal(s.Showing.EndAt))
+	return s.hasStatus(store.ShowingStatusRequested) && !s.Equal(s.Showing.getSlot())
 }
 
 // needsRequest reports whether "Request all" has anything to do for the stop.
@@ -68,7 +68,7 @@ func (s Stop) needsRequest() bool {
 	return s.Showing == nil || s.needsReschedule()
 }
 
-// isExpected reports whether the household still expects the visit.
+// isExpected reports whether the showing is requested or confirmed, and not finished.
 func (s Stop) isExpected() bool {
 	return (s.hasStatus(store.ShowingStatusRequested) || s.hasStatus(store.ShowingStatusConfirmed)) && s.Showing.FinishedAt == nil
 }

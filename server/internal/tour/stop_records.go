@@ -79,9 +79,9 @@ func locateStops(ctx context.Context, db store.DBTX, stops []Stop) error {
 	var unlocatedStops []*Stop
 	var addresses []geocode.Address
 	for index, stop := range stops {
-		if home := stop.Listing; home.Lat == nil {
+		if listing := stop.Listing; listing.Lat == nil {
 			unlocatedStops = append(unlocatedStops, &stops[index])
-			addresses = append(addresses, geocode.Address{Street: home.Address, City: home.City, State: home.State, PostalCode: home.PostalCode})
+			addresses = append(addresses, geocode.Address{Street: listing.Address, City: listing.City, State: listing.State, PostalCode: listing.PostalCode})
 		}
 	}
 	if len(addresses) == 0 {

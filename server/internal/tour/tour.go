@@ -60,7 +60,7 @@ func (t *Tour) isPast() bool {
 }
 
 func (t *Tour) addStop(stop Stop, row store.CurrentTourStop) {
-	stop.Slot = showing.Slot{Start: row.StartAt, DurationMin: int(row.EndAt.Sub(row.StartAt).Minutes())}
+	stop.Slot = showing.NewSlot(row.StartAt, row.EndAt)
 	if stop.isDeclinedOrCancelled() || !row.IsOnTourDate {
 		t.DroppedStops = append(t.DroppedStops, stop)
 		return
@@ -69,8 +69,8 @@ func (t *Tour) addStop(stop Stop, row store.CurrentTourStop) {
 	t.hasMovedShowing = t.hasMovedShowing || !row.StartAt.Equal(row.PlannedStartAt)
 }
 
-// measureRoute sets the drive times and conflicts. The saved order holds until a showing moves.
-func (t *Tour) measureRoute(schedules map[string]availability.Schedule) {
+// calculateRoute sets the drive times and conflicts. The saved order holds until a showing moves.
+func (t *Tour) calculateRoute(schedules map[string]availability.Schedule) {
 	if t.hasMovedShowing {
 		slices.SortStableFunc(t.Stops, compareExpectedStarts)
 	}

@@ -3,10 +3,11 @@ package reso
 import (
 	"fmt"
 	"net/url"
-	"slices"
 	"strconv"
 	"strings"
 	"time"
+
+	"github.com/keyhour/keyhour/server/internal/plaintext"
 )
 
 var keyFields = map[Resource]string{PropertyResource: "ListingKey", MemberResource: "MemberKey"}
@@ -53,6 +54,5 @@ func (c *Client) buildFilter(condition string) string {
 	if c.originatingSystem != "" {
 		systemCondition = fmt.Sprintf("OriginatingSystemName eq '%s'", strings.ReplaceAll(c.originatingSystem, "'", "''"))
 	}
-	isEmpty := func(condition string) bool { return condition == "" }
-	return strings.Join(slices.DeleteFunc([]string{systemCondition, condition}, isEmpty), " and ")
+	return plaintext.JoinNonEmpty(" and ", systemCondition, condition)
 }

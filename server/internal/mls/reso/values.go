@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"encoding/json"
 	"math"
-	"regexp"
 	"strconv"
 	"strings"
 	"time"
@@ -39,11 +38,11 @@ func (t *text) UnmarshalJSON(data []byte) error {
 }
 
 func (t text) toLine() string {
-	return truncateText(plaintext.CollapseWhitespace(string(t)), maxLineBytes)
+	return truncateToBytes(plaintext.CollapseWhitespace(string(t)), maxLineBytes)
 }
 
 func (t text) toParagraph() string {
-	return truncateText(string(t), maxParagraphBytes)
+	return truncateToBytes(string(t), maxParagraphBytes)
 }
 
 // toLookup returns the lower-case letters, on which all spellings of a lookup value agree.
@@ -60,17 +59,8 @@ func (t text) isValidID() bool {
 	return t != "" && len(t) <= maxIDBytes
 }
 
-func truncateText(value string, maxBytes int) string {
+func truncateToBytes(value string, maxBytes int) string {
 	return strings.ToValidUTF8(value[:min(len(value), maxBytes)], "")
-}
-
-var idPrefixPattern = regexp.MustCompile(`^[A-Z]{3}(\S)`)
-
-func (v vendor) formatID(id text) string {
-	if v.hasIDPrefix {
-		return idPrefixPattern.ReplaceAllString(id.toLine(), "$1")
-	}
-	return id.toLine()
 }
 
 // number is a JSON number, or a string such as "3" or "$1,249,000".
@@ -123,22 +113,4 @@ func (t *timestamp) UnmarshalJSON(data []byte) error {
 		}
 	}
 	return nil
-}
-
-// replicationFields are the fields that every resource has.
-type replicationFields struct {
-	ModificationTimestamp       timestamp
-	BridgeModificationTimestamp timestamp
-	MlgCanView                  any
-}
-
-func (f replicationFields) isDeleted() bool {
-	return f.MlgCanView == false
-}
-
-func (v vendor) getCursor(fields replicationFields) time.Time {
-	if v.cursorField == bridgeModificationTimestamp {
-		return time.Time(fields.BridgeModificationTimestamp)
-	}
-	return time.Time(fields.ModificationTimestamp)
 }

@@ -1,6 +1,9 @@
 package reso
 
-import "time"
+import (
+	"regexp"
+	"time"
+)
 
 const (
 	modificationTimestamp       = "ModificationTimestamp"
@@ -91,4 +94,13 @@ var vendors = map[string]vendor{
 		overlap:       20 * time.Minute,
 		expandsMedia:  true,
 	},
+}
+
+var idPrefixPattern = regexp.MustCompile(`^[A-Z]{3}(\S)`)
+
+func (v vendor) formatID(id text) string {
+	if v.hasIDPrefix {
+		return idPrefixPattern.ReplaceAllString(id.toLine(), "$1")
+	}
+	return id.toLine()
 }

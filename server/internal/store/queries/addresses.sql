@@ -16,11 +16,11 @@ WITH upserted AS (
     WHERE (addresses.lat, addresses.lng) <> (excluded.lat, excluded.lng)
     RETURNING xmax = 0 AS is_new
 )
-SELECT count(*)::int FROM upserted WHERE is_new;
+SELECT count(*)::integer FROM upserted WHERE is_new;
 
 -- name: LocateAddresses :many
 -- address_number counts from 1. An address with several matches is ambiguous and has no row.
-SELECT input.address_number::int AS address_number, min(addresses.lat)::float8 AS lat, min(addresses.lng)::float8 AS lng
+SELECT input.address_number::integer AS address_number, min(addresses.lat)::float8 AS lat, min(addresses.lng)::float8 AS lng
 FROM (
     SELECT unnest(@house_numbers::text[]) AS house_number, unnest(@streets::text[]) AS street,
         unnest(@postal_codes::text[]) AS postal_code, unnest(@localities::text[]) AS locality,
@@ -41,11 +41,11 @@ WHERE house_number = @house_number AND street >= @street_prefix::text AND street
     -- concat_ws keeps the planner off addresses_street_index, which is far less selective here.
     AND concat_ws(' ', street, locality, postal_code) LIKE @pattern::text
 ORDER BY street, postal_code, locality
-LIMIT @row_limit::int;
+LIMIT @row_limit::integer;
 
 -- name: SearchAddressesByStreet :many
 SELECT * FROM addresses
 WHERE street || ' ' || locality || ' ' || postal_code >= @prefix::text
     AND street || ' ' || locality || ' ' || postal_code < @prefix::text || chr(1114111)
 ORDER BY street || ' ' || locality || ' ' || postal_code
-LIMIT @row_limit::int;
+LIMIT @row_limit::integer;

@@ -22,15 +22,15 @@ WHERE agent_id = @agent_id
     AND (sqlc.narg(kind)::client_kind IS NULL OR kind = sqlc.narg(kind))
     AND @mls_number::text IN ('', mls_number)
     AND strpos(lower(name || ' ' || email || ' ' || address), lower(@query::text)) > 0
-    AND (lower(name), id) > (lower(@after_name::text), @after_id::uuid)
+    AND (lower(name), id) > (lower(@cursor_name::text), @cursor_id::uuid)
 ORDER BY lower(name), id
-LIMIT @row_limit::int;
+LIMIT @row_limit::integer;
 
 -- name: DeleteClientLink :exec
 DELETE FROM client_links WHERE id = @id;
 
 -- name: CountRecentInvites :one
-SELECT count(*)::int AS agent_invite_count, (count(*) FILTER (WHERE clients.id = @client_id))::int AS client_invite_count
+SELECT count(*)::integer AS agent_invite_count, (count(*) FILTER (WHERE clients.id = @client_id))::integer AS client_invite_count
 FROM clients JOIN invites ON invites.client_id = clients.id
 WHERE clients.agent_id = @agent_id AND invites.created_at > @created_after;
 

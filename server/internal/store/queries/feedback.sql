@@ -21,6 +21,6 @@ SELECT sqlc.embed(feedback), showings.start_at AS showing_start_at, sqlc.embed(a
 FROM feedback
 JOIN showings ON showings.id = feedback.showing_id
 JOIN agents ON agents.id = showings.showing_agent_id
-WHERE showings.mls_number = @mls_number AND (feedback.created_at, feedback.id) < (@before_time::timestamptz, @before_id::uuid)
+WHERE showings.mls_number = @mls_number AND (feedback.created_at, feedback.id) < (@cursor_time::timestamptz, @cursor_id::uuid)
 ORDER BY feedback.created_at DESC, feedback.id DESC
-LIMIT @row_limit::int;
+LIMIT @row_limit::integer;

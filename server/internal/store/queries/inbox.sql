@@ -12,14 +12,14 @@ FROM (
     (
         SELECT notices.* FROM inbox_entries AS notices
         WHERE @includes_notices::boolean AND notices.user_id = @user_id AND notices.kind <> 'message'
-            AND (notices.at, notices.id) < (@before_at::timestamptz, @before_id::uuid)
+            AND (notices.at, notices.id) < (@cursor_time::timestamptz, @cursor_id::uuid)
         ORDER BY notices.at DESC, notices.id DESC LIMIT @row_limit::integer
     )
     UNION ALL
     (
         SELECT threads.* FROM inbox_entries AS threads
         WHERE @includes_threads::boolean AND threads.user_id = @user_id AND threads.kind = 'message'
-            AND (threads.at, threads.id) < (@before_at::timestamptz, @before_id::uuid)
+            AND (threads.at, threads.id) < (@cursor_time::timestamptz, @cursor_id::uuid)
         ORDER BY threads.at DESC, threads.id DESC LIMIT @row_limit::integer
     )
 ) AS entries
@@ -50,7 +50,7 @@ SELECT sqlc.embed(messages), senders.name AS sender_name, coalesce(operators.nam
 FROM messages
 JOIN users AS senders ON senders.id = messages.sender_id
 LEFT JOIN users AS operators ON operators.id = messages.operator_id
-WHERE messages.showing_id = @showing_id AND (messages.sent_at, messages.id) < (@before_at::timestamptz, @before_id::uuid)
+WHERE messages.showing_id = @showing_id AND (messages.sent_at, messages.id) < (@cursor_time::timestamptz, @cursor_id::uuid)
 ORDER BY messages.sent_at DESC, messages.id DESC
 LIMIT @row_limit::integer;
 
@@ -67,6 +67,3 @@ VALUES (@id, @mls_number, @sender_id, @text, @recipient_count, @sent_at);
 
 -- name: GetListingUpdateRecipientCount :one
 SELECT recipient_count FROM listing_updates WHERE id = @id;
-
--- name: SetPushToken :execrows
-UPDATE users SET push_token = @push_token WHERE id = @id AND push_token <> @push_token;

@@ -6,8 +6,8 @@ WITH calls AS (
             false AS is_unreachable, ''::text AS notice_body, showings.requested_at AS waiting_since
         FROM showings
         JOIN outstanding_confirmations AS confirmations ON confirmations.showing_id = showings.id
-        WHERE showings.status = 'requested' AND showings.start_at > @now AND showings.start_at >= @cursor_start::timestamptz
-            AND (showings.start_at, confirmations.id) > (@cursor_start::timestamptz, @cursor_id::uuid)
+        WHERE showings.status = 'requested' AND showings.start_at > @now AND showings.start_at >= @cursor_time::timestamptz
+            AND (showings.start_at, confirmations.id) > (@cursor_time::timestamptz, @cursor_id::uuid)
             AND NOT EXISTS (
                 SELECT FROM unreachable_contacts
                 WHERE unreachable_contacts.showing_id = showings.id
@@ -23,7 +23,7 @@ WITH calls AS (
         FROM unreachable_contacts
         JOIN showings ON showings.id = unreachable_contacts.showing_id
         WHERE showings.end_at > @now
-            AND (showings.start_at, unreachable_contacts.id) > (@cursor_start::timestamptz, @cursor_id::uuid)
+            AND (showings.start_at, unreachable_contacts.id) > (@cursor_time::timestamptz, @cursor_id::uuid)
         ORDER BY showings.start_at, unreachable_contacts.id
         LIMIT @row_limit::integer
     )

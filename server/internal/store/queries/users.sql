@@ -54,3 +54,6 @@ FROM users
 WHERE users.role = 'agent' AND users.is_active AND users.search_terms @@ (SELECT prefix_query FROM search)
 ORDER BY users.search_terms @@ (SELECT exact_query FROM search) DESC, users.name, users.id
 LIMIT 20;
+
+-- name: SetPushToken :execrows
+UPDATE users SET push_token = @push_token WHERE id = @id AND push_token <> @push_token;

@@ -17,8 +17,8 @@ type Summary struct {
 	IsListingAgent bool
 }
 
-// Detail is a listing as one agent sees it on its own screen.
-type Detail struct {
+// Details is a listing as one agent sees it on its own screen.
+type Details struct {
 	Summary
 	// ListingAgent is the first active manager, or nil if there is none.
 	ListingAgent *store.Agent
@@ -27,27 +27,27 @@ type Detail struct {
 
 // GetListing returns any listing, including one that is hidden from search, because past showings
 // link to it. Agents and operators acting for one may call it; others get Forbidden.
-func (s *Service) GetListing(ctx context.Context, actor identity.Actor, mlsNumber string) (Detail, error) {
+func (s *Service) GetListing(ctx context.Context, actor identity.Actor, mlsNumber string) (Details, error) {
 	if err := actor.RequireAgent(); err != nil {
-		return Detail{}, err
+		return Details{}, err
 	}
 	record, err := LoadRecord(ctx, s.Database.Pool, mlsNumber)
 	if err != nil {
-		return Detail{}, err
+		return Details{}, err
 	}
 	managers, err := listManagers(ctx, s.Database.Pool, actor, mlsNumber)
 	if err != nil {
-		return Detail{}, err
+		return Details{}, err
 	}
-	detail := Detail{Summary: buildSummary(actor, record)}
+	details := Details{Summary: buildSummary(actor, record)}
 	for _, manager := range managers {
 		if record.IsManagedBy(manager.Agent.ID) {
-			detail.ListingAgent = &manager.Agent
+			details.ListingAgent = &manager.Agent
 			break
 		}
 	}
-	detail.NextOpening, err = s.findNextOpening(ctx, record, time.Time{}, nextOpeningDuration, availability.Options{})
-	return detail, err
+	details.NextOpening, err = s.findNextOpening(ctx, record, time.Time{}, nextOpeningDuration, availability.Options{})
+	return details, err
 }
 
 // GetShowingInstructions returns the listing agent's text, or else the feed's.
