@@ -40,9 +40,9 @@ func TestUnavailableRangesExplainEveryRefusedStartAndNoOther(t *testing.T) {
 		for start := range iterateStarts(hours, pickerStep) {
 			slot := NewInterval(start, duration)
 			if schedule.ValidateSlot(slot, Options{}) == nil {
-				require.False(t, slices.ContainsFunc(ranges, func(r UnavailableRange) bool { return r.Contains(start) }), start)
+				require.False(t, slices.ContainsFunc(ranges, func(unavailable UnavailableRange) bool { return unavailable.Contains(start) }), start)
 			} else if !slot.End.After(hours.End) {
-				require.True(t, slices.ContainsFunc(ranges, func(r UnavailableRange) bool { return r.Overlaps(slot) }), start)
+				require.True(t, slices.ContainsFunc(ranges, func(unavailable UnavailableRange) bool { return unavailable.Overlaps(slot) }), start)
 			}
 		}
 	})

@@ -9,7 +9,7 @@ func (p *planner) buildNearestNeighborOrder() []int {
 	currentIndex := p.originIndex
 	for len(unvisited) > 0 {
 		driveMin := p.driveMin[currentIndex]
-		currentIndex = slices.MinFunc(unvisited, func(a, b int) int { return driveMin[a] - driveMin[b] })
+		currentIndex = slices.MinFunc(unvisited, func(first, second int) int { return driveMin[first] - driveMin[second] })
 		unvisited = slices.DeleteFunc(unvisited, func(index int) bool { return index == currentIndex })
 		order = append(order, currentIndex)
 	}

@@ -15,8 +15,8 @@ type Plan struct {
 
 // ScheduleTour returns the route that visits the stops in their original order.
 func ScheduleTour(tour Tour) Route {
-	p := newPlanner(tour)
-	return p.scheduleOrder(p.buildOriginalOrder())
+	planner := newPlanner(tour)
+	return planner.scheduleOrder(planner.buildOriginalOrder())
 }
 
 // OptimizeTour ranks orders by fewest conflicts, then fewest drive minutes, then earliest finish.
@@ -26,11 +26,11 @@ func ScheduleTour(tour Tour) Route {
 //
 // Time and memory double with each stop, so callers limit their number.
 func OptimizeTour(tour Tour) Plan {
-	p := newPlanner(tour)
-	p.remainingDriveMin = p.buildRemainingDrives()
-	original := p.scheduleOrder(p.buildOriginalOrder())
-	best := p.findBestRoute(original)
-	return Plan{Best: best, Alternative: p.findAlternative(original, best.Cost), OriginalDriveMin: original.DriveMin}
+	planner := newPlanner(tour)
+	planner.remainingDriveMin = planner.buildRemainingDrives()
+	original := planner.scheduleOrder(planner.buildOriginalOrder())
+	best := planner.findBestRoute(original)
+	return Plan{Best: best, Alternative: planner.findAlternative(original, best.Cost), OriginalDriveMin: original.DriveMin}
 }
 
 func (p *planner) findBestRoute(original Route) Route {

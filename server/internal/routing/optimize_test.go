@@ -59,11 +59,11 @@ func TestBookedStartIsValidOutsideTheOpenRanges(t *testing.T) {
 }
 
 func TestTwoOptImprovesTheNearestNeighborOrder(t *testing.T) {
-	p := newPlanner(buildTour(buildOpenStop(1, 0), buildOpenStop(-2, 0), buildOpenStop(5, 0)))
-	order := p.buildNearestNeighborOrder()
+	planner := newPlanner(buildTour(buildOpenStop(1, 0), buildOpenStop(-2, 0), buildOpenStop(5, 0)))
+	order := planner.buildNearestNeighborOrder()
 	require.Equal(t, []int{0, 1, 2}, order)
 
-	assert.Equal(t, []int{1, 0, 2}, listStopIndexes(p.improveWithTwoOpt(order)))
+	assert.Equal(t, []int{1, 0, 2}, listStopIndexes(planner.improveWithTwoOpt(order)))
 }
 
 func TestOriginalOrderWinsATie(t *testing.T) {

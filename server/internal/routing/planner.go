@@ -12,12 +12,12 @@ type planner struct {
 }
 
 func newPlanner(tour Tour) *planner {
-	p := &planner{Tour: tour, originIndex: len(tour.Stops), allStops: 1<<len(tour.Stops) - 1}
+	planner := &planner{Tour: tour, originIndex: len(tour.Stops), allStops: 1<<len(tour.Stops) - 1}
 	for _, stop := range tour.Stops {
-		p.driveMin = append(p.driveMin, estimateDrivesFrom(stop.Location, tour.Stops))
+		planner.driveMin = append(planner.driveMin, estimateDrivesFrom(stop.Location, tour.Stops))
 	}
-	p.driveMin = append(p.driveMin, estimateDrivesFrom(tour.Origin, tour.Stops))
-	return p
+	planner.driveMin = append(planner.driveMin, estimateDrivesFrom(tour.Origin, tour.Stops))
+	return planner
 }
 
 func estimateDrivesFrom(origin Point, stops []Stop) []int {

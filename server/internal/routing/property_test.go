@@ -44,13 +44,13 @@ func checkTours(t *testing.T, property func(*rapid.T, Tour)) {
 
 // rankAllOrders tries every permutation and returns the costs of the candidates, best first.
 func rankAllOrders(tour Tour) []Cost {
-	p := newPlanner(tour)
-	order := p.buildOriginalOrder()
-	costs := []Cost{p.scheduleOrder(order).Cost}
+	planner := newPlanner(tour)
+	order := planner.buildOriginalOrder()
+	costs := []Cost{planner.scheduleOrder(order).Cost}
 	var permuteFrom func(first int)
 	permuteFrom = func(first int) {
 		if first == len(order) {
-			if route := p.scheduleOrder(order); route.ConflictCount == 0 || route.isChronological() {
+			if route := planner.scheduleOrder(order); route.ConflictCount == 0 || route.isChronological() {
 				costs = append(costs, route.Cost)
 			}
 		}
@@ -61,8 +61,8 @@ func rankAllOrders(tour Tour) []Cost {
 		}
 	}
 	permuteFrom(0)
-	slices.SortFunc(costs, func(a, b Cost) int {
-		return slices.Compare([]int{a.ConflictCount, a.DriveMin, a.Finish}, []int{b.ConflictCount, b.DriveMin, b.Finish})
+	slices.SortFunc(costs, func(first, second Cost) int {
+		return slices.Compare([]int{first.ConflictCount, first.DriveMin, first.Finish}, []int{second.ConflictCount, second.DriveMin, second.Finish})
 	})
 	return costs
 }
@@ -84,7 +84,7 @@ func listRoutes(plan Plan) []Route {
 // scanForStart tries every minute of two days, independently of findStart.
 func scanForStart(stop Stop, arrival int) (start int, isFound bool) {
 	for minute := arrival; minute < 48*60; minute++ {
-		isOpen := slices.ContainsFunc(stop.OpenRanges, func(r StartRange) bool { return r.First <= minute && minute <= r.Last })
+		isOpen := slices.ContainsFunc(stop.OpenRanges, func(openRange StartRange) bool { return openRange.First <= minute && minute <= openRange.Last })
 		if (isOpen && minute%5 == 0) || (stop.BookedStart != nil && minute == *stop.BookedStart) {
 			return minute, true
 		}

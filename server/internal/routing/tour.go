@@ -60,7 +60,7 @@ func RoundUpToStep(minutes int) int {
 // isChronological reports whether no stop comes before a fixed stop that starts earlier. Every route
 // without conflicts is chronological.
 func (r Route) isChronological() bool {
-	return slices.IsSortedFunc(r.Visits, func(a, b Visit) int { return a.Start - b.Start })
+	return slices.IsSortedFunc(r.Visits, func(first, second Visit) int { return first.Start - second.Start })
 }
 
 // getScheduledStart returns the Start of a visit that ends at finish.

@@ -20,7 +20,7 @@ func (a approval) getStatus() store.ShowingStatus {
 }
 
 // planApproval applies the listing's approval mode. It writes nothing.
-func (c change) planApproval(ctx context.Context, hasListingAgentYes bool) (approval, error) {
+func (c showingChange) planApproval(ctx context.Context, hasListingAgentYes bool) (approval, error) {
 	if c.lockedListing.ApprovalMode == store.ApprovalModeAuto {
 		return approval{}, nil
 	}
@@ -46,7 +46,7 @@ func (c change) planApproval(ctx context.Context, hasListingAgentYes bool) (appr
 }
 
 // startApproval stores confirmations for a showing whose row already has slot and their status.
-func (c change) startApproval(ctx context.Context, confirmations approval, slot Slot) error {
+func (c showingChange) startApproval(ctx context.Context, confirmations approval, slot Slot) error {
 	for _, confirmation := range confirmations {
 		confirmation.ID, confirmation.ShowingID = store.GenerateID(), c.ID
 		if err := store.New(c.tx).InsertConfirmation(ctx, confirmation); err != nil {

@@ -77,8 +77,8 @@ func (s *Service) cancelBlockedShowings(
 	if err != nil {
 		return err
 	}
-	return s.changeUpcomingShowings(ctx, tx, actor, listRecordIDs(overlapping), func(c change) error {
-		return c.cancelShowing(ctx, store.CancelReasonBlocked, "")
+	return s.changeUpcomingShowings(ctx, tx, actor, listRecordIDs(overlapping), func(change showingChange) error {
+		return change.cancelShowing(ctx, store.CancelReasonBlocked, "")
 	})
 }
 

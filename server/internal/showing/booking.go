@@ -76,46 +76,46 @@ func RequireBuyer(ctx context.Context, db store.DBTX, agentID, clientID uuid.UUI
 }
 
 func (s *Service) createShowing(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingID uuid.UUID, request Request) error {
-	c, err := s.beginBooking(ctx, tx, actor, showingID, request)
+	change, err := s.beginBooking(ctx, tx, actor, showingID, request)
 	if err != nil {
 		return err
 	}
-	if err := c.validateBuyer(ctx, request.BuyerClientID); err != nil {
+	if err := change.validateBuyer(ctx, request.BuyerClientID); err != nil {
 		return err
 	}
-	isOverBlock, err := c.validateRequestedSlot(ctx, request)
+	isOverBlock, err := change.validateRequestedSlot(ctx, request)
 	if err != nil {
 		return err
 	}
-	approval, err := c.planApproval(ctx, c.IsListingAgent)
+	approval, err := change.planApproval(ctx, change.IsListingAgent)
 	if err != nil {
 		return err
 	}
-	if err := c.insertShowing(ctx, request, approval.getStatus()); err != nil {
+	if err := change.insertShowing(ctx, request, approval.getStatus()); err != nil {
 		return err
 	}
 	if isOverBlock {
-		if err := c.recordBlockOverride(ctx); err != nil {
+		if err := change.recordBlockOverride(ctx); err != nil {
 			return err
 		}
 	}
-	if err := c.startApproval(ctx, approval, request.Slot); err != nil {
+	if err := change.startApproval(ctx, approval, request.Slot); err != nil {
 		return err
 	}
-	return c.auditAndNotify(ctx, audit.ShowingRequest, notification.ShowingEvent{Kind: notification.KindRequested})
+	return change.auditAndNotify(ctx, audit.ShowingRequest, notification.ShowingEvent{Kind: notification.KindRequested})
 }
 
 // beginBooking returns the change for a showing that has no row yet.
-func (s *Service) beginBooking(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingID uuid.UUID, request Request) (change, error) {
+func (s *Service) beginBooking(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingID uuid.UUID, request Request) (showingChange, error) {
 	showingAgentID := *cmp.Or(request.ShowingAgentID, &actor.AgentID)
 	// A deactivation also locks the user before the listing.
 	activeAgentCount, err := store.New(tx).LockActiveAgent(ctx, showingAgentID)
 	if err != nil {
-		return change{}, fmt.Errorf("lock agent %s: %w", showingAgentID, err)
+		return showingChange{}, fmt.Errorf("lock agent %s: %w", showingAgentID, err)
 	}
 	lockedListing, err := listing.LockRecord(ctx, tx, request.MLSNumber)
 	if err != nil {
-		return change{}, err
+		return showingChange{}, err
 	}
 	record := Record{
 		Showing:        store.Showing{ID: showingID, MLSNumber: lockedListing.MLSNumber, ShowingAgentID: showingAgentID},
@@ -125,15 +125,15 @@ func (s *Service) beginBooking(ctx context.Context, tx pgx.Tx, actor identity.Ac
 		now:            s.Clock(),
 	}
 	if !record.IsListingAgent && (request.OverridesBlock || !record.IsShowingAgent) {
-		return change{}, apperror.New(apperror.Forbidden, "Only the listing agent can book over a block or for another agent.")
+		return showingChange{}, apperror.New(apperror.Forbidden, "Only the listing agent can book over a block or for another agent.")
 	}
 	if activeAgentCount == 0 {
-		return change{}, apperror.NewInvalidField("showingAgentId", "Choose an active agent.")
+		return showingChange{}, apperror.NewInvalidField("showingAgentId", "Choose an active agent.")
 	}
-	return change{Record: record, lockedListing: lockedListing, service: s, tx: tx}, nil
+	return showingChange{Record: record, lockedListing: lockedListing, service: s, tx: tx}, nil
 }
 
-func (c change) validateBuyer(ctx context.Context, clientID *uuid.UUID) error {
+func (c showingChange) validateBuyer(ctx context.Context, clientID *uuid.UUID) error {
 	if clientID == nil {
 		return nil
 	}
@@ -143,7 +143,7 @@ func (c change) validateBuyer(ctx context.Context, clientID *uuid.UUID) error {
 	return RequireBuyer(ctx, c.tx, c.ShowingAgentID, *clientID)
 }
 
-func (c change) insertShowing(ctx context.Context, request Request, status store.ShowingStatus) error {
+func (c showingChange) insertShowing(ctx context.Context, request Request, status store.ShowingStatus) error {
 	err := store.New(c.tx).InsertShowing(ctx, store.InsertShowingParams{
 		ID: c.ID, MLSNumber: c.MLSNumber, ShowingAgentID: c.ShowingAgentID, BuyerClientID: request.BuyerClientID,
 		StartAt: request.Slot.Start, EndAt: request.Slot.GetEnd(), Status: status, CreatedBy: c.actor.UserID, Now: c.now,
@@ -154,7 +154,7 @@ func (c change) insertShowing(ctx context.Context, request Request, status store
 	return c.addHistory(ctx, historyEntry{Kind: store.HistoryKindRequested, StartAt: &request.Slot.Start})
 }
 
-func (c change) recordBlockOverride(ctx context.Context) error {
+func (c showingChange) recordBlockOverride(ctx context.Context) error {
 	if err := c.addHistory(ctx, historyEntry{Kind: store.HistoryKindBlockOverridden}); err != nil {
 		return err
 	}

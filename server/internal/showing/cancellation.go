@@ -24,11 +24,11 @@ var cancelReasonByListingStatus = map[store.ListingStatus]store.CancelReason{
 // CancelShowing lets either agent cancel a requested or confirmed showing. From its start it returns
 // InvalidStatus.
 func (s *Service) CancelShowing(ctx context.Context, actor identity.Actor, showingID uuid.UUID, note string) (Details, error) {
-	return s.runChange(ctx, actor, showingID, func(c change) error {
-		if err := c.RequireAction(ActionCancel); err != nil {
+	return s.runChange(ctx, actor, showingID, func(change showingChange) error {
+		if err := change.RequireAction(ActionCancel); err != nil {
 			return err
 		}
-		return c.cancelShowing(ctx, store.CancelReasonAgent, strings.TrimSpace(note))
+		return change.cancelShowing(ctx, store.CancelReasonAgent, strings.TrimSpace(note))
 	})
 }
 
@@ -39,14 +39,14 @@ func (s *Service) ApplyListingStatus(ctx context.Context, tx pgx.Tx, mlsNumber s
 	if err != nil {
 		return err
 	}
-	return s.changeUpcomingShowings(ctx, tx, identity.System, showingIDs, func(c change) error {
-		switch status := c.lockedListing.Status; {
+	return s.changeUpcomingShowings(ctx, tx, identity.System, showingIDs, func(change showingChange) error {
+		switch status := change.lockedListing.Status; {
 		case status == store.ListingStatusActive:
 			return nil
-		case status == store.ListingStatusPending && c.Status == store.ShowingStatusConfirmed:
-			return c.enqueueNotices(ctx, notification.ShowingEvent{Kind: notification.KindListingPending})
+		case status == store.ListingStatusPending && change.Status == store.ShowingStatusConfirmed:
+			return change.enqueueNotices(ctx, notification.ShowingEvent{Kind: notification.KindListingPending})
 		default:
-			return c.cancelShowing(ctx, cancelReasonByListingStatus[status], "")
+			return change.cancelShowing(ctx, cancelReasonByListingStatus[status], "")
 		}
 	})
 }
@@ -70,8 +70,8 @@ func (s *Service) CancelAgentShowings(ctx context.Context, tx pgx.Tx, agentIDs [
 	if err != nil {
 		return fmt.Errorf("list upcoming showings of %d agents: %w", len(agentIDs), err)
 	}
-	return s.changeUpcomingShowings(ctx, tx, identity.System, showingIDs, func(c change) error {
-		return c.cancelShowing(ctx, store.CancelReasonAgentDeactivated, "")
+	return s.changeUpcomingShowings(ctx, tx, identity.System, showingIDs, func(change showingChange) error {
+		return change.cancelShowing(ctx, store.CancelReasonAgentDeactivated, "")
 	})
 }
 
@@ -86,23 +86,23 @@ func (s *Service) listUpcomingIDs(ctx context.Context, db store.DBTX, mlsNumber 
 }
 
 // changeUpcomingShowings calls apply for each showing that is still upcoming once its listing is locked.
-func (s *Service) changeUpcomingShowings(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingIDs []uuid.UUID, apply func(change) error) error {
+func (s *Service) changeUpcomingShowings(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingIDs []uuid.UUID, apply func(showingChange) error) error {
 	for _, showingID := range showingIDs {
-		c, err := s.beginChange(ctx, tx, actor, showingID)
+		change, err := s.beginChange(ctx, tx, actor, showingID)
 		if err != nil {
 			return err
 		}
-		if !c.isUpcoming() {
+		if !change.isUpcoming() {
 			continue
 		}
-		if err := apply(c); err != nil {
+		if err := apply(change); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-func (c change) cancelShowing(ctx context.Context, reason store.CancelReason, note string) error {
+func (c showingChange) cancelShowing(ctx context.Context, reason store.CancelReason, note string) error {
 	update := store.SetShowingStatusParams{Status: store.ShowingStatusCancelled, CancelReason: &reason, CancelNote: note}
 	if err := c.setStatus(ctx, update); err != nil {
 		return err

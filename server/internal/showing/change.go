@@ -14,8 +14,8 @@ import (
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
-// change is a write to one showing while its listing is locked. Record is the state before the write.
-type change struct {
+// showingChange is a write to one showing while its listing is locked. Record is the state before the write.
+type showingChange struct {
 	Record
 	lockedListing listing.Record
 	service       *Service
@@ -27,18 +27,18 @@ type historyEntry = store.InsertHistoryEntryParams
 
 // LockRecord is LoadRecord after locking the showing's listing until tx ends.
 func (s *Service) LockRecord(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingID uuid.UUID) (Record, error) {
-	c, err := s.beginAgentChange(ctx, tx, actor, showingID)
-	return c.Record, err
+	change, err := s.beginAgentChange(ctx, tx, actor, showingID)
+	return change.Record, err
 }
 
 // runChange applies an agent's change in its own transaction and returns the changed showing.
-func (s *Service) runChange(ctx context.Context, actor identity.Actor, showingID uuid.UUID, apply func(change) error) (details Details, err error) {
+func (s *Service) runChange(ctx context.Context, actor identity.Actor, showingID uuid.UUID, apply func(showingChange) error) (details Details, err error) {
 	err = s.Database.RunTransaction(ctx, func(tx pgx.Tx) error {
-		c, err := s.beginAgentChange(ctx, tx, actor, showingID)
+		change, err := s.beginAgentChange(ctx, tx, actor, showingID)
 		if err != nil {
 			return err
 		}
-		if err := apply(c); err != nil {
+		if err := apply(change); err != nil {
 			return err
 		}
 		details, err = s.loadDetails(ctx, tx, actor, showingID)
@@ -47,39 +47,39 @@ func (s *Service) runChange(ctx context.Context, actor identity.Actor, showingID
 	return details, err
 }
 
-func (s *Service) beginAgentChange(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingID uuid.UUID) (change, error) {
+func (s *Service) beginAgentChange(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingID uuid.UUID) (showingChange, error) {
 	if err := actor.RequireAgent(); err != nil {
-		return change{}, err
+		return showingChange{}, err
 	}
-	c, err := s.beginChange(ctx, tx, actor, showingID)
+	change, err := s.beginChange(ctx, tx, actor, showingID)
 	if err != nil {
-		return change{}, err
+		return showingChange{}, err
 	}
-	if !c.isParticipant() {
-		return change{}, errShowingNotFound
+	if !change.isParticipant() {
+		return showingChange{}, errShowingNotFound
 	}
-	return c, nil
+	return change, nil
 }
 
 // beginChange does not authorize actor.
-func (s *Service) beginChange(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingID uuid.UUID) (change, error) {
+func (s *Service) beginChange(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingID uuid.UUID) (showingChange, error) {
 	mlsNumber, err := store.New(tx).GetShowingMLSNumber(ctx, showingID)
 	if store.IsNotFound(err) {
-		return change{}, errShowingNotFound
+		return showingChange{}, errShowingNotFound
 	}
 	if err != nil {
-		return change{}, fmt.Errorf("get listing of showing %s: %w", showingID, err)
+		return showingChange{}, fmt.Errorf("get listing of showing %s: %w", showingID, err)
 	}
 	lockedListing, err := listing.LockRecord(ctx, tx, mlsNumber)
 	if err != nil {
-		return change{}, err
+		return showingChange{}, err
 	}
 	record, err := s.queryRecord(ctx, tx, actor, showingID)
-	return change{Record: record, lockedListing: lockedListing, service: s, tx: tx}, err
+	return showingChange{Record: record, lockedListing: lockedListing, service: s, tx: tx}, err
 }
 
 // setStatus completes update with the showing's id. It also voids a proposal.
-func (c change) setStatus(ctx context.Context, update store.SetShowingStatusParams) error {
+func (c showingChange) setStatus(ctx context.Context, update store.SetShowingStatusParams) error {
 	update.ID = c.ID
 	if err := store.New(c.tx).SetShowingStatus(ctx, update); err != nil {
 		return fmt.Errorf("set status of showing %s to %s: %w", c.ID, update.Status, err)
@@ -88,14 +88,14 @@ func (c change) setStatus(ctx context.Context, update store.SetShowingStatusPara
 }
 
 // recordEvent ends a change: it adds the history and audit entries and notifies everyone concerned.
-func (c change) recordEvent(ctx context.Context, entry historyEntry, action audit.Action, event notification.ShowingEvent) error {
+func (c showingChange) recordEvent(ctx context.Context, entry historyEntry, action audit.Action, event notification.ShowingEvent) error {
 	if err := c.addHistory(ctx, entry); err != nil {
 		return err
 	}
 	return c.auditAndNotify(ctx, action, event)
 }
 
-func (c change) addHistory(ctx context.Context, entry historyEntry) error {
+func (c showingChange) addHistory(ctx context.Context, entry historyEntry) error {
 	entry.ShowingID, entry.At = c.ID, c.now
 	// Confirmation is the server's conclusion from the answers, so it has no actor.
 	hasActor := entry.Kind != store.HistoryKindConfirmed
@@ -112,14 +112,14 @@ func (c change) addHistory(ctx context.Context, entry historyEntry) error {
 }
 
 // auditAndNotify must follow the writes of the change, because notices are built from its rows.
-func (c change) auditAndNotify(ctx context.Context, action audit.Action, event notification.ShowingEvent) error {
+func (c showingChange) auditAndNotify(ctx context.Context, action audit.Action, event notification.ShowingEvent) error {
 	if err := c.addAuditEntry(ctx, c.tx, action); err != nil {
 		return err
 	}
 	return c.enqueueNotices(ctx, event)
 }
 
-func (c change) enqueueNotices(ctx context.Context, event notification.ShowingEvent) error {
+func (c showingChange) enqueueNotices(ctx context.Context, event notification.ShowingEvent) error {
 	event.ShowingID = c.ID
 	return c.service.Notifications.EnqueueShowingEvent(ctx, c.tx, c.actor, event)
 }

@@ -37,30 +37,30 @@ func (d Decision) requireStart(start time.Time) error {
 // DecideShowing records the listing agent's answer. It returns Forbidden to the showing agent, and
 // InvalidStatus if the request does not wait for that answer or its start is not the expected one.
 func (s *Service) DecideShowing(ctx context.Context, actor identity.Actor, showingID uuid.UUID, decision Decision) (Details, error) {
-	return s.runChange(ctx, actor, showingID, func(c change) error {
+	return s.runChange(ctx, actor, showingID, func(change showingChange) error {
 		action := ActionDecline
 		if decision.IsYes {
 			action = ActionApprove
 		}
-		if err := c.RequireAction(action); err != nil {
+		if err := change.RequireAction(action); err != nil {
 			return err
 		}
-		confirmation, err := c.findConfirmation(ctx, func(confirmation Confirmation) bool {
+		confirmation, err := change.findConfirmation(ctx, func(confirmation Confirmation) bool {
 			return confirmation.Party == store.ConfirmationPartyListingAgent
 		})
 		if err != nil {
 			return err
 		}
-		return c.recordDecision(ctx, confirmation, decision)
+		return change.recordDecision(ctx, confirmation, decision)
 	})
 }
 
-func (c change) getConfirmation(ctx context.Context, confirmationID uuid.UUID) (Confirmation, error) {
+func (c showingChange) getConfirmation(ctx context.Context, confirmationID uuid.UUID) (Confirmation, error) {
 	return c.findConfirmation(ctx, func(confirmation Confirmation) bool { return confirmation.ID == confirmationID })
 }
 
 // findConfirmation searches the confirmations that are not voided.
-func (c change) findConfirmation(ctx context.Context, isMatch func(Confirmation) bool) (Confirmation, error) {
+func (c showingChange) findConfirmation(ctx context.Context, isMatch func(Confirmation) bool) (Confirmation, error) {
 	confirmations, err := store.New(c.tx).ListCurrentConfirmations(ctx, []uuid.UUID{c.ID})
 	if err != nil {
 		return Confirmation{}, fmt.Errorf("list confirmations of showing %s: %w", c.ID, err)
@@ -72,7 +72,7 @@ func (c change) findConfirmation(ctx context.Context, isMatch func(Confirmation)
 	return confirmations[index], nil
 }
 
-func (c change) recordDecision(ctx context.Context, confirmation Confirmation, decision Decision) error {
+func (c showingChange) recordDecision(ctx context.Context, confirmation Confirmation, decision Decision) error {
 	if err := decision.requireStart(c.StartAt); err != nil {
 		return err
 	}
@@ -82,7 +82,7 @@ func (c change) recordDecision(ctx context.Context, confirmation Confirmation, d
 	return c.recordNo(ctx, confirmation, strings.TrimSpace(decision.Reason))
 }
 
-func (c change) recordYes(ctx context.Context, confirmation Confirmation) error {
+func (c showingChange) recordYes(ctx context.Context, confirmation Confirmation) error {
 	historyKind := store.HistoryKindApproved
 	if confirmation.Party == store.ConfirmationPartyContact {
 		historyKind = store.HistoryKindContactConfirmed
@@ -96,7 +96,7 @@ func (c change) recordYes(ctx context.Context, confirmation Confirmation) error 
 	return c.reportAnswer(ctx, confirmation, audit.ShowingApprove, notification.KindApproved)
 }
 
-func (c change) recordNo(ctx context.Context, confirmation Confirmation, reason string) error {
+func (c showingChange) recordNo(ctx context.Context, confirmation Confirmation, reason string) error {
 	if err := c.saveAnswer(ctx, confirmation, store.ConfirmationDecisionNo, store.HistoryKindDeclined); err != nil {
 		return err
 	}
@@ -106,7 +106,7 @@ func (c change) recordNo(ctx context.Context, confirmation Confirmation, reason 
 	return c.reportAnswer(ctx, confirmation, audit.ShowingDecline, notification.KindDeclined)
 }
 
-func (c change) reportAnswer(ctx context.Context, confirmation Confirmation, action audit.Action, kind notification.Kind) error {
+func (c showingChange) reportAnswer(ctx context.Context, confirmation Confirmation, action audit.Action, kind notification.Kind) error {
 	if confirmation.Party == store.ConfirmationPartyListingAgent {
 		return c.auditAndNotify(ctx, action, notification.ShowingEvent{Kind: kind})
 	}
@@ -123,7 +123,7 @@ func (c change) reportAnswer(ctx context.Context, confirmation Confirmation, act
 	})
 }
 
-func (c change) saveAnswer(ctx context.Context, confirmation Confirmation, answer store.ConfirmationDecision, historyKind store.HistoryKind) error {
+func (c showingChange) saveAnswer(ctx context.Context, confirmation Confirmation, answer store.ConfirmationDecision, historyKind store.HistoryKind) error {
 	update := store.SetConfirmationDecisionParams{ID: confirmation.ID, Decision: answer, DecidedAt: c.now}
 	if err := store.New(c.tx).SetConfirmationDecision(ctx, update); err != nil {
 		return fmt.Errorf("set confirmation %s to %s: %w", confirmation.ID, answer, err)
@@ -131,7 +131,7 @@ func (c change) saveAnswer(ctx context.Context, confirmation Confirmation, answe
 	return c.addHistory(ctx, historyEntry{Kind: historyKind, ContactKind: confirmation.ContactKind, ContactName: confirmation.ContactName})
 }
 
-func (c change) confirmIfAnswered(ctx context.Context) error {
+func (c showingChange) confirmIfAnswered(ctx context.Context) error {
 	hasRequiredAnswer, err := store.New(c.tx).HasRequiredAnswer(ctx, c.ID)
 	if err != nil {
 		return fmt.Errorf("check required answers of showing %s: %w", c.ID, err)

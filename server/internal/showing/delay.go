@@ -22,20 +22,20 @@ const maxPostponedMin = 60
 
 // ReportLate is RecordDelay in its own transaction.
 func (s *Service) ReportLate(ctx context.Context, actor identity.Actor, showingID uuid.UUID, delayMin int) (Details, error) {
-	return s.runChange(ctx, actor, showingID, func(c change) error { return c.recordDelay(ctx, delayMin) })
+	return s.runChange(ctx, actor, showingID, func(change showingChange) error { return change.recordDelay(ctx, delayMin) })
 }
 
 // RecordDelay lets the showing agent announce that they arrive delayMin after the start. The status
 // and time stay, and a repeat of the same delay sends nothing. From the end it returns InvalidStatus.
 func (s *Service) RecordDelay(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingID uuid.UUID, delayMin int) error {
-	c, err := s.beginAgentChange(ctx, tx, actor, showingID)
+	change, err := s.beginAgentChange(ctx, tx, actor, showingID)
 	if err != nil {
 		return err
 	}
-	return c.recordDelay(ctx, delayMin)
+	return change.recordDelay(ctx, delayMin)
 }
 
-func (c change) recordDelay(ctx context.Context, delayMin int) error {
+func (c showingChange) recordDelay(ctx context.Context, delayMin int) error {
 	if err := c.RequireAction(ActionReportLate); err != nil {
 		return err
 	}
@@ -65,15 +65,15 @@ func (s *Service) CanMoveForDelay(ctx context.Context, db store.DBTX, actor iden
 // MoveForDelay moves the showing agent's confirmed showing to newStart if its listing approves
 // automatically and the slot is valid. Otherwise it writes nothing and isMoved is false.
 func (s *Service) MoveForDelay(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingID uuid.UUID, newStart time.Time) (isMoved bool, err error) {
-	c, err := s.beginAgentChange(ctx, tx, actor, showingID)
+	change, err := s.beginAgentChange(ctx, tx, actor, showingID)
 	if err != nil {
 		return false, err
 	}
-	canMove, err := c.canMoveForDelay(ctx, tx, c.lockedListing, newStart)
+	canMove, err := change.canMoveForDelay(ctx, tx, change.lockedListing, newStart)
 	if err != nil || !canMove {
 		return false, err
 	}
-	return true, c.applyMove(ctx, c.buildDelayMove(newStart))
+	return true, change.applyMove(ctx, change.buildDelayMove(newStart))
 }
 
 func (r Record) canMoveForDelay(ctx context.Context, db store.DBTX, listingRecord listing.Record, newStart time.Time) (bool, error) {
@@ -88,10 +88,10 @@ func (r Record) canMoveForDelay(ctx context.Context, db store.DBTX, listingRecor
 	return err == nil, err
 }
 
-func (r Record) buildDelayMove(newStart time.Time) move {
-	m := r.buildMove(Slot{Start: newStart, DurationMin: r.GetSlot().DurationMin})
+func (r Record) buildDelayMove(newStart time.Time) plannedMove {
+	move := r.buildMove(Slot{Start: newStart, DurationMin: r.GetSlot().DurationMin})
 	if postponedMin := r.PostponedMin + int(newStart.Sub(r.StartAt).Minutes()); postponedMin <= maxPostponedMin {
-		m.requestedAt, m.postponedMin = r.RequestedAt, postponedMin
+		move.requestedAt, move.postponedMin = r.RequestedAt, postponedMin
 	}
-	return m
+	return move
 }

@@ -23,7 +23,7 @@ type expiryArgs struct {
 
 func (expiryArgs) Kind() string { return "expire_request" }
 
-func (c change) scheduleExpiry(ctx context.Context, start time.Time) error {
+func (c showingChange) scheduleExpiry(ctx context.Context, start time.Time) error {
 	_, err := c.service.Queue.InsertTx(ctx, c.tx, expiryArgs{ShowingID: c.ID, Start: start}, &river.InsertOpts{ScheduledAt: start})
 	if err != nil {
 		return fmt.Errorf("schedule expiry of showing %s: %w", c.ID, err)
@@ -37,13 +37,13 @@ func (s *Service) expireRequest(ctx context.Context, job *river.Job[expiryArgs])
 		return river.JobSnooze(remainingTime)
 	}
 	return s.Database.RunTransaction(ctx, func(tx pgx.Tx) error {
-		c, err := s.beginChange(ctx, tx, identity.System, job.Args.ShowingID)
-		if err != nil || !c.isExpiryDue() {
+		change, err := s.beginChange(ctx, tx, identity.System, job.Args.ShowingID)
+		if err != nil || !change.isExpiryDue() {
 			return err
 		}
-		if err := c.setStatus(ctx, store.SetShowingStatusParams{Status: c.Status, CancelReason: c.CancelReason}); err != nil {
+		if err := change.setStatus(ctx, store.SetShowingStatusParams{Status: change.Status, CancelReason: change.CancelReason}); err != nil {
 			return err
 		}
-		return c.auditAndNotify(ctx, audit.ShowingExpire, notification.ShowingEvent{Kind: notification.KindExpired})
+		return change.auditAndNotify(ctx, audit.ShowingExpire, notification.ShowingEvent{Kind: notification.KindExpired})
 	})
 }

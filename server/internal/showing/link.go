@@ -69,18 +69,18 @@ func (s *Service) DecideLink(ctx context.Context, token string, isYes bool) (lin
 		if err != nil {
 			return err
 		}
-		c, err := s.beginChange(ctx, tx, identity.System, stored.ShowingID)
+		change, err := s.beginChange(ctx, tx, identity.System, stored.ShowingID)
 		if err != nil {
 			return err
 		}
 		if link, err = s.queryLink(ctx, tx, token); err != nil || link.TokenError != nil {
 			return err
 		}
-		confirmation, err := c.getConfirmation(ctx, stored.ID)
+		confirmation, err := change.getConfirmation(ctx, stored.ID)
 		if err != nil {
 			return err
 		}
-		if err := c.recordDecision(ctx, confirmation, Decision{IsYes: isYes}); err != nil {
+		if err := change.recordDecision(ctx, confirmation, Decision{IsYes: isYes}); err != nil {
 			return err
 		}
 		link, err = s.queryLink(ctx, tx, token)

@@ -26,19 +26,19 @@ func (s *Service) RecordPhoneDecision(ctx context.Context, actor identity.Actor,
 		return fmt.Errorf("get confirmation %s: %w", confirmationID, err)
 	}
 	return s.Database.RunTransaction(ctx, func(tx pgx.Tx) error {
-		c, err := s.beginChange(ctx, tx, actor, stored.ShowingID)
+		change, err := s.beginChange(ctx, tx, actor, stored.ShowingID)
 		if err != nil {
 			return err
 		}
-		c.actor.AgentID = uuid.Nil
-		if c.ListingAgent != nil {
-			c.actor.AgentID = c.ListingAgent.ID
+		change.actor.AgentID = uuid.Nil
+		if change.ListingAgent != nil {
+			change.actor.AgentID = change.ListingAgent.ID
 		}
-		return c.recordPhoneDecision(ctx, confirmationID, decision)
+		return change.recordPhoneDecision(ctx, confirmationID, decision)
 	})
 }
 
-func (c change) recordPhoneDecision(ctx context.Context, confirmationID uuid.UUID, decision Decision) error {
+func (c showingChange) recordPhoneDecision(ctx context.Context, confirmationID uuid.UUID, decision Decision) error {
 	if c.Status != store.ShowingStatusRequested {
 		return c.newStatusError()
 	}

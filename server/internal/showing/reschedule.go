@@ -14,8 +14,8 @@ import (
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
-// move is a change of time, which is handled as a new request.
-type move struct {
+// plannedMove is a change of time, which is handled as a new request.
+type plannedMove struct {
 	slot Slot
 	// requestedAt is the time from which the minimum notice counts.
 	requestedAt        time.Time
@@ -27,21 +27,21 @@ type move struct {
 
 // RescheduleShowing is MoveShowing in its own transaction.
 func (s *Service) RescheduleShowing(ctx context.Context, actor identity.Actor, showingID uuid.UUID, slot Slot) (Details, error) {
-	return s.runChange(ctx, actor, showingID, func(c change) error { return c.rescheduleShowing(ctx, slot) })
+	return s.runChange(ctx, actor, showingID, func(change showingChange) error { return change.rescheduleShowing(ctx, slot) })
 }
 
 // MoveShowing lets the showing agent request slot in place of the current time, before the start. An
 // unavailable slot gives the slot validator's error. A refusal writes nothing, and neither does a
 // move to the current time, so a retry keeps the answers that were given since.
 func (s *Service) MoveShowing(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingID uuid.UUID, slot Slot) error {
-	c, err := s.beginAgentChange(ctx, tx, actor, showingID)
+	change, err := s.beginAgentChange(ctx, tx, actor, showingID)
 	if err != nil {
 		return err
 	}
-	return c.rescheduleShowing(ctx, slot)
+	return change.rescheduleShowing(ctx, slot)
 }
 
-func (c change) rescheduleShowing(ctx context.Context, slot Slot) error {
+func (c showingChange) rescheduleShowing(ctx context.Context, slot Slot) error {
 	if err := c.RequireAction(ActionReschedule); err != nil {
 		return err
 	}
@@ -51,40 +51,40 @@ func (c change) rescheduleShowing(ctx context.Context, slot Slot) error {
 	return c.applyMove(ctx, c.buildMove(slot))
 }
 
-func (r Record) buildMove(slot Slot) move {
-	return move{
+func (r Record) buildMove(slot Slot) plannedMove {
+	return plannedMove{
 		slot: slot, requestedAt: r.now, hasListingAgentYes: r.IsListingAgent,
 		historyKind: store.HistoryKindRescheduled, auditAction: audit.ShowingReschedule,
 	}
 }
 
-func (c change) applyMove(ctx context.Context, m move) error {
-	if err := c.validateMove(ctx, c.tx, c.lockedListing, m); err != nil {
+func (c showingChange) applyMove(ctx context.Context, move plannedMove) error {
+	if err := c.validateMove(ctx, c.tx, c.lockedListing, move); err != nil {
 		return err
 	}
-	approval, err := c.planApproval(ctx, m.hasListingAgentYes)
+	approval, err := c.planApproval(ctx, move.hasListingAgentYes)
 	if err != nil {
 		return err
 	}
-	if err := c.replaceTime(ctx, m, approval.getStatus()); err != nil {
+	if err := c.replaceTime(ctx, move, approval.getStatus()); err != nil {
 		return err
 	}
-	if err := c.startApproval(ctx, approval, m.slot); err != nil {
+	if err := c.startApproval(ctx, approval, move.slot); err != nil {
 		return err
 	}
-	return c.auditAndNotify(ctx, m.auditAction, notification.ShowingEvent{Kind: notification.KindRescheduled, PreviousStart: c.StartAt})
+	return c.auditAndNotify(ctx, move.auditAction, notification.ShowingEvent{Kind: notification.KindRescheduled, PreviousStart: c.StartAt})
 }
 
-func (c change) replaceTime(ctx context.Context, m move, status store.ShowingStatus) error {
+func (c showingChange) replaceTime(ctx context.Context, move plannedMove, status store.ShowingStatus) error {
 	queries := store.New(c.tx)
 	if err := queries.VoidShowingConfirmations(ctx, c.ID); err != nil {
 		return fmt.Errorf("void confirmations of showing %s: %w", c.ID, err)
 	}
 	err := queries.SetShowingTime(ctx, store.SetShowingTimeParams{
-		ID: c.ID, StartAt: m.slot.Start, EndAt: m.slot.GetEnd(), Status: status, RequestedAt: m.requestedAt, PostponedMin: m.postponedMin,
+		ID: c.ID, StartAt: move.slot.Start, EndAt: move.slot.GetEnd(), Status: status, RequestedAt: move.requestedAt, PostponedMin: move.postponedMin,
 	})
 	if err != nil {
-		return fmt.Errorf("set start of showing %s to %s: %w", c.ID, m.slot.Start, err)
+		return fmt.Errorf("set start of showing %s to %s: %w", c.ID, move.slot.Start, err)
 	}
-	return c.addHistory(ctx, historyEntry{Kind: m.historyKind, StartAt: &m.slot.Start})
+	return c.addHistory(ctx, historyEntry{Kind: move.historyKind, StartAt: &move.slot.Start})
 }

@@ -37,7 +37,7 @@ func (s Slot) Equal(other Slot) bool {
 }
 
 // validateRequestedSlot also reports whether the slot is valid only because it overrides a block.
-func (c change) validateRequestedSlot(ctx context.Context, request Request) (isOverBlock bool, err error) {
+func (c showingChange) validateRequestedSlot(ctx context.Context, request Request) (isOverBlock bool, err error) {
 	interval := request.Slot.GetInterval()
 	schedule, err := listing.LoadSchedule(ctx, c.tx, c.lockedListing, interval, c.now)
 	if err != nil {
@@ -50,11 +50,11 @@ func (c change) validateRequestedSlot(ctx context.Context, request Request) (isO
 	return false, err
 }
 
-func (r Record) validateMove(ctx context.Context, db store.DBTX, listingRecord listing.Record, m move) error {
-	interval := m.slot.GetInterval()
+func (r Record) validateMove(ctx context.Context, db store.DBTX, listingRecord listing.Record, move plannedMove) error {
+	interval := move.slot.GetInterval()
 	schedule, err := listing.LoadSchedule(ctx, db, listingRecord, interval, r.now)
 	if err != nil {
 		return err
 	}
-	return schedule.ValidateSlot(interval, availability.Options{ExcludedShowingID: r.ID, NoticeFrom: m.requestedAt})
+	return schedule.ValidateSlot(interval, availability.Options{ExcludedShowingID: r.ID, NoticeFrom: move.requestedAt})
 }

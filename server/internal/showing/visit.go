@@ -15,29 +15,29 @@ import (
 // FinishShowing lets the showing agent, but no operator, tell the contacts once that the visit is
 // over. Before the start, and from overrunAllowance after the end, it returns InvalidStatus.
 func (s *Service) FinishShowing(ctx context.Context, actor identity.Actor, showingID uuid.UUID) (Details, error) {
-	return s.runChange(ctx, actor, showingID, func(c change) error {
-		if err := c.RequireAction(ActionFinish); err != nil {
+	return s.runChange(ctx, actor, showingID, func(change showingChange) error {
+		if err := change.RequireAction(ActionFinish); err != nil {
 			return err
 		}
-		if err := store.New(c.tx).SetShowingFinished(ctx, store.SetShowingFinishedParams{ID: c.ID, FinishedAt: &c.now}); err != nil {
-			return fmt.Errorf("mark showing %s as finished: %w", c.ID, err)
+		if err := store.New(change.tx).SetShowingFinished(ctx, store.SetShowingFinishedParams{ID: change.ID, FinishedAt: &change.now}); err != nil {
+			return fmt.Errorf("mark showing %s as finished: %w", change.ID, err)
 		}
 		event := notification.ShowingEvent{Kind: notification.KindFinished}
-		return c.recordEvent(ctx, historyEntry{Kind: store.HistoryKindFinished}, audit.ShowingFinish, event)
+		return change.recordEvent(ctx, historyEntry{Kind: store.HistoryKindFinished}, audit.ShowingFinish, event)
 	})
 }
 
 // MarkNoShow lets either agent, but no operator, record that a showing did not happen. It returns
 // InvalidStatus unless the showing is completed and has no feedback.
 func (s *Service) MarkNoShow(ctx context.Context, actor identity.Actor, showingID uuid.UUID) (Details, error) {
-	return s.runChange(ctx, actor, showingID, func(c change) error {
-		if err := c.RequireAction(ActionMarkNoShow); err != nil {
+	return s.runChange(ctx, actor, showingID, func(change showingChange) error {
+		if err := change.RequireAction(ActionMarkNoShow); err != nil {
 			return err
 		}
-		if err := store.New(c.tx).SetShowingNoShow(ctx, c.ID); err != nil {
-			return fmt.Errorf("mark showing %s as a no-show: %w", c.ID, err)
+		if err := store.New(change.tx).SetShowingNoShow(ctx, change.ID); err != nil {
+			return fmt.Errorf("mark showing %s as a no-show: %w", change.ID, err)
 		}
 		event := notification.ShowingEvent{Kind: notification.KindNoShow}
-		return c.recordEvent(ctx, historyEntry{Kind: store.HistoryKindNoShow}, audit.ShowingMarkNoShow, event)
+		return change.recordEvent(ctx, historyEntry{Kind: store.HistoryKindNoShow}, audit.ShowingMarkNoShow, event)
 	})
 }

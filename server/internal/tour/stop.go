@@ -89,8 +89,8 @@ func (s Stop) buildSlotOptions() availability.Options {
 	return availability.Options{ExcludedShowingID: s.Showing.ID}
 }
 
-func compareExpectedStarts(a, b Stop) int {
-	return a.getExpectedStart().Compare(b.getExpectedStart())
+func compareExpectedStarts(first, second Stop) int {
+	return first.getExpectedStart().Compare(second.getExpectedStart())
 }
 
 func listMLSNumbers(stops []Stop) []string {

@@ -130,14 +130,21 @@ func TestAccountRosterDoesNotUndoDeactivation(t *testing.T) {
 	server.SubmitPassword(member.Email, accountPassword).RequireError(http.StatusUnauthorized, "invalid_credentials")
 }
 
-func TestAccountSharedEmailIsReportedAndSignsNobodyIn(t *testing.T) {
-	server, member, session := startRosterServer(t)
-	session.Put("/me/password", testserver.JSON{"password": accountPassword}).RequireSuccess()
-	code := server.RequestSignInCode(member.Email)
+func TestAccountSharedEmailIsReported(t *testing.T) {
+	server, member, _ := startRosterServer(t)
 
 	result := applyRosterMembers(t, server, buildRosterMember("M2", member.Email))
 
 	assert.Equal(t, []string{member.Email}, result.SharedEmails)
+}
+
+func TestAccountSharedEmailSignsNobodyIn(t *testing.T) {
+	server, member, session := startRosterServer(t)
+	session.Put("/me/password", testserver.JSON{"password": accountPassword}).RequireSuccess()
+	code := server.RequestSignInCode(member.Email)
+
+	applyRosterMembers(t, server, buildRosterMember("M2", member.Email))
+
 	server.SubmitCode(member.Email, code).RequireError(http.StatusUnauthorized, "invalid_code")
 	server.SubmitPassword(member.Email, accountPassword).RequireError(http.StatusUnauthorized, "invalid_credentials")
 }

@@ -42,22 +42,22 @@ type authorizationScenario struct {
 
 func startAuthorizationScenario(t *testing.T) authorizationScenario {
 	t.Helper()
-	s := testserver.StartScenario(t, store.ApprovalModeAgent)
-	unrelatedAgent, deactivatedAgent, operator := s.CreateAgent("Tom Becker"), s.CreateAgent("Lena Fox"), s.CreateOperator("Dana Cole")
-	require.NoError(t, s.App.Showings.DeactivateUser(t.Context(), deactivatedAgent.ID))
-	buyer := s.AcceptInvite(s.ShowingAgent.InviteBuyer("Ben Ito"))
-	seller := s.AcceptInvite(s.ListingAgent.InviteSeller("Sam Ortiz", s.MLSNumber))
+	scenario := testserver.StartScenario(t, store.ApprovalModeAgent)
+	unrelatedAgent, deactivatedAgent, operator := scenario.CreateAgent("Tom Becker"), scenario.CreateAgent("Lena Fox"), scenario.CreateOperator("Dana Cole")
+	require.NoError(t, scenario.App.Showings.DeactivateUser(t.Context(), deactivatedAgent.ID))
+	buyer := scenario.AcceptInvite(scenario.ShowingAgent.InviteBuyer("Ben Ito"))
+	seller := scenario.AcceptInvite(scenario.ListingAgent.InviteSeller("Sam Ortiz", scenario.MLSNumber))
 
 	agents := []authorizationCaller{
 		{name: "unrelated", user: &unrelatedAgent, buyerClientID: unrelatedAgent.InviteBuyer("Cara Diaz").ClientID},
-		{name: "showing", user: &s.ShowingAgent, buyerClientID: buyer.Link.ClientID},
-		{name: "listing", user: &s.ListingAgent, buyerClientID: s.ListingAgent.InviteBuyer("Eli Park").ClientID},
+		{name: "showing", user: &scenario.ShowingAgent, buyerClientID: buyer.Link.ClientID},
+		{name: "listing", user: &scenario.ListingAgent, buyerClientID: scenario.ListingAgent.InviteBuyer("Eli Park").ClientID},
 	}
 	callers := []authorizationCaller{
 		{name: "anonymous"},
 		{name: "buyer", user: &buyer.User, isInviteSession: true},
 		{name: "seller", user: &seller.User},
-		{name: "invited", user: &s.ListingAgent, isInviteSession: true},
+		{name: "invited", user: &scenario.ListingAgent, isInviteSession: true},
 		{name: "operator", user: &operator},
 		{name: "deactivated", user: &deactivatedAgent},
 	}
@@ -65,7 +65,7 @@ func startAuthorizationScenario(t *testing.T) authorizationScenario {
 		operatorForAgent := authorizationCaller{name: "op:" + agent.name, user: &operator, onBehalfOf: agent.user, buyerClientID: agent.buyerClientID}
 		callers = append(callers, agent, operatorForAgent)
 	}
-	return authorizationScenario{Scenario: s, t: t, callers: callers, buyer: buyer, seller: seller, deactivatedAgent: deactivatedAgent}
+	return authorizationScenario{Scenario: scenario, t: t, callers: callers, buyer: buyer, seller: seller, deactivatedAgent: deactivatedAgent}
 }
 
 func (s authorizationScenario) selectCallers(names ...string) []authorizationCaller {

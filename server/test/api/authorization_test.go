@@ -19,31 +19,31 @@ func TestAuthorizationTableHasARowForEveryOperation(t *testing.T) {
 }
 
 func TestAuthorizationMatchesTheTable(t *testing.T) {
-	s := startAuthorizationScenario(t)
+	scenario := startAuthorizationScenario(t)
 
 	for _, row := range loadAuthorizationTable(t) {
-		request := s.arrangeRequest(row)
-		for _, caller := range s.callers {
-			actual, body := s.sendRequest(caller, row, request)
+		request := scenario.arrangeRequest(row)
+		for _, caller := range scenario.callers {
+			actual, body := scenario.sendRequest(caller, row, request)
 
 			assert.Equal(t, row.outcomesByCaller[caller.name], actual, "%s as %s: %s", row.name, caller.name, body)
 			if actual == outcomeOK && row.isWrite() {
-				request = s.arrangeRequest(row)
+				request = scenario.arrangeRequest(row)
 			}
 		}
 	}
 }
 
 func TestAuthorizationRefusesOnBehalfOfFromAnyoneButAnOperator(t *testing.T) {
-	s := startAuthorizationScenario(t)
-	callers := s.selectCallers("unrelated", "showing", "listing", "buyer", "seller", "invited")
+	scenario := startAuthorizationScenario(t)
+	callers := scenario.selectCallers("unrelated", "showing", "listing", "buyer", "seller", "invited")
 
 	for _, row := range slices.DeleteFunc(loadAuthorizationTable(t), authorizationRow.isPublic) {
-		request := s.arrangeRequest(row)
+		request := scenario.arrangeRequest(row)
 		for _, caller := range callers {
-			caller.onBehalfOf = &s.ListingAgent
+			caller.onBehalfOf = &scenario.ListingAgent
 
-			actual, body := s.sendRequest(caller, row, request)
+			actual, body := scenario.sendRequest(caller, row, request)
 
 			assert.Equal(t, "403", actual, "%s as %s: %s", row.name, caller.name, body)
 		}
@@ -51,26 +51,26 @@ func TestAuthorizationRefusesOnBehalfOfFromAnyoneButAnOperator(t *testing.T) {
 }
 
 func TestEveryWriteOfAnAgentIsAudited(t *testing.T) {
-	s := startAuthorizationScenario(t)
+	scenario := startAuthorizationScenario(t)
 
-	s.assertEveryWriteAddsRow(s.selectCallers("showing", "listing"), func(caller authorizationCaller) int {
-		return s.CountRows("audit_log WHERE actor_id = $1 AND on_behalf_of IS NULL", caller.user.ID)
+	scenario.assertEveryWriteAddsRow(scenario.selectCallers("showing", "listing"), func(caller authorizationCaller) int {
+		return scenario.CountRows("audit_log WHERE actor_id = $1 AND on_behalf_of IS NULL", caller.user.ID)
 	})
 }
 
 func TestEveryWriteOfAnOperatorIsAuditedWithTheAgent(t *testing.T) {
-	s := startAuthorizationScenario(t)
+	scenario := startAuthorizationScenario(t)
 
-	s.assertEveryWriteAddsRow(s.selectCallers("op:listing", "op:showing"), func(caller authorizationCaller) int {
-		return s.CountRows("audit_log WHERE actor_id = $1 AND on_behalf_of = $2", caller.user.ID, caller.onBehalfOf.ID)
+	scenario.assertEveryWriteAddsRow(scenario.selectCallers("op:listing", "op:showing"), func(caller authorizationCaller) int {
+		return scenario.CountRows("audit_log WHERE actor_id = $1 AND on_behalf_of = $2", caller.user.ID, caller.onBehalfOf.ID)
 	})
 }
 
 func TestEveryWriteOfAnOperatorNotifiesTheAgent(t *testing.T) {
-	s := startAuthorizationScenario(t)
+	scenario := startAuthorizationScenario(t)
 
-	s.assertEveryWriteAddsRow(s.selectCallers("op:listing", "op:showing"), func(caller authorizationCaller) int {
-		return s.CountRows("inbox_entries WHERE kind = 'operatorAction' AND user_id = $1", caller.onBehalfOf.ID)
+	scenario.assertEveryWriteAddsRow(scenario.selectCallers("op:listing", "op:showing"), func(caller authorizationCaller) int {
+		return scenario.CountRows("inbox_entries WHERE kind = 'operatorAction' AND user_id = $1", caller.onBehalfOf.ID)
 	})
 }
 

@@ -20,8 +20,8 @@ func createCalendarPath(agent testserver.User) string {
 }
 
 // listCalendarLines returns the unfolded lines of agent's feed.
-func listCalendarLines(s testserver.Scenario, agent testserver.User) []string {
-	response := s.NewClient().Get(createCalendarPath(agent))
+func listCalendarLines(scenario testserver.Scenario, agent testserver.User) []string {
+	response := scenario.NewClient().Get(createCalendarPath(agent))
 	response.RequireSuccess()
 	return strings.Split(strings.ReplaceAll(response.Body, "\r\n ", ""), "\r\n")
 }
@@ -62,12 +62,12 @@ func TestCalendarLinkStopsWorking(t *testing.T) {
 }
 
 func TestCalendarLinkEndsWithAChangeOfTheRosterEmail(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	path := createCalendarPath(s.showingAgent)
+	scenario := startMLSScenario(t, "standard")
+	path := createCalendarPath(scenario.showingAgent)
 
-	s.syncMember(1, fakemls.Record{"MemberEmail": "new.owner@example.com"})
+	scenario.syncMember(1, fakemls.Record{"MemberEmail": "new.owner@example.com"})
 
-	s.NewClient().Get(path).RequireError(http.StatusNotFound, "not_found")
+	scenario.NewClient().Get(path).RequireError(http.StatusNotFound, "not_found")
 }
 
 func TestCalendarLinkNeedsItsSignature(t *testing.T) {
@@ -81,47 +81,47 @@ func TestCalendarLinkNeedsItsSignature(t *testing.T) {
 }
 
 func TestCalendarHasTheShowingInUTCForBothAgents(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	s.ShowingAgent.BookShowing(s.MLSNumber, testserver.Tomorrow(10, 0))
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Tomorrow(10, 0))
 	expected := []string{"DTSTART:20270615T150000Z", "DTEND:20270615T153000Z", "STATUS:CONFIRMED", `LOCATION:42 Lakeview Ave\, Chicago\, IL 60614`}
 
-	assert.Subset(t, listCalendarLines(s, s.ShowingAgent), expected)
-	assert.Subset(t, listCalendarLines(s, s.ListingAgent), expected)
+	assert.Subset(t, listCalendarLines(scenario, scenario.ShowingAgent), expected)
+	assert.Subset(t, listCalendarLines(scenario, scenario.ListingAgent), expected)
 }
 
 func TestCalendarOmitsTheShowingsOfOtherAgents(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	s.ShowingAgent.BookShowing(s.MLSNumber, testserver.Tomorrow(10, 0))
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Tomorrow(10, 0))
 
-	assert.NotContains(t, listCalendarLines(s, s.CreateAgent("Tom Becker")), "BEGIN:VEVENT")
+	assert.NotContains(t, listCalendarLines(scenario, scenario.CreateAgent("Tom Becker")), "BEGIN:VEVENT")
 }
 
 func TestCalendarKeepsTheUIDAndRaisesTheSequenceOnReschedule(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAgent)
-	showingID := s.ShowingAgent.BookShowing(s.MLSNumber, testserver.Tomorrow(10, 0)).ID.String()
-	require.Subset(t, listCalendarLines(s, s.ShowingAgent), []string{"UID:" + showingID, "SEQUENCE:0"})
+	scenario := testserver.StartScenario(t, store.ApprovalModeAgent)
+	showingID := scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Tomorrow(10, 0)).ID.String()
+	require.Subset(t, listCalendarLines(scenario, scenario.ShowingAgent), []string{"UID:" + showingID, "SEQUENCE:0"})
 
-	s.ShowingAgent.Post("/showings/"+showingID+"/reschedule", testserver.JSON{"start": testserver.Tomorrow(11, 0), "durationMin": 30}).RequireSuccess()
+	scenario.ShowingAgent.Post("/showings/"+showingID+"/reschedule", testserver.JSON{"start": testserver.Tomorrow(11, 0), "durationMin": 30}).RequireSuccess()
 
-	assert.Subset(t, listCalendarLines(s, s.ShowingAgent), []string{"UID:" + showingID, "SEQUENCE:1", "DTSTART:20270615T160000Z"})
+	assert.Subset(t, listCalendarLines(scenario, scenario.ShowingAgent), []string{"UID:" + showingID, "SEQUENCE:1", "DTSTART:20270615T160000Z"})
 }
 
 func TestCalendarStatusFollowsTheShowing(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAgent)
-	showing := s.ShowingAgent.BookShowing(s.MLSNumber, testserver.Tomorrow(10, 0))
-	require.Contains(t, listCalendarLines(s, s.ShowingAgent), "STATUS:TENTATIVE")
+	scenario := testserver.StartScenario(t, store.ApprovalModeAgent)
+	showing := scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Tomorrow(10, 0))
+	require.Contains(t, listCalendarLines(scenario, scenario.ShowingAgent), "STATUS:TENTATIVE")
 
-	s.ShowingAgent.PostShowingAction(showing.ID, "cancel", testserver.JSON{}).RequireSuccess()
+	scenario.ShowingAgent.PostShowingAction(showing.ID, "cancel", testserver.JSON{}).RequireSuccess()
 
-	assert.Contains(t, listCalendarLines(s, s.ShowingAgent), "STATUS:CANCELLED")
+	assert.Contains(t, listCalendarLines(scenario, scenario.ShowingAgent), "STATUS:CANCELLED")
 }
 
 func TestCalendarContainsNoAccessNotesOrBuyerNames(t *testing.T) {
-	s, buyer := startBuyerScenario(t)
-	s.ListingAgent.Patch(s.ListingPath+"/settings", testserver.JSON{"accessNotes": "Lockbox 4821"}).RequireSuccess()
-	bookBuyerShowing(s, buyer.Link, testserver.Tomorrow(10, 0))
+	scenario, buyer := startBuyerScenario(t)
+	scenario.ListingAgent.Patch(scenario.ListingPath+"/settings", testserver.JSON{"accessNotes": "Lockbox 4821"}).RequireSuccess()
+	bookBuyerShowing(scenario, buyer.Link, testserver.Tomorrow(10, 0))
 
-	feed := strings.Join(listCalendarLines(s, s.ShowingAgent), "\n")
+	feed := strings.Join(listCalendarLines(scenario, scenario.ShowingAgent), "\n")
 
 	require.Contains(t, feed, "BEGIN:VEVENT")
 	assert.NotRegexp(t, "Lockbox|"+buyer.Name, feed)

@@ -40,70 +40,70 @@ func TestClientsArePagedByNameWithoutRegardToCase(t *testing.T) {
 }
 
 func TestClientsAreFiltered(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	s.ListingAgent.InviteBuyer("Ben Ito")
-	s.ListingAgent.InviteSeller("Sam Ortiz", s.MLSNumber)
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	scenario.ListingAgent.InviteBuyer("Ben Ito")
+	scenario.ListingAgent.InviteSeller("Sam Ortiz", scenario.MLSNumber)
 
 	for query, expected := range map[string][]string{
-		"kind=buyer": {"Ben Ito"}, "mlsNumber=" + s.MLSNumber: {"Sam Ortiz"}, "query=+ORTI": {"Sam Ortiz"}, "query=%25": nil,
+		"kind=buyer": {"Ben Ito"}, "mlsNumber=" + scenario.MLSNumber: {"Sam Ortiz"}, "query=+ORTI": {"Sam Ortiz"}, "query=%25": nil,
 	} {
-		assert.Equal(t, expected, listClientNames(s.ListingAgent, query), query)
+		assert.Equal(t, expected, listClientNames(scenario.ListingAgent, query), query)
 	}
 }
 
 func TestClientOfAnotherAgentIsNotListed(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	s.ShowingAgent.InviteBuyer("Ben Ito")
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	scenario.ShowingAgent.InviteBuyer("Ben Ito")
 
-	assert.Empty(t, listClientNames(s.ListingAgent, ""))
+	assert.Empty(t, listClientNames(scenario.ListingAgent, ""))
 }
 
 func TestClientAddedTwiceHasOneLinkAndOneInvite(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	expected := s.ShowingAgent.InviteBuyer("Ben Ito")
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	expected := scenario.ShowingAgent.InviteBuyer("Ben Ito")
 
-	response := s.ShowingAgent.Post("/clients", testserver.JSON{"name": " Ben  Ito", "email": " Ben.Ito@Example.com ", "kind": "buyer"})
+	response := scenario.ShowingAgent.Post("/clients", testserver.JSON{"name": " Ben  Ito", "email": " Ben.Ito@Example.com ", "kind": "buyer"})
 
 	assert.Equal(t, expected, testserver.DecodeBody[openapi.ClientLink](response))
-	assert.Len(t, s.ListEmailsTo(expected.Email), 1)
+	assert.Len(t, scenario.ListEmailsTo(expected.Email), 1)
 }
 
 func TestClientAddedConcurrentlyHasOneLinkAndOneInvite(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
 
 	var requests sync.WaitGroup
 	for range 8 {
-		requests.Go(func() { s.ShowingAgent.InviteBuyer("Ben Ito") })
+		requests.Go(func() { scenario.ShowingAgent.InviteBuyer("Ben Ito") })
 	}
 	requests.Wait()
 
-	assert.Equal(t, []string{"Ben Ito"}, listClientNames(s.ShowingAgent, ""))
-	assert.Len(t, s.ListEmailsTo("ben.ito@example.com"), 1)
+	assert.Equal(t, []string{"Ben Ito"}, listClientNames(scenario.ShowingAgent, ""))
+	assert.Len(t, scenario.ListEmailsTo("ben.ito@example.com"), 1)
 }
 
 func TestClientAdditionDoesNotChangeAnExistingAccount(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	expected := testserver.DecodeBody[openapi.User](s.ListingAgent.Get("/me"))
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	expected := testserver.DecodeBody[openapi.User](scenario.ListingAgent.Get("/me"))
 	expected.HasPortal = true
 
-	s.ShowingAgent.Post("/clients", testserver.JSON{"name": "Other Name", "email": s.ListingAgent.Email, "kind": "buyer"}).RequireSuccess()
+	scenario.ShowingAgent.Post("/clients", testserver.JSON{"name": "Other Name", "email": scenario.ListingAgent.Email, "kind": "buyer"}).RequireSuccess()
 
-	assert.Equal(t, expected, testserver.DecodeBody[openapi.User](s.ListingAgent.Get("/me")))
+	assert.Equal(t, expected, testserver.DecodeBody[openapi.User](scenario.ListingAgent.Get("/me")))
 }
 
 func TestClientAdditionDoesNotRevealAnExistingAccount(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
 
-	response := s.ShowingAgent.Post("/clients", testserver.JSON{"name": "Other Name", "email": s.ListingAgent.Email, "kind": "buyer"})
+	response := scenario.ShowingAgent.Post("/clients", testserver.JSON{"name": "Other Name", "email": scenario.ListingAgent.Email, "kind": "buyer"})
 
 	link := testserver.DecodeBody[openapi.ClientLink](response)
 	assert.Equal(t, "Other Name", link.Name)
 	assert.EqualValues(t, "sent", link.InviteStatus)
-	assert.NotContains(t, response.Body, s.ListingAgent.ID.String())
+	assert.NotContains(t, response.Body, scenario.ListingAgent.ID.String())
 }
 
 func TestClientWithAnInvalidFieldIsNotStored(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
 
 	for expectedField, body := range map[string]testserver.JSON{
 		"name":      {"name": " ", "email": "ben@example.com", "kind": "buyer"},
@@ -111,17 +111,25 @@ func TestClientWithAnInvalidFieldIsNotStored(t *testing.T) {
 		"kind":      {"name": "Ben", "email": "ben@example.com", "kind": "tenant"},
 		"mlsNumber": {"name": "Ben", "email": "ben@example.com", "kind": "seller"},
 	} {
-		s.ListingAgent.Post("/clients", body).RequireInvalidField(expectedField)
+		scenario.ListingAgent.Post("/clients", body).RequireInvalidField(expectedField)
 	}
-	assert.Zero(t, s.CountRows("clients"))
+	assert.Zero(t, scenario.CountRows("clients"))
 }
 
-func TestClientAddedByAnOperatorIsAuditedAndReportedToTheAgent(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	operator := s.CreateOperator("Dana Cole")
+func TestClientAddedByAnOperatorIsAudited(t *testing.T) {
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	operator := scenario.CreateOperator("Dana Cole")
 
-	operator.OnBehalfOf(s.ShowingAgent).InviteBuyer("Ben Ito")
+	operator.OnBehalfOf(scenario.ShowingAgent).InviteBuyer("Ben Ito")
 
-	assert.Equal(t, 1, s.CountRows("audit_log WHERE action = 'client.add' AND actor_id = $1 AND on_behalf_of = $2", operator.ID, s.ShowingAgent.ID))
-	assert.Len(t, s.ListEmailsTo(s.ShowingAgent.Email), 1)
+	assert.Equal(t, 1, scenario.CountRows("audit_log WHERE action = 'client.add' AND actor_id = $1 AND on_behalf_of = $2", operator.ID, scenario.ShowingAgent.ID))
+}
+
+func TestClientAddedByAnOperatorIsReportedToTheAgent(t *testing.T) {
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	operator := scenario.CreateOperator("Dana Cole")
+
+	operator.OnBehalfOf(scenario.ShowingAgent).InviteBuyer("Ben Ito")
+
+	assert.Len(t, scenario.ListEmailsTo(scenario.ShowingAgent.Email), 1)
 }

@@ -18,17 +18,17 @@ func (s showingScenario) newBrowser() testserver.Client {
 }
 
 func TestAcceptance11ExpiredToken(t *testing.T) {
-	s, path := startConfirmationScenario(t)
-	s.Clock.SetTime(testserver.Tomorrow(10, 0))
+	scenario, path := startConfirmationScenario(t)
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 0))
 
-	response := s.newBrowser().Get(path)
+	response := scenario.newBrowser().Get(path)
 
 	assert.Equal(t, http.StatusGone, response.Status)
 	assert.Contains(t, response.Body, "<h1>This showing has passed.</h1>")
 }
 
 func TestConfirmationPageNamesDayInListingZone(t *testing.T) {
-	s, path := startConfirmationScenario(t)
+	scenario, path := startConfirmationScenario(t)
 	nowByExpectedDay := map[string]time.Time{
 		"today":      testserver.Tomorrow(0, 0),
 		"tomorrow":   testserver.Today(23, 59),
@@ -37,34 +37,34 @@ func TestConfirmationPageNamesDayInListingZone(t *testing.T) {
 	}
 
 	for expectedDay, now := range nowByExpectedDay {
-		s.Clock.SetTime(now)
+		scenario.Clock.SetTime(now)
 
-		assert.Contains(t, s.newBrowser().Get(path).Body, "Can an agent show your home "+expectedDay+"?")
+		assert.Contains(t, scenario.newBrowser().Get(path).Body, "Can an agent show your home "+expectedDay+"?")
 	}
 }
 
 func TestConfirmationPageShowsTimeInListingZone(t *testing.T) {
-	s, path := startConfirmationScenario(t)
+	scenario, path := startConfirmationScenario(t)
 
-	assert.Contains(t, s.newBrowser().Get(path).Body, "10:00 – 10:30 AM CDT")
+	assert.Contains(t, scenario.newBrowser().Get(path).Body, "10:00 – 10:30 AM CDT")
 }
 
 func TestConfirmationPageFormRecordsAnswer(t *testing.T) {
-	s, path := startConfirmationScenario(t)
-	s.ListingAgent.DecideShowing(s.ShowingID, "yes").RequireSuccess()
+	scenario, path := startConfirmationScenario(t)
+	scenario.ListingAgent.DecideShowing(scenario.ShowingID, "yes").RequireSuccess()
 
-	response := s.newBrowser().Post(path, "decision=yes")
+	response := scenario.newBrowser().Post(path, "decision=yes")
 
 	assert.Equal(t, http.StatusOK, response.Status)
 	assert.Contains(t, response.Body, "This showing is confirmed")
-	assert.Equal(t, openapi.ShowingStatusConfirmed, s.getShowing().Status)
+	assert.Equal(t, openapi.ShowingStatusConfirmed, scenario.getShowing().Status)
 }
 
 func TestConfirmationPageOfUsedLinkShowsDecisionWithoutForm(t *testing.T) {
-	s, path := startConfirmationScenario(t)
-	s.newBrowser().Post(path, "decision=no").RequireSuccess()
+	scenario, path := startConfirmationScenario(t)
+	scenario.newBrowser().Post(path, "decision=no").RequireSuccess()
 
-	response := s.newBrowser().Get(path)
+	response := scenario.newBrowser().Get(path)
 
 	assert.Equal(t, http.StatusGone, response.Status)
 	assert.Contains(t, response.Body, "You said no.")
@@ -72,18 +72,18 @@ func TestConfirmationPageOfUsedLinkShowsDecisionWithoutForm(t *testing.T) {
 }
 
 func TestConfirmationPageExplainsUnknownLink(t *testing.T) {
-	s, path := startConfirmationScenario(t)
+	scenario, path := startConfirmationScenario(t)
 
-	response := s.newBrowser().Get(path[:len(path)-1])
+	response := scenario.newBrowser().Get(path[:len(path)-1])
 
 	assert.Equal(t, http.StatusNotFound, response.Status)
 	assert.Contains(t, response.Body, "recognize this link")
 }
 
 func TestConfirmationPageIsNotCachedFramedOrSentAsReferrer(t *testing.T) {
-	s, path := startConfirmationScenario(t)
+	scenario, path := startConfirmationScenario(t)
 
-	header := s.newBrowser().Get(path).Header
+	header := scenario.newBrowser().Get(path).Header
 
 	assert.Equal(t, "no-store", header.Get("Cache-Control"))
 	assert.Equal(t, "no-referrer", header.Get("Referrer-Policy"))
@@ -91,10 +91,10 @@ func TestConfirmationPageIsNotCachedFramedOrSentAsReferrer(t *testing.T) {
 }
 
 func TestConfirmationPageEscapesFeedText(t *testing.T) {
-	s, path := startConfirmationScenario(t)
-	s.ExecuteSQL(`UPDATE listings SET address = '<b>42</b> Lakeview', photos = ARRAY['javascript:void(0)']`)
+	scenario, path := startConfirmationScenario(t)
+	scenario.ExecuteSQL(`UPDATE listings SET address = '<b>42</b> Lakeview', photos = ARRAY['javascript:void(0)']`)
 
-	body := s.newBrowser().Get(path).Body
+	body := scenario.newBrowser().Get(path).Body
 
 	assert.Contains(t, body, "&lt;b&gt;42&lt;/b&gt; Lakeview")
 	assert.NotContains(t, body, "javascript:")

@@ -116,7 +116,7 @@ func TestEventStreamSurvivesRevocationOfAnotherSession(t *testing.T) {
 	assert.Empty(t, stream.ReadEvents())
 }
 
-func TestEventStreamReportsGapAndRecoversAfterDatabaseDisconnect(t *testing.T) {
+func TestEventStreamRestartsAfterDatabaseDisconnect(t *testing.T) {
 	server := testserver.StartServer(t)
 	agent := server.CreateAgent("Priya Nair")
 	stream := server.OpenEventStream(agent)

@@ -24,9 +24,9 @@ type inviteScenario struct {
 
 func startInviteScenario(t *testing.T) inviteScenario {
 	t.Helper()
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	link := s.ListingAgent.InviteSeller("Sam Ortiz", s.MLSNumber)
-	return inviteScenario{Scenario: s, link: link, token: s.GetInviteToken(link.Email), invitePath: buildClientPath(link) + "/invite"}
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	link := scenario.ListingAgent.InviteSeller("Sam Ortiz", scenario.MLSNumber)
+	return inviteScenario{Scenario: scenario, link: link, token: scenario.GetInviteToken(link.Email), invitePath: buildClientPath(link) + "/invite"}
 }
 
 func (s inviteScenario) openPage(method string) testserver.Response {
@@ -34,38 +34,38 @@ func (s inviteScenario) openPage(method string) testserver.Response {
 }
 
 func TestInviteSurvivesALinkScannerAndWorksOnce(t *testing.T) {
-	s := startInviteScenario(t)
+	scenario := startInviteScenario(t)
 
 	for _, method := range []string{http.MethodHead, http.MethodGet, http.MethodGet} {
-		s.openPage(method).RequireSuccess()
+		scenario.openPage(method).RequireSuccess()
 	}
 
-	s.SubmitInviteToken(s.token).RequireSuccess()
-	s.SubmitInviteToken(s.token).RequireError(http.StatusGone, "token_used")
+	scenario.SubmitInviteToken(scenario.token).RequireSuccess()
+	scenario.SubmitInviteToken(scenario.token).RequireError(http.StatusGone, "token_used")
 }
 
 func TestInviteUsedConcurrentlyStartsOneSession(t *testing.T) {
-	s := startInviteScenario(t)
+	scenario := startInviteScenario(t)
 
 	var requests sync.WaitGroup
 	for range 8 {
-		requests.Go(func() { s.SubmitInviteToken(s.token) })
+		requests.Go(func() { scenario.SubmitInviteToken(scenario.token) })
 	}
 	requests.Wait()
 
-	assert.Equal(t, 1, s.CountRows("sessions WHERE method = 'invite'"))
+	assert.Equal(t, 1, scenario.CountRows("sessions WHERE method = 'invite'"))
 }
 
 func TestInvitePageLeadsIntoTheApp(t *testing.T) {
-	s := startInviteScenario(t)
+	scenario := startInviteScenario(t)
 
-	assert.Contains(t, s.openPage(http.MethodGet).Body, `href="keyhour://invite/`+s.token+`"`)
+	assert.Contains(t, scenario.openPage(http.MethodGet).Body, `href="keyhour://invite/`+scenario.token+`"`)
 }
 
 func TestInviteIsDescribedToTheApp(t *testing.T) {
-	s := startInviteScenario(t)
+	scenario := startInviteScenario(t)
 
-	actual := testserver.DecodeBody[openapi.Invite](s.NewClient().Get("/invite/" + s.token))
+	actual := testserver.DecodeBody[openapi.Invite](scenario.NewClient().Get("/invite/" + scenario.token))
 
 	assert.Equal(t, openapi.Invite{
 		ClientName: "Sam Ortiz", Kind: "seller", AgentName: "Marcus Chen", AgentOfficeName: "Harbor Realty", Address: "42 Lakeview Ave",
@@ -74,15 +74,15 @@ func TestInviteIsDescribedToTheApp(t *testing.T) {
 
 func TestInvitePageSaysWhatToDoNextWhenTheLinkNoLongerWorks(t *testing.T) {
 	for expectedText, invalidateInvite := range map[string]func(inviteScenario){
-		"Sign in to Keyhour with your email": func(s inviteScenario) { s.SubmitInviteToken(s.token) },
-		"Ask your agent to send a new one":   func(s inviteScenario) { s.Clock.AdvanceTime(inviteLifetime) },
-		"Look for a newer email":             func(s inviteScenario) { s.ListingAgent.Delete(s.invitePath) },
+		"Sign in to Keyhour with your email": func(scenario inviteScenario) { scenario.SubmitInviteToken(scenario.token) },
+		"Ask your agent to send a new one":   func(scenario inviteScenario) { scenario.Clock.AdvanceTime(inviteLifetime) },
+		"Look for a newer email":             func(scenario inviteScenario) { scenario.ListingAgent.Delete(scenario.invitePath) },
 	} {
 		t.Run(expectedText, func(t *testing.T) {
-			s := startInviteScenario(t)
-			invalidateInvite(s)
+			scenario := startInviteScenario(t)
+			invalidateInvite(scenario)
 
-			page := s.openPage(http.MethodGet)
+			page := scenario.openPage(http.MethodGet)
 
 			assert.Equal(t, http.StatusGone, page.Status)
 			assert.Contains(t, page.Body, expectedText)
@@ -95,113 +95,113 @@ func TestInviteWithAnUnknownTokenIsNotFound(t *testing.T) {
 }
 
 func TestInviteExpiresAfter14Days(t *testing.T) {
-	s := startInviteScenario(t)
-	s.Clock.AdvanceTime(inviteLifetime - time.Second)
-	s.openPage(http.MethodGet).RequireSuccess()
+	scenario := startInviteScenario(t)
+	scenario.Clock.AdvanceTime(inviteLifetime - time.Second)
+	scenario.openPage(http.MethodGet).RequireSuccess()
 
-	s.Clock.AdvanceTime(time.Second)
+	scenario.Clock.AdvanceTime(time.Second)
 
-	s.SubmitInviteToken(s.token).RequireError(http.StatusGone, "token_expired")
-	assert.EqualValues(t, "expired", getClientPage(s.ListingAgent, "").Items[0].InviteStatus)
+	scenario.SubmitInviteToken(scenario.token).RequireError(http.StatusGone, "token_expired")
+	assert.EqualValues(t, "expired", getClientPage(scenario.ListingAgent, "").Items[0].InviteStatus)
 }
 
 func TestInviteResendVoidsTheEarlierInvite(t *testing.T) {
-	s := startInviteScenario(t)
+	scenario := startInviteScenario(t)
 
-	s.ListingAgent.Post(s.invitePath, nil).RequireSuccess()
+	scenario.ListingAgent.Post(scenario.invitePath, nil).RequireSuccess()
 
-	s.SubmitInviteToken(s.token).RequireError(http.StatusGone, "token_voided")
-	s.SubmitInviteToken(s.GetInviteToken(s.link.Email)).RequireSuccess()
+	scenario.SubmitInviteToken(scenario.token).RequireError(http.StatusGone, "token_voided")
+	scenario.SubmitInviteToken(scenario.GetInviteToken(scenario.link.Email)).RequireSuccess()
 }
 
 func TestInviteOfARemovedClientIsVoid(t *testing.T) {
-	s := startInviteScenario(t)
+	scenario := startInviteScenario(t)
 
-	s.ListingAgent.Delete(buildClientPath(s.link)).RequireSuccess()
+	scenario.ListingAgent.Delete(buildClientPath(scenario.link)).RequireSuccess()
 
-	s.SubmitInviteToken(s.token).RequireError(http.StatusGone, "token_voided")
+	scenario.SubmitInviteToken(scenario.token).RequireError(http.StatusGone, "token_voided")
 }
 
 func TestInviteIsVoidOnceTheAccountHasAnotherEmail(t *testing.T) {
-	s := startInviteScenario(t)
+	scenario := startInviteScenario(t)
 
-	s.ExecuteSQL(`UPDATE users SET email = 'new@example.com' WHERE email = $1`, s.link.Email)
+	scenario.ExecuteSQL(`UPDATE users SET email = 'new@example.com' WHERE email = $1`, scenario.link.Email)
 
-	s.SubmitInviteToken(s.token).RequireError(http.StatusGone, "token_voided")
+	scenario.SubmitInviteToken(scenario.token).RequireError(http.StatusGone, "token_voided")
 }
 
 func TestInviteCannotBeRevokedOnceAccepted(t *testing.T) {
-	s := startInviteScenario(t)
-	s.SubmitInviteToken(s.token).RequireSuccess()
+	scenario := startInviteScenario(t)
+	scenario.SubmitInviteToken(scenario.token).RequireSuccess()
 
-	s.ListingAgent.Delete(s.invitePath).RequireError(http.StatusConflict, "invalid_status")
+	scenario.ListingAgent.Delete(scenario.invitePath).RequireError(http.StatusConflict, "invalid_status")
 }
 
 func TestInviteIsSentAgainWhenARevokedClientIsAdded(t *testing.T) {
-	s := startInviteScenario(t)
-	s.ListingAgent.Delete(s.invitePath).RequireSuccess()
+	scenario := startInviteScenario(t)
+	scenario.ListingAgent.Delete(scenario.invitePath).RequireSuccess()
 
-	s.ListingAgent.InviteSeller("Sam Ortiz", s.MLSNumber)
+	scenario.ListingAgent.InviteSeller("Sam Ortiz", scenario.MLSNumber)
 
-	s.SubmitInviteToken(s.GetInviteToken(s.link.Email)).RequireSuccess()
+	scenario.SubmitInviteToken(scenario.GetInviteToken(scenario.link.Email)).RequireSuccess()
 }
 
 func TestInvitesToOneClientAreLimitedTo10AnHour(t *testing.T) {
-	s := startInviteScenario(t)
+	scenario := startInviteScenario(t)
 	for range 9 {
-		s.ListingAgent.Post(s.invitePath, nil).RequireSuccess()
+		scenario.ListingAgent.Post(scenario.invitePath, nil).RequireSuccess()
 	}
 
-	s.ListingAgent.Post(s.invitePath, nil).RequireError(http.StatusTooManyRequests, "rate_limited")
+	scenario.ListingAgent.Post(scenario.invitePath, nil).RequireError(http.StatusTooManyRequests, "rate_limited")
 
-	s.Clock.AdvanceTime(time.Hour)
-	s.ListingAgent.Post(s.invitePath, nil).RequireSuccess()
+	scenario.Clock.AdvanceTime(time.Hour)
+	scenario.ListingAgent.Post(scenario.invitePath, nil).RequireSuccess()
 }
 
 func TestInvitesFromOneAgentAreLimitedTo100AnHour(t *testing.T) {
-	s := startInviteScenario(t)
-	s.ExecuteSQL(`INSERT INTO invites SELECT gen_random_uuid(), $1, $2 FROM generate_series(1, 99)`, s.link.ClientID, s.Clock.Now())
+	scenario := startInviteScenario(t)
+	scenario.ExecuteSQL(`INSERT INTO invites SELECT gen_random_uuid(), $1, $2 FROM generate_series(1, 99)`, scenario.link.ClientID, scenario.Clock.Now())
 
-	response := s.ListingAgent.Post("/clients", testserver.JSON{"name": "Ben", "email": "ben@example.com", "kind": "buyer"})
+	response := scenario.ListingAgent.Post("/clients", testserver.JSON{"name": "Ben", "email": "ben@example.com", "kind": "buyer"})
 
 	response.RequireError(http.StatusTooManyRequests, "rate_limited")
 }
 
 func TestInviteEmailIsRetried(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	s.Emails.FailNextSends(1)
-	link := s.ShowingAgent.InviteBuyer("Ben Ito")
-	s.WaitForJobs()
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	scenario.Emails.FailNextSends(1)
+	link := scenario.ShowingAgent.InviteBuyer("Ben Ito")
+	scenario.WaitForJobs()
 
-	s.Clock.AdvanceTime(time.Minute)
+	scenario.Clock.AdvanceTime(time.Minute)
 
-	s.SubmitInviteToken(s.GetInviteToken(link.Email)).RequireSuccess()
+	scenario.SubmitInviteToken(scenario.GetInviteToken(link.Email)).RequireSuccess()
 }
 
 func TestInviteRevokedBeforeItsRetryIsNotSent(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	s.Emails.FailNextSends(1)
-	link := s.ShowingAgent.InviteBuyer("Ben Ito")
-	s.WaitForJobs()
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	scenario.Emails.FailNextSends(1)
+	link := scenario.ShowingAgent.InviteBuyer("Ben Ito")
+	scenario.WaitForJobs()
 
-	s.ShowingAgent.Delete(buildClientPath(link) + "/invite").RequireSuccess()
-	s.Clock.AdvanceTime(time.Minute)
+	scenario.ShowingAgent.Delete(buildClientPath(link) + "/invite").RequireSuccess()
+	scenario.Clock.AdvanceTime(time.Minute)
 
-	assert.Empty(t, s.ListEmailsTo(link.Email))
+	assert.Empty(t, scenario.ListEmailsTo(link.Email))
 }
 
 func TestInviteTokenIsStoredOnlyAsAHash(t *testing.T) {
-	s := startInviteScenario(t)
+	scenario := startInviteScenario(t)
 
-	assert.Equal(t, 1, s.CountRows("invite_tokens WHERE token_hash = sha256($1)", []byte(s.token)))
-	assert.Zero(t, s.CountRows("river_job WHERE strpos(river_job::text, $1) > 0", s.token))
+	assert.Equal(t, 1, scenario.CountRows("invite_tokens WHERE token_hash = sha256($1)", []byte(scenario.token)))
+	assert.Zero(t, scenario.CountRows("river_job WHERE strpos(river_job::text, $1) > 0", scenario.token))
 }
 
 func TestInviteShowsMarkupInANameAsText(t *testing.T) {
-	s := startInviteScenario(t)
-	s.ListingAgent.Post("/clients", testserver.JSON{"name": "<i>Ben</i>", "email": "ben@example.com", "kind": "buyer"}).RequireSuccess()
-	s.token = s.GetInviteToken("ben@example.com")
+	scenario := startInviteScenario(t)
+	scenario.ListingAgent.Post("/clients", testserver.JSON{"name": "<i>Ben</i>", "email": "ben@example.com", "kind": "buyer"}).RequireSuccess()
+	scenario.token = scenario.GetInviteToken("ben@example.com")
 
-	assert.Contains(t, s.openPage(http.MethodGet).Body, "&lt;i&gt;Ben")
-	assert.Contains(t, s.ListEmailsTo("ben@example.com")[0].HTML, "&lt;i&gt;Ben")
+	assert.Contains(t, scenario.openPage(http.MethodGet).Body, "&lt;i&gt;Ben")
+	assert.Contains(t, scenario.ListEmailsTo("ben@example.com")[0].HTML, "&lt;i&gt;Ben")
 }

@@ -11,14 +11,14 @@ import (
 	"github.com/keyhour/keyhour/server/test/testserver"
 )
 
-func getListingDetail(scenario testserver.Scenario) openapi.Listing {
+func getListingDetails(scenario testserver.Scenario) openapi.Listing {
 	return testserver.DecodeBody[openapi.Listing](scenario.ShowingAgent.Get(scenario.ListingPath))
 }
 
 func TestListingDetailNamesTheListingAgent(t *testing.T) {
 	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
 
-	detail := getListingDetail(scenario)
+	detail := getListingDetails(scenario)
 
 	assert.Equal(t, scenario.ListingAgent.Name, detail.ListingAgent.Name)
 	assert.False(t, detail.IsListingAgent)
@@ -30,7 +30,7 @@ func TestListingDetailGivesTheNextOpening(t *testing.T) {
 	patchListingSettings(scenario, testserver.JSON{"minNoticeMin": 120})
 	scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Today(10, 0))
 
-	assert.Equal(t, new(testserver.Today(10, 30)), getListingDetail(scenario).NextOpening)
+	assert.Equal(t, new(testserver.Today(10, 30)), getListingDetails(scenario).NextOpening)
 }
 
 func TestListingDetailOmitsUnknownValues(t *testing.T) {
@@ -56,7 +56,7 @@ func TestListingThatIsNotBookableSaysWhy(t *testing.T) {
 			scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
 			scenario.ExecuteSQL(statement)
 
-			assert.Equal(t, &expectedReason, getListingDetail(scenario).UnbookableReason)
+			assert.Equal(t, &expectedReason, getListingDetails(scenario).UnbookableReason)
 			assert.Empty(t, listSlotsTomorrow(scenario, scenario.ShowingAgent, "").Items)
 			scenario.ShowingAgent.RequestShowing(scenario.MLSNumber, testserver.Tomorrow(10, 0)).
 				RequireError(http.StatusConflict, "listing_not_bookable")

@@ -15,12 +15,6 @@ import (
 	"github.com/keyhour/keyhour/server/test/testserver"
 )
 
-func addListingCoManager(scenario testserver.Scenario) testserver.User {
-	coManager := scenario.CreateAgent("Ada Lin")
-	scenario.ListingAgent.Post(scenario.ListingPath+"/managers", testserver.JSON{"agentId": coManager.ID}).RequireSuccess()
-	return coManager
-}
-
 // listListingManagerRoles returns the role of each manager by name.
 func listListingManagerRoles(scenario testserver.Scenario, caller testserver.User) map[string]string {
 	roleByName := map[string]string{}
@@ -43,7 +37,7 @@ func assignListingFeedAgents(t *testing.T, scenario testserver.Scenario, listing
 func TestListingCoManagerHasAccessUntilRemoved(t *testing.T) {
 	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
 
-	coManager := addListingCoManager(scenario)
+	coManager := scenario.AddCoManager()
 	coManager.Patch(scenario.ListingPath+"/settings", testserver.JSON{"paused": true}).RequireSuccess()
 
 	scenario.ListingAgent.Delete(scenario.ListingPath + "/managers/" + coManager.ID.String()).RequireSuccess()
@@ -52,7 +46,7 @@ func TestListingCoManagerHasAccessUntilRemoved(t *testing.T) {
 
 func TestListingAgentFromTheFeedCannotBeRemoved(t *testing.T) {
 	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
-	coManager := addListingCoManager(scenario)
+	coManager := scenario.AddCoManager()
 
 	coManager.Delete(scenario.ListingPath+"/managers/"+scenario.ListingAgent.ID.String()).RequireError(http.StatusForbidden, "forbidden")
 
@@ -72,7 +66,7 @@ func TestListingCoManagerMustBeAnotherAgent(t *testing.T) {
 
 func TestListingLosesItsCoManagersWithANewListingAgent(t *testing.T) {
 	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
-	addListingCoManager(scenario)
+	scenario.AddCoManager()
 
 	assignListingFeedAgents(t, scenario, scenario.ShowingAgent.ID, scenario.ShowingAgent.ID)
 
@@ -81,7 +75,7 @@ func TestListingLosesItsCoManagersWithANewListingAgent(t *testing.T) {
 
 func TestListingLosesEveryManagerToAnAgentWithoutAnAccount(t *testing.T) {
 	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
-	addListingCoManager(scenario)
+	scenario.AddCoManager()
 
 	assignListingFeedAgents(t, scenario, uuid.Nil, uuid.Nil)
 
@@ -90,7 +84,7 @@ func TestListingLosesEveryManagerToAnAgentWithoutAnAccount(t *testing.T) {
 
 func TestListingKeepsItsCoManagersWithANewCoListingAgent(t *testing.T) {
 	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
-	addListingCoManager(scenario)
+	scenario.AddCoManager()
 	assignListingFeedAgents(t, scenario, scenario.ListingAgent.ID, scenario.CreateAgent("Tom Becker").ID)
 
 	assignListingFeedAgents(t, scenario, scenario.ListingAgent.ID, scenario.ShowingAgent.ID)

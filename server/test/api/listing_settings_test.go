@@ -65,10 +65,10 @@ func TestListingInstructionsFollowTheFeedUntilTheyAreEdited(t *testing.T) {
 	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
 
 	scenario.ExecuteSQL(`UPDATE listings SET feed_instructions = 'Ring twice.'`)
-	assert.Equal(t, "Ring twice.", getListingDetail(scenario).ShowingInstructions)
+	assert.Equal(t, "Ring twice.", getListingDetails(scenario).ShowingInstructions)
 
 	patchListingSettings(scenario, testserver.JSON{"showingInstructions": ""})
-	assert.Empty(t, getListingDetail(scenario).ShowingInstructions)
+	assert.Empty(t, getListingDetails(scenario).ShowingInstructions)
 }
 
 func TestListingSettingsCopyTakesRulesButNotNotes(t *testing.T) {

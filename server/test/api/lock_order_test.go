@@ -43,20 +43,20 @@ func assertLockOrder(t *testing.T, server *testserver.Server, firstLock, secondL
 }
 
 func TestLockOrderOfTourRequestIsAgentBeforeListings(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 2)
-	tour := s.createTour(buildTourStops(homes...)...)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 2)
+	tour := scenario.createTour(buildTourStops(mlsNumbers...)...)
 
-	assertLockOrder(t, s.Server, rowLock{"users WHERE id = $1", s.agent.ID}, newListingLock(homes[0]), func() { s.requestStops(tour) })
+	assertLockOrder(t, scenario.Server, rowLock{"users WHERE id = $1", scenario.agent.ID}, newListingLock(mlsNumbers[0]), func() { scenario.requestStops(tour) })
 }
 
 func TestLockOrderOfRosterDeactivationIsByMLSNumber(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	s.feed.PutProperties(fakemls.BuildProperty(1, 1, s.Clock.Now()))
-	s.SyncFeed()
-	visitedListing, ownListing := s.bookShowing().MLSNumber, fakemls.FormatMLSNumber(1)
+	scenario := startMLSScenario(t, "standard")
+	scenario.feed.PutProperties(fakemls.BuildProperty(1, 1, scenario.Clock.Now()))
+	scenario.SyncFeed()
+	visitedListing, ownListing := scenario.bookShowing().MLSNumber, fakemls.FormatMLSNumber(1)
 
-	assertLockOrder(t, s.Server, newListingLock(visitedListing), newListingLock(ownListing), func() {
-		s.syncMember(1, fakemls.Record{"MemberStatus": "Inactive"})
+	assertLockOrder(t, scenario.Server, newListingLock(visitedListing), newListingLock(ownListing), func() {
+		scenario.syncMember(1, fakemls.Record{"MemberStatus": "Inactive"})
 	})
 }

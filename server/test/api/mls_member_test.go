@@ -11,54 +11,54 @@ import (
 )
 
 func TestMLSInactiveMemberLosesTheirShowings(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	showing := s.bookShowing()
+	scenario := startMLSScenario(t, "standard")
+	showing := scenario.bookShowing()
 
-	s.syncMember(1, fakemls.Record{"MemberStatus": "Inactive"})
+	scenario.syncMember(1, fakemls.Record{"MemberStatus": "Inactive"})
 
-	assert.EqualValues(t, "cancelled", s.listingAgent.GetShowing(showing.ID).Status)
+	assert.EqualValues(t, "cancelled", scenario.listingAgent.GetShowing(showing.ID).Status)
 }
 
 func TestMLSSharedEmailIsReportedOnce(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	s.feed.LimitPageSize(1)
-	s.syncMember(2, fakemls.Record{"MemberEmail": " Agent1@Example.com"})
+	scenario := startMLSScenario(t, "standard")
+	scenario.feed.LimitPageSize(1)
+	scenario.syncMember(2, fakemls.Record{"MemberEmail": " Agent1@Example.com"})
 
-	report := s.syncMember(3, fakemls.Record{"MemberEmail": "agent1@example.com"})
+	report := scenario.syncMember(3, fakemls.Record{"MemberEmail": "agent1@example.com"})
 
 	assert.Equal(t, []string{"agent1@example.com"}, report.SharedEmails)
 }
 
 func TestMLSNewListingAgentTakesControl(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	s.feed.PutProperties(fakemls.BuildProperty(0, 1, s.Clock.Now()))
+	scenario := startMLSScenario(t, "standard")
+	scenario.feed.PutProperties(fakemls.BuildProperty(0, 1, scenario.Clock.Now()))
 
-	s.SyncFeed()
+	scenario.SyncFeed()
 
-	assert.Equal(t, http.StatusOK, s.getSettings(s.showingAgent).Status)
-	assert.Equal(t, http.StatusForbidden, s.getSettings(s.listingAgent).Status)
+	assert.Equal(t, http.StatusOK, scenario.getSettings(scenario.showingAgent).Status)
+	assert.Equal(t, http.StatusForbidden, scenario.getSettings(scenario.listingAgent).Status)
 }
 
 func TestMLSCoListingAgentSharesControl(t *testing.T) {
-	s := startMLSScenario(t, "standard")
+	scenario := startMLSScenario(t, "standard")
 
-	s.syncProperty(0, fakemls.Record{"CoListAgentKey": s.showingMember["MemberKey"]})
+	scenario.syncProperty(0, fakemls.Record{"CoListAgentKey": scenario.showingMember["MemberKey"]})
 
-	assert.Equal(t, http.StatusOK, s.getSettings(s.showingAgent).Status)
-	assert.Equal(t, http.StatusOK, s.getSettings(s.listingAgent).Status)
+	assert.Equal(t, http.StatusOK, scenario.getSettings(scenario.showingAgent).Status)
+	assert.Equal(t, http.StatusOK, scenario.getSettings(scenario.listingAgent).Status)
 }
 
 func TestMLSMemberWhoArrivesAfterTheirListingsGetsThem(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	s.feed.PutProperties(
-		fakemls.BuildProperty(1, 2, s.Clock.Now()).Without("ListAgentMlsId"),
-		fakemls.BuildProperty(2, 2, s.Clock.Now()).Without("ListAgentKey"),
+	scenario := startMLSScenario(t, "standard")
+	scenario.feed.PutProperties(
+		fakemls.BuildProperty(1, 2, scenario.Clock.Now()).Without("ListAgentMlsId"),
+		fakemls.BuildProperty(2, 2, scenario.Clock.Now()).Without("ListAgentKey"),
 	)
-	s.SyncFeed()
-	require.Nil(t, s.getListing(1).ListingAgent)
+	scenario.SyncFeed()
+	require.Nil(t, scenario.getListing(1).ListingAgent)
 
-	s.syncMember(2, nil)
+	scenario.syncMember(2, nil)
 
-	assert.Equal(t, "Agent 2", s.getListing(1).ListingAgent.Name)
-	assert.Equal(t, "Agent 2", s.getListing(2).ListingAgent.Name)
+	assert.Equal(t, "Agent 2", scenario.getListing(1).ListingAgent.Name)
+	assert.Equal(t, "Agent 2", scenario.getListing(2).ListingAgent.Name)
 }

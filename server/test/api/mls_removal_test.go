@@ -13,56 +13,56 @@ import (
 )
 
 func TestMLSGridDeletionHidesTheListingAndKeepsItsShowings(t *testing.T) {
-	s := startMLSScenario(t, "mlsgrid")
-	showing := s.bookShowing()
-	s.feed.PutProperties(fakemls.Record{"ListingKey": s.property["ListingKey"], "MlgCanView": false}.WithTimestamp(s.Clock.Now()))
+	scenario := startMLSScenario(t, "mlsgrid")
+	showing := scenario.bookShowing()
+	scenario.feed.PutProperties(fakemls.Record{"ListingKey": scenario.property["ListingKey"], "MlgCanView": false}.WithTimestamp(scenario.Clock.Now()))
 
-	s.SyncFeed()
+	scenario.SyncFeed()
 
-	assert.Empty(t, s.searchListings(s.mlsNumber).Items)
-	assert.EqualValues(t, "cancelled", s.showingAgent.GetShowing(showing.ID).Status)
+	assert.Empty(t, scenario.searchListings(scenario.mlsNumber).Items)
+	assert.EqualValues(t, "cancelled", scenario.showingAgent.GetShowing(showing.ID).Status)
 }
 
 func TestMLSDeletedListingCanReturn(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	s.syncProperty(0, fakemls.Record{"StandardStatus": "Delete"})
-	require.Empty(t, s.searchListings("").Items)
+	scenario := startMLSScenario(t, "standard")
+	scenario.syncProperty(0, fakemls.Record{"StandardStatus": "Delete"})
+	require.Empty(t, scenario.searchListings("").Items)
 
-	s.syncProperty(0, fakemls.Record{"StandardStatus": "Active"})
+	scenario.syncProperty(0, fakemls.Record{"StandardStatus": "Active"})
 
-	assert.Len(t, s.searchListings("").Items, 1)
+	assert.Len(t, scenario.searchListings("").Items, 1)
 }
 
 func TestMLSDailyKeyComparisonWithdrawsAMissingListing(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	s.syncProperty(1, nil)
-	s.feed.DeleteRecord(s.property)
-	s.SyncFeed()
-	require.EqualValues(t, "active", s.getListing(0).Status)
+	scenario := startMLSScenario(t, "standard")
+	scenario.syncProperty(1, nil)
+	scenario.feed.DeleteRecord(scenario.property)
+	scenario.SyncFeed()
+	require.EqualValues(t, "active", scenario.getListing(0).Status)
 
-	s.syncNextDay()
+	scenario.syncNextDay()
 
-	assert.Equal(t, 1, s.CountRows("listings WHERE is_hidden AND status = 'withdrawn' AND mls_number = $1", s.mlsNumber))
-	assert.Len(t, s.searchListings("").Items, 1)
+	assert.Equal(t, 1, scenario.CountRows("listings WHERE is_hidden AND status = 'withdrawn' AND mls_number = $1", scenario.mlsNumber))
+	assert.Len(t, scenario.searchListings("").Items, 1)
 }
 
 func TestMLSKeysAreComparedOnceADay(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	s.syncNextDay()
-	requestCount := len(s.feed.ListRequestURLs())
+	scenario := startMLSScenario(t, "standard")
+	scenario.syncNextDay()
+	requestCount := len(scenario.feed.ListRequestURLs())
 
-	s.SyncFeed()
+	scenario.SyncFeed()
 
-	assert.Len(t, s.feed.ListRequestURLs(), requestCount+2, "one request for each resource's changes")
+	assert.Len(t, scenario.feed.ListRequestURLs(), requestCount+2, "one request for each resource's changes")
 }
 
 func TestMLSEmptyKeyListWithdrawsNothing(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	s.feed.DeleteRecord(s.property)
+	scenario := startMLSScenario(t, "standard")
+	scenario.feed.DeleteRecord(scenario.property)
 
-	report := s.syncNextDay()
+	report := scenario.syncNextDay()
 
-	assert.EqualValues(t, "active", s.getListing(0).Status)
+	assert.EqualValues(t, "active", scenario.getListing(0).Status)
 	assert.Len(t, report.Warnings, 1)
 }
 
@@ -75,42 +75,42 @@ func (s mlsScenario) syncThenDeleteListings(listingCount, deletedCount int) {
 }
 
 func TestMLSMassRemovalCanBeAllowed(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	s.syncThenDeleteListings(40, 11)
+	scenario := startMLSScenario(t, "standard")
+	scenario.syncThenDeleteListings(40, 11)
 
-	_, err := s.App.MLS.SyncFeed(t.Context(), mls.SyncOptions{IsFull: true, AllowsMassRemoval: true})
+	_, err := scenario.App.MLS.SyncFeed(t.Context(), mls.SyncOptions{IsFull: true, AllowsMassRemoval: true})
 
 	require.NoError(t, err)
-	assert.Equal(t, 11, s.CountRows("listings WHERE is_hidden"))
+	assert.Equal(t, 11, scenario.CountRows("listings WHERE is_hidden"))
 }
 
 func TestMLSImplausiblyShortKeyListWithdrawsNothing(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	s.syncThenDeleteListings(40, 11)
+	scenario := startMLSScenario(t, "standard")
+	scenario.syncThenDeleteListings(40, 11)
 
-	s.syncNextDay()
+	scenario.syncNextDay()
 
-	assert.Equal(t, 40, s.CountRows("listings WHERE status = 'active'"))
+	assert.Equal(t, 40, scenario.CountRows("listings WHERE status = 'active'"))
 }
 
 func TestMLSIncompleteKeyListWithdrawsNothing(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	s.syncProperty(1, nil)
-	s.feed.LimitPageSize(1)
-	s.Clock.AdvanceTime(24 * time.Hour)
+	scenario := startMLSScenario(t, "standard")
+	scenario.syncProperty(1, nil)
+	scenario.feed.LimitPageSize(1)
+	scenario.Clock.AdvanceTime(24 * time.Hour)
 
-	s.syncWithFailure(mlsSecondPageFailure)
+	scenario.syncWithFailure(mlsSecondPageFailure)
 
-	assert.Equal(t, 2, s.CountRows("listings WHERE status = 'active'"))
+	assert.Equal(t, 2, scenario.CountRows("listings WHERE status = 'active'"))
 }
 
 func TestMLSMemberWhoLeftTheFeedIsDeactivatedUnderTheirName(t *testing.T) {
-	s := startMLSScenario(t, "standard")
-	showing := s.bookShowing()
-	s.feed.DeleteRecord(s.showingMember)
+	scenario := startMLSScenario(t, "standard")
+	showing := scenario.bookShowing()
+	scenario.feed.DeleteRecord(scenario.showingMember)
 
-	s.syncNextDay()
+	scenario.syncNextDay()
 
-	assert.Equal(t, http.StatusUnauthorized, s.showingAgent.Get("/me").Status)
-	assert.Equal(t, showing.ShowingAgent, s.listingAgent.GetShowing(showing.ID).ShowingAgent)
+	assert.Equal(t, http.StatusUnauthorized, scenario.showingAgent.Get("/me").Status)
+	assert.Equal(t, showing.ShowingAgent, scenario.listingAgent.GetShowing(showing.ID).ShowingAgent)
 }

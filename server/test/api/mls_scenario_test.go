@@ -28,7 +28,7 @@ type mlsScenario struct {
 func startMLSScenario(t *testing.T, vendorName string) mlsScenario {
 	t.Helper()
 	feed, modifiedAt := fakemls.NewServer(vendorName), testserver.Today(6, 0)
-	s := mlsScenario{
+	scenario := mlsScenario{
 		Server:        testserver.StartServer(t, testserver.WithFeed(t, feed)),
 		t:             t,
 		feed:          feed,
@@ -37,11 +37,11 @@ func startMLSScenario(t *testing.T, vendorName string) mlsScenario {
 		property:      fakemls.BuildProperty(0, 0, modifiedAt),
 		mlsNumber:     fakemls.FormatMLSNumber(0),
 	}
-	feed.PutMembers(s.listingMember, s.showingMember)
-	feed.PutProperties(s.property)
-	s.SyncFeed()
-	s.listingAgent, s.showingAgent = s.SignInMember(s.listingMember), s.SignInMember(s.showingMember)
-	return s
+	feed.PutMembers(scenario.listingMember, scenario.showingMember)
+	feed.PutProperties(scenario.property)
+	scenario.SyncFeed()
+	scenario.listingAgent, scenario.showingAgent = scenario.SignInMember(scenario.listingMember), scenario.SignInMember(scenario.showingMember)
+	return scenario
 }
 
 // syncProperty syncs a current version of the listing with index, in which fields are replaced.

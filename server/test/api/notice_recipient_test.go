@@ -11,7 +11,7 @@ import (
 	"github.com/keyhour/keyhour/server/test/testserver"
 )
 
-func TestNoticeOfRequestGoesToListingAgentAndHousehold(t *testing.T) {
+func TestNoticeOfRequestGoesToListingAgentAndContacts(t *testing.T) {
 	startNoticeScenario(t, "agent").assertNotified("Showing request", "listingAgent", "occupant")
 }
 
@@ -86,7 +86,7 @@ func TestNoticeOfRescheduleGivesBothTimes(t *testing.T) {
 
 func TestNoticeOfCancellationGoesToEveryoneElse(t *testing.T) {
 	scenario := startNoticeScenario(t, "auto")
-	coManager := scenario.addCoManager()
+	coManager := scenario.AddCoManager()
 
 	scenario.postAction(scenario.ListingAgent, "cancel", testserver.JSON{})
 
@@ -102,7 +102,7 @@ func TestNoticeOfExpiryGoesToEveryone(t *testing.T) {
 	scenario.assertNotified("Request expired", "listingAgent", "showingAgent", "occupant")
 }
 
-func TestNoticeOfDelayGoesToListingAgentAndHousehold(t *testing.T) {
+func TestNoticeOfDelayGoesToListingAgentAndContacts(t *testing.T) {
 	scenario := startNoticeScenario(t, "auto")
 	scenario.RunJobsAt(testserver.Tomorrow(9, 50))
 
@@ -112,7 +112,7 @@ func TestNoticeOfDelayGoesToListingAgentAndHousehold(t *testing.T) {
 	assert.Contains(t, scenario.ListingAgent.ListNotices("late")[0].Body, "10:15 AM")
 }
 
-func TestNoticeOfFinishGoesToListingAgentAndHousehold(t *testing.T) {
+func TestNoticeOfFinishGoesToListingAgentAndContacts(t *testing.T) {
 	scenario := startNoticeScenario(t, "auto")
 	scenario.RunJobsAt(testserver.Tomorrow(10, 20))
 

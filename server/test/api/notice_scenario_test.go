@@ -39,12 +39,6 @@ func (s noticeScenario) submitFeedback() {
 	s.ShowingAgent.Post("/feedback", testserver.JSON{"showingId": s.showing.ID, "interest": 4, "price": 3, "condition": 5}).RequireSuccess()
 }
 
-func (s noticeScenario) addCoManager() testserver.User {
-	coManager := s.CreateAgent("Tom Becker")
-	s.ExecuteSQL(`INSERT INTO listing_managers (mls_number, user_id, role) VALUES ($1, $2, 'coManager')`, s.MLSNumber, coManager.ID)
-	return coManager
-}
-
 func (s noticeScenario) parseToken(text string) string {
 	_, rest, hasLink := strings.Cut(text, testserver.PublicURL+"/confirm/")
 	require.True(s.t, hasLink, text)

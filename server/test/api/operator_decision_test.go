@@ -21,7 +21,7 @@ func (s callQueueScenario) recordEveryYes() {
 }
 
 func (s callQueueScenario) getShowingStatus() openapi.ShowingStatus {
-	return testserver.DecodeBody[openapi.Showing](s.ShowingAgent.Get("/showings/" + s.showing.ID.String())).Status
+	return s.ShowingAgent.GetShowing(s.showing.ID).Status
 }
 
 func TestOperatorPhoneAnswersConfirmShowing(t *testing.T) {

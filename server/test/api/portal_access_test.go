@@ -12,11 +12,11 @@ import (
 )
 
 func TestPortalContainsNoAccessNotesInstructionsOrStartPoint(t *testing.T) {
-	s, client := startBuyerScenario(t)
-	s.ListingAgent.InviteSeller(client.Name, s.MLSNumber)
+	scenario, client := startBuyerScenario(t)
+	scenario.ListingAgent.InviteSeller(client.Name, scenario.MLSNumber)
 	settings := testserver.JSON{"accessNotes": "Lockbox 4821", "showingInstructions": "Remove shoes"}
-	s.ListingAgent.Patch(s.ListingPath+"/settings", settings).RequireSuccess()
-	insertBuyerTour(s, client.Link, bookBuyerShowing(s, client.Link, testserver.Tomorrow(10, 0)))
+	scenario.ListingAgent.Patch(scenario.ListingPath+"/settings", settings).RequireSuccess()
+	insertBuyerTour(scenario, client.Link, bookBuyerShowing(scenario, client.Link, testserver.Tomorrow(10, 0)))
 
 	body := client.Get("/portal").Body
 
@@ -25,13 +25,13 @@ func TestPortalContainsNoAccessNotesInstructionsOrStartPoint(t *testing.T) {
 }
 
 func TestPortalDoesNotIdentifyTheBuyerOrShowingAgentToASeller(t *testing.T) {
-	s, seller := startSellerScenario(t, store.ApprovalModeAuto)
-	buyer, agent := s.ShowingAgent.InviteBuyer("Ben Ito"), s.ShowingAgent
-	bookBuyerShowing(s, buyer, testserver.Tomorrow(10, 0))
-	showing := bookBuyerShowing(s, buyer, testserver.Today(10, 0))
-	s.Clock.SetTime(showing.End)
+	scenario, seller := startSellerScenario(t, store.ApprovalModeAuto)
+	buyer, agent := scenario.ShowingAgent.InviteBuyer("Ben Ito"), scenario.ShowingAgent
+	bookBuyerShowing(scenario, buyer, testserver.Tomorrow(10, 0))
+	showing := bookBuyerShowing(scenario, buyer, testserver.Today(10, 0))
+	scenario.Clock.SetTime(showing.End)
 	feedback := testserver.DecodeBody[openapi.Feedback](agent.SubmitFeedback(showing.ID, 4, "Lovely porch."))
-	s.ListingAgent.SetFeedbackShared(feedback, true).RequireSuccess()
+	scenario.ListingAgent.SetFeedbackShared(feedback, true).RequireSuccess()
 
 	body := seller.Get("/portal").Body
 
@@ -42,37 +42,37 @@ func TestPortalDoesNotIdentifyTheBuyerOrShowingAgentToASeller(t *testing.T) {
 }
 
 func TestPortalAccessEndsWhenTheClientIsRemoved(t *testing.T) {
-	s, client := startBuyerScenario(t)
-	sellerLink := s.ListingAgent.InviteSeller(client.Name, s.MLSNumber)
+	scenario, client := startBuyerScenario(t)
+	sellerLink := scenario.ListingAgent.InviteSeller(client.Name, scenario.MLSNumber)
 
-	s.ShowingAgent.Delete(buildClientPath(client.Link)).RequireSuccess()
-	s.ListingAgent.Delete(buildClientPath(sellerLink)).RequireSuccess()
+	scenario.ShowingAgent.Delete(buildClientPath(client.Link)).RequireSuccess()
+	scenario.ListingAgent.Delete(buildClientPath(sellerLink)).RequireSuccess()
 
 	assert.JSONEq(t, `{"selling": [], "buying": []}`, client.Get("/portal").Body)
 }
 
 func TestPortalAccessEndsWhenTheAgentIsDeactivated(t *testing.T) {
-	s, seller := startSellerScenario(t, store.ApprovalModeAuto)
+	scenario, seller := startSellerScenario(t, store.ApprovalModeAuto)
 
-	require.NoError(t, s.App.Showings.DeactivateUser(t.Context(), s.ListingAgent.ID))
+	require.NoError(t, scenario.App.Showings.DeactivateUser(t.Context(), scenario.ListingAgent.ID))
 
 	assert.Empty(t, seller.GetPortal().Selling)
 }
 
 func TestPortalAccessEndsWhenTheAgentNoLongerManagesTheListing(t *testing.T) {
-	s, seller := startSellerScenario(t, store.ApprovalModeAuto)
+	scenario, seller := startSellerScenario(t, store.ApprovalModeAuto)
 
-	s.ExecuteSQL(`UPDATE listing_managers SET user_id = $1`, s.ShowingAgent.ID)
+	scenario.ExecuteSQL(`UPDATE listing_managers SET user_id = $1`, scenario.ShowingAgent.ID)
 
 	assert.Empty(t, seller.GetPortal().Selling)
 }
 
 func TestPortalAccessOfAnExistingAccountEndsWhenItsInviteIsRevoked(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	link := s.ListingAgent.InviteSeller(s.ShowingAgent.Name, s.MLSNumber)
-	require.Len(t, s.ShowingAgent.GetPortal().Selling, 1)
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	link := scenario.ListingAgent.InviteSeller(scenario.ShowingAgent.Name, scenario.MLSNumber)
+	require.Len(t, scenario.ShowingAgent.GetPortal().Selling, 1)
 
-	s.ListingAgent.Delete(buildClientPath(link) + "/invite").RequireSuccess()
+	scenario.ListingAgent.Delete(buildClientPath(link) + "/invite").RequireSuccess()
 
-	assert.Empty(t, s.ShowingAgent.GetPortal().Selling)
+	assert.Empty(t, scenario.ShowingAgent.GetPortal().Selling)
 }

@@ -14,43 +14,43 @@ import (
 
 func startBuyerScenario(t *testing.T) (testserver.Scenario, testserver.PortalUser) {
 	t.Helper()
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	return s, s.AcceptInvite(s.ShowingAgent.InviteBuyer("Ben Ito"))
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	return scenario, scenario.AcceptInvite(scenario.ShowingAgent.InviteBuyer("Ben Ito"))
 }
 
-func bookBuyerShowing(s testserver.Scenario, buyer openapi.ClientLink, start time.Time) openapi.Showing {
-	body := testserver.JSON{"mlsNumber": s.MLSNumber, "start": start, "durationMin": 30, "buyerClientId": buyer.ClientID}
-	return testserver.DecodeBody[openapi.Showing](s.ShowingAgent.Post("/showings", body))
+func bookBuyerShowing(scenario testserver.Scenario, buyer openapi.ClientLink, start time.Time) openapi.Showing {
+	body := testserver.JSON{"mlsNumber": scenario.MLSNumber, "start": start, "durationMin": 30, "buyerClientId": buyer.ClientID}
+	return testserver.DecodeBody[openapi.Showing](scenario.ShowingAgent.Post("/showings", body))
 }
 
 // insertBuyerTour adds a tour with the stop of showing, and an unrequested stop tomorrow at 11:00.
-func insertBuyerTour(s testserver.Scenario, buyer openapi.ClientLink, showing openapi.Showing) {
+func insertBuyerTour(scenario testserver.Scenario, buyer openapi.ClientLink, showing openapi.Showing) {
 	tourID := store.GenerateID()
-	s.ExecuteSQL(`
+	scenario.ExecuteSQL(`
 		INSERT INTO tours (id, agent_id, buyer_client_id, departure_at, time_zone, start_lat, start_lng, start_address)
 		VALUES ($1, $2, $3, $4, $5, 41.5, -87.5, '1 Private Way')`,
-		tourID, s.ShowingAgent.ID, buyer.ClientID, testserver.Tomorrow(9, 0), testserver.TimeZone)
-	s.ExecuteSQL(`
+		tourID, scenario.ShowingAgent.ID, buyer.ClientID, testserver.Tomorrow(9, 0), testserver.TimeZone)
+	scenario.ExecuteSQL(`
 		INSERT INTO tour_stops (tour_id, stop_index, mls_number, duration_min, planned_start_at, showing_id)
 		VALUES ($1, 0, $2, 30, $3, $4), ($1, 1, $5, 30, $6, NULL)`,
-		tourID, s.MLSNumber, showing.Start, showing.ID, s.CreateListing(s.ListingAgent, store.ApprovalModeAuto), testserver.Tomorrow(11, 0))
+		tourID, scenario.MLSNumber, showing.Start, showing.ID, scenario.CreateListing(scenario.ListingAgent, store.ApprovalModeAuto), testserver.Tomorrow(11, 0))
 }
 
 func TestPortalListsTheBuyersShowingsWithTheirAgent(t *testing.T) {
-	s, buyer := startBuyerScenario(t)
-	showing := bookBuyerShowing(s, buyer.Link, testserver.Tomorrow(10, 0))
+	scenario, buyer := startBuyerScenario(t)
+	showing := bookBuyerShowing(scenario, buyer.Link, testserver.Tomorrow(10, 0))
 
 	view := buyer.GetPortal().Buying[0]
 
 	expected := openapi.BuyerShowing{ID: showing.ID, Listing: showing.Listing, Start: showing.Start, End: showing.End, Status: "confirmed"}
 	assert.Equal(t, []openapi.BuyerShowing{expected}, view.Showings)
-	assert.Equal(t, s.ShowingAgent.Phone, view.Agent.Phone)
+	assert.Equal(t, scenario.ShowingAgent.Phone, view.Agent.Phone)
 }
 
 func TestPortalListsTheBuyersTourWithItsTimes(t *testing.T) {
-	s, buyer := startBuyerScenario(t)
-	showing := bookBuyerShowing(s, buyer.Link, testserver.Tomorrow(10, 0))
-	insertBuyerTour(s, buyer.Link, showing)
+	scenario, buyer := startBuyerScenario(t)
+	showing := bookBuyerShowing(scenario, buyer.Link, testserver.Tomorrow(10, 0))
+	insertBuyerTour(scenario, buyer.Link, showing)
 
 	tour := buyer.GetPortal().Buying[0].Tours[0]
 
@@ -62,11 +62,11 @@ func TestPortalListsTheBuyersTourWithItsTimes(t *testing.T) {
 }
 
 func TestPortalTourOmitsACancelledStop(t *testing.T) {
-	s, buyer := startBuyerScenario(t)
-	showing := bookBuyerShowing(s, buyer.Link, testserver.Tomorrow(10, 0))
-	insertBuyerTour(s, buyer.Link, showing)
+	scenario, buyer := startBuyerScenario(t)
+	showing := bookBuyerShowing(scenario, buyer.Link, testserver.Tomorrow(10, 0))
+	insertBuyerTour(scenario, buyer.Link, showing)
 
-	s.ShowingAgent.PostShowingAction(showing.ID, "cancel", testserver.JSON{}).RequireSuccess()
+	scenario.ShowingAgent.PostShowingAction(showing.ID, "cancel", testserver.JSON{}).RequireSuccess()
 
 	stops := buyer.GetPortal().Buying[0].Tours[0].Stops
 	require.Len(t, stops, 1)
@@ -74,21 +74,21 @@ func TestPortalTourOmitsACancelledStop(t *testing.T) {
 }
 
 func TestPortalIsUnchangedByAnotherBuyerOfTheSameAgent(t *testing.T) {
-	s, buyer := startBuyerScenario(t)
+	scenario, buyer := startBuyerScenario(t)
 	expected := buyer.GetPortal()
 
-	otherBuyer := s.ShowingAgent.InviteBuyer("Cara Diaz")
-	insertBuyerTour(s, otherBuyer, bookBuyerShowing(s, otherBuyer, testserver.Tomorrow(10, 0)))
+	otherBuyer := scenario.ShowingAgent.InviteBuyer("Cara Diaz")
+	insertBuyerTour(scenario, otherBuyer, bookBuyerShowing(scenario, otherBuyer, testserver.Tomorrow(10, 0)))
 
 	assert.Equal(t, expected, buyer.GetPortal())
 }
 
 func TestPortalSeparatesTheHomesAndAgentsOfOnePerson(t *testing.T) {
-	s, client := startBuyerScenario(t)
-	s.ListingAgent.InviteBuyer(client.Name)
-	s.ListingAgent.InviteSeller(client.Name, s.MLSNumber)
-	s.ListingAgent.InviteSeller(client.Name, s.CreateListing(s.ListingAgent, store.ApprovalModeAuto))
-	bookBuyerShowing(s, client.Link, testserver.Tomorrow(10, 0))
+	scenario, client := startBuyerScenario(t)
+	scenario.ListingAgent.InviteBuyer(client.Name)
+	scenario.ListingAgent.InviteSeller(client.Name, scenario.MLSNumber)
+	scenario.ListingAgent.InviteSeller(client.Name, scenario.CreateListing(scenario.ListingAgent, store.ApprovalModeAuto))
+	bookBuyerShowing(scenario, client.Link, testserver.Tomorrow(10, 0))
 
 	portal := client.GetPortal()
 

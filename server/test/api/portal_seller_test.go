@@ -14,8 +14,8 @@ import (
 
 func startSellerScenario(t *testing.T, approvalMode store.ApprovalMode) (testserver.Scenario, testserver.PortalUser) {
 	t.Helper()
-	s := testserver.StartScenario(t, approvalMode)
-	return s, s.AcceptInvite(s.ListingAgent.InviteSeller("Sam Ortiz", s.MLSNumber))
+	scenario := testserver.StartScenario(t, approvalMode)
+	return scenario, scenario.AcceptInvite(scenario.ListingAgent.InviteSeller("Sam Ortiz", scenario.MLSNumber))
 }
 
 func getSellerActivity(seller testserver.PortalUser) openapi.ListingActivity {
@@ -23,9 +23,9 @@ func getSellerActivity(seller testserver.PortalUser) openapi.ListingActivity {
 }
 
 func TestAcceptance09SharedFeedback(t *testing.T) {
-	s, seller := startSellerScenario(t, store.ApprovalModeAuto)
-	s.CreateFeedback(1, "Smells of damp.")
-	s.ListingAgent.SetFeedbackShared(s.CreateFeedback(5, "Lovely porch."), true).RequireSuccess()
+	scenario, seller := startSellerScenario(t, store.ApprovalModeAuto)
+	scenario.CreateFeedback(1, "Smells of damp.")
+	scenario.ListingAgent.SetFeedbackShared(scenario.CreateFeedback(5, "Lovely porch."), true).RequireSuccess()
 
 	body := seller.Get("/portal").Body
 
@@ -34,22 +34,22 @@ func TestAcceptance09SharedFeedback(t *testing.T) {
 }
 
 func TestPortalIsUnchangedByUnsharedFeedback(t *testing.T) {
-	s, seller := startSellerScenario(t, store.ApprovalModeAuto)
-	s.ListingAgent.SetFeedbackShared(s.CreateFeedback(5, ""), true).RequireSuccess()
-	showing := s.CompleteShowing()
+	scenario, seller := startSellerScenario(t, store.ApprovalModeAuto)
+	scenario.ListingAgent.SetFeedbackShared(scenario.CreateFeedback(5, ""), true).RequireSuccess()
+	showing := scenario.CompleteShowing()
 	expected := seller.GetPortal()
 
-	s.ShowingAgent.SubmitFeedback(showing.ID, 1, "Smells of damp.").RequireSuccess()
+	scenario.ShowingAgent.SubmitFeedback(showing.ID, 1, "Smells of damp.").RequireSuccess()
 
 	assert.Equal(t, expected, seller.GetPortal())
 }
 
 func TestPortalLosesFeedbackThatIsHiddenAgain(t *testing.T) {
-	s, seller := startSellerScenario(t, store.ApprovalModeAuto)
-	feedback := s.CreateFeedback(2, "")
-	s.ListingAgent.SetFeedbackShared(feedback, true).RequireSuccess()
+	scenario, seller := startSellerScenario(t, store.ApprovalModeAuto)
+	feedback := scenario.CreateFeedback(2, "")
+	scenario.ListingAgent.SetFeedbackShared(feedback, true).RequireSuccess()
 
-	s.ListingAgent.SetFeedbackShared(feedback, false).RequireSuccess()
+	scenario.ListingAgent.SetFeedbackShared(feedback, false).RequireSuccess()
 
 	activity := getSellerActivity(seller)
 	assert.Empty(t, activity.Feedback)
@@ -58,21 +58,21 @@ func TestPortalLosesFeedbackThatIsHiddenAgain(t *testing.T) {
 }
 
 func TestActivityOfTheListingAgentAveragesUnsharedFeedbackToo(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	s.CreateFeedback(5, "")
-	s.ShowingAgent.Post("/feedback", testserver.JSON{"showingId": s.CompleteShowing().ID, "interest": 4, "price": 1, "condition": 2}).RequireSuccess()
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	scenario.CreateFeedback(5, "")
+	scenario.ShowingAgent.Post("/feedback", testserver.JSON{"showingId": scenario.CompleteShowing().ID, "interest": 4, "price": 1, "condition": 2}).RequireSuccess()
 
-	activity := testserver.DecodeBody[openapi.ListingActivity](s.ListingAgent.Get(s.ListingPath + "/activity"))
+	activity := testserver.DecodeBody[openapi.ListingActivity](scenario.ListingAgent.Get(scenario.ListingPath + "/activity"))
 
 	assert.Equal(t, &openapi.AverageRatings{Interest: 4.5, Price: 3, Condition: 3.5}, activity.AverageRatings)
 	assert.Equal(t, 2, activity.Totals.Feedback)
 }
 
 func TestActivityCountsANoShowSeparately(t *testing.T) {
-	s, seller := startSellerScenario(t, store.ApprovalModeAuto)
-	s.CompleteShowing()
+	scenario, seller := startSellerScenario(t, store.ApprovalModeAuto)
+	scenario.CompleteShowing()
 
-	s.ListingAgent.PostShowingAction(s.CompleteShowing().ID, "no-show", nil).RequireSuccess()
+	scenario.ListingAgent.PostShowingAction(scenario.CompleteShowing().ID, "no-show", nil).RequireSuccess()
 
 	activity := getSellerActivity(seller)
 	assert.Equal(t, openapi.ActivityTotals{Completed: 1, NoShow: 1}, activity.Totals)
@@ -80,23 +80,23 @@ func TestActivityCountsANoShowSeparately(t *testing.T) {
 }
 
 func TestActivityCountsRequestsByOutcome(t *testing.T) {
-	s, seller := startSellerScenario(t, store.ApprovalModeAgent)
-	unanswered := s.ShowingAgent.BookShowing(s.MLSNumber, testserver.Today(10, 0))
-	declined := s.ShowingAgent.BookShowing(s.MLSNumber, testserver.Tomorrow(10, 0))
-	s.ListingAgent.DecideShowing(declined.ID, "no").RequireSuccess()
-	s.ShowingAgent.BookShowing(s.MLSNumber, testserver.Tomorrow(11, 0))
+	scenario, seller := startSellerScenario(t, store.ApprovalModeAgent)
+	unanswered := scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Today(10, 0))
+	declined := scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Tomorrow(10, 0))
+	scenario.ListingAgent.DecideShowing(declined.ID, "no").RequireSuccess()
+	scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Tomorrow(11, 0))
 
-	s.Clock.SetTime(unanswered.End)
+	scenario.Clock.SetTime(unanswered.End)
 
 	assert.Equal(t, openapi.ActivityTotals{Upcoming: 1, Declined: 1, Cancelled: 1}, getSellerActivity(seller).Totals)
 }
 
 func TestActivityListsTheNearestShowingsFirst(t *testing.T) {
-	s, seller := startSellerScenario(t, store.ApprovalModeAuto)
+	scenario, seller := startSellerScenario(t, store.ApprovalModeAuto)
 	for _, hour := range []int{15, 9, 14, 10} {
-		s.ShowingAgent.BookShowing(s.MLSNumber, testserver.Today(hour, 0))
+		scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Today(hour, 0))
 	}
-	s.Clock.SetTime(testserver.Today(12, 0))
+	scenario.Clock.SetTime(testserver.Today(12, 0))
 
 	activity := getSellerActivity(seller)
 
@@ -105,10 +105,10 @@ func TestActivityListsTheNearestShowingsFirst(t *testing.T) {
 }
 
 func TestActivityChartEndsTodayInTheListingsZone(t *testing.T) {
-	s, seller := startSellerScenario(t, store.ApprovalModeAuto)
-	s.ExecuteSQL(`UPDATE listings SET close_hour = 22`)
-	s.ShowingAgent.BookShowing(s.MLSNumber, testserver.Today(20, 0))
-	s.Clock.SetTime(testserver.Today(23, 0))
+	scenario, seller := startSellerScenario(t, store.ApprovalModeAuto)
+	scenario.ExecuteSQL(`UPDATE listings SET close_hour = 22`)
+	scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Today(20, 0))
+	scenario.Clock.SetTime(testserver.Today(23, 0))
 
 	days := getSellerActivity(seller).ShowingsPerDay
 
@@ -118,9 +118,9 @@ func TestActivityChartEndsTodayInTheListingsZone(t *testing.T) {
 }
 
 func TestActivityCountsTheDaysListed(t *testing.T) {
-	s, seller := startSellerScenario(t, store.ApprovalModeAuto)
+	scenario, seller := startSellerScenario(t, store.ApprovalModeAuto)
 
-	s.Clock.AdvanceTime(19 * 24 * time.Hour)
+	scenario.Clock.AdvanceTime(19 * 24 * time.Hour)
 
 	assert.Equal(t, new(19), getSellerActivity(seller).DaysListed)
 }

@@ -12,42 +12,42 @@ import (
 )
 
 func TestAcceptance12OperatorAudit(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
-	operator := s.CreateOperator("Sam Reyes")
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
+	operator := scenario.CreateOperator("Sam Reyes")
 
-	showing := operator.OnBehalfOf(s.ShowingAgent).BookShowing(s.MLSNumber, testserver.Tomorrow(10, 0))
+	showing := operator.OnBehalfOf(scenario.ShowingAgent).BookShowing(scenario.MLSNumber, testserver.Tomorrow(10, 0))
 
-	assert.Equal(t, 1, s.CountRows(
+	assert.Equal(t, 1, scenario.CountRows(
 		`audit_log WHERE action = 'showing.request' AND entity_id = $1 AND actor_id = $2 AND on_behalf_of = $3`,
-		showing.ID.String(), operator.ID, s.ShowingAgent.ID))
+		showing.ID.String(), operator.ID, scenario.ShowingAgent.ID))
 }
 
 func TestShowingHistoryNamesOperatorAndAgent(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgent)
+	scenario := startShowingScenario(t, store.ApprovalModeAgent)
 
-	s.CreateOperator("Sam Reyes").OnBehalfOf(s.ListingAgent).DecideShowing(s.ShowingID, "yes").RequireSuccess()
+	scenario.CreateOperator("Sam Reyes").OnBehalfOf(scenario.ListingAgent).DecideShowing(scenario.ShowingID, "yes").RequireSuccess()
 
-	expected := openapi.HistoryEntry{Kind: "approved", At: s.Clock.Now(), ActorName: "Marcus Chen", OperatorName: "Sam Reyes", IsOwn: true}
-	assert.Contains(t, s.ListingAgent.GetShowing(s.ShowingID).History, expected)
+	expected := openapi.HistoryEntry{Kind: "approved", At: scenario.Clock.Now(), ActorName: "Marcus Chen", OperatorName: "Sam Reyes", IsOwn: true}
+	assert.Contains(t, scenario.ListingAgent.GetShowing(scenario.ShowingID).History, expected)
 }
 
 func TestShowingVisitOutcomeCannotBeRecordedByOperator(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.Clock.SetTime(testserver.Tomorrow(10, 30))
-	operator := s.CreateOperator("Sam Reyes").OnBehalfOf(s.ShowingAgent)
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 30))
+	operator := scenario.CreateOperator("Sam Reyes").OnBehalfOf(scenario.ShowingAgent)
 
-	operator.PostShowingAction(s.ShowingID, "finish", nil).RequireError(http.StatusForbidden, "forbidden")
-	operator.PostShowingAction(s.ShowingID, "no-show", nil).RequireError(http.StatusForbidden, "forbidden")
-	assert.Equal(t, []openapi.ShowingAction{"giveFeedback", "message"}, operator.GetShowing(s.ShowingID).AllowedActions)
+	operator.PostShowingAction(scenario.ShowingID, "finish", nil).RequireError(http.StatusForbidden, "forbidden")
+	operator.PostShowingAction(scenario.ShowingID, "no-show", nil).RequireError(http.StatusForbidden, "forbidden")
+	assert.Equal(t, []openapi.ShowingAction{"giveFeedback", "message"}, operator.GetShowing(scenario.ShowingID).AllowedActions)
 }
 
 func TestShowingHistoryAttributesPhoneAnswerToOccupant(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgentOccupant)
-	path := "/operator/confirmations/" + s.getShowing().Confirmations[1].ID.String() + "/decision"
+	scenario := startShowingScenario(t, store.ApprovalModeAgentOccupant)
+	path := "/operator/confirmations/" + scenario.getShowing().Confirmations[1].ID.String() + "/decision"
 
-	s.CreateOperator("Sam Reyes").Post(path, testserver.JSON{"decision": "no"}).RequireSuccess()
+	scenario.CreateOperator("Sam Reyes").Post(path, testserver.JSON{"decision": "no"}).RequireSuccess()
 
-	assert.Contains(t, s.ListingAgent.GetShowing(s.ShowingID).History, openapi.HistoryEntry{
-		Kind: "declined", At: s.Clock.Now(), ActorName: "Olivia Grant", ContactKind: new(openapi.ContactKindOccupant), OperatorName: "Sam Reyes",
+	assert.Contains(t, scenario.ListingAgent.GetShowing(scenario.ShowingID).History, openapi.HistoryEntry{
+		Kind: "declined", At: scenario.Clock.Now(), ActorName: "Olivia Grant", ContactKind: new(openapi.ContactKindOccupant), OperatorName: "Sam Reyes",
 	})
 }

@@ -16,9 +16,9 @@ const showingAccessNotes = "Lockbox on the side door"
 
 func startAccessNotesScenario(t *testing.T, approvalMode store.ApprovalMode) showingScenario {
 	t.Helper()
-	s := testserver.StartScenario(t, approvalMode)
-	s.ExecuteSQL(`INSERT INTO access_notes (mls_number, text) VALUES ($1, $2)`, s.MLSNumber, showingAccessNotes)
-	return showingScenario{Scenario: s, ShowingID: s.ShowingAgent.BookShowing(s.MLSNumber, testserver.Tomorrow(10, 0)).ID}
+	scenario := testserver.StartScenario(t, approvalMode)
+	scenario.ExecuteSQL(`INSERT INTO access_notes (mls_number, text) VALUES ($1, $2)`, scenario.MLSNumber, showingAccessNotes)
+	return showingScenario{Scenario: scenario, ShowingID: scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Tomorrow(10, 0)).ID}
 }
 
 func (s showingScenario) getAccessNotes(client testserver.Client) testserver.Response {
@@ -26,99 +26,99 @@ func (s showingScenario) getAccessNotes(client testserver.Client) testserver.Res
 }
 
 func TestAccessNotesAreVisibleOnceConfirmed(t *testing.T) {
-	s := startAccessNotesScenario(t, store.ApprovalModeAgent)
-	s.getAccessNotes(s.ShowingAgent.Client).RequireError(http.StatusForbidden, "forbidden")
+	scenario := startAccessNotesScenario(t, store.ApprovalModeAgent)
+	scenario.getAccessNotes(scenario.ShowingAgent.Client).RequireError(http.StatusForbidden, "forbidden")
 
-	s.ListingAgent.DecideShowing(s.ShowingID, "yes").RequireSuccess()
+	scenario.ListingAgent.DecideShowing(scenario.ShowingID, "yes").RequireSuccess()
 
-	actual := testserver.DecodeBody[openapi.AccessNotes](s.getAccessNotes(s.ShowingAgent.Client))
+	actual := testserver.DecodeBody[openapi.AccessNotes](scenario.getAccessNotes(scenario.ShowingAgent.Client))
 	assert.Equal(t, openapi.AccessNotes{Text: showingAccessNotes, ExpiresAt: testserver.Tomorrow(11, 30)}, actual)
 }
 
 func TestAccessNotesAreHiddenFromSixtyMinutesAfterTheEnd(t *testing.T) {
-	s := startAccessNotesScenario(t, store.ApprovalModeAuto)
-	s.Clock.SetTime(testserver.Tomorrow(11, 29))
-	s.getAccessNotes(s.ShowingAgent.Client).RequireSuccess()
+	scenario := startAccessNotesScenario(t, store.ApprovalModeAuto)
+	scenario.Clock.SetTime(testserver.Tomorrow(11, 29))
+	scenario.getAccessNotes(scenario.ShowingAgent.Client).RequireSuccess()
 
-	s.Clock.SetTime(testserver.Tomorrow(11, 30))
+	scenario.Clock.SetTime(testserver.Tomorrow(11, 30))
 
-	s.getAccessNotes(s.ShowingAgent.Client).RequireError(http.StatusForbidden, "forbidden")
+	scenario.getAccessNotes(scenario.ShowingAgent.Client).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestAccessNotesAreHiddenAfterCancellation(t *testing.T) {
-	s := startAccessNotesScenario(t, store.ApprovalModeAuto)
+	scenario := startAccessNotesScenario(t, store.ApprovalModeAuto)
 
-	s.ShowingAgent.PostShowingAction(s.ShowingID, "cancel", nil).RequireSuccess()
+	scenario.ShowingAgent.PostShowingAction(scenario.ShowingID, "cancel", nil).RequireSuccess()
 
-	s.getAccessNotes(s.ShowingAgent.Client).RequireError(http.StatusForbidden, "forbidden")
+	scenario.getAccessNotes(scenario.ShowingAgent.Client).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestAccessNotesAreAlwaysVisibleToListingAgent(t *testing.T) {
-	s := startAccessNotesScenario(t, store.ApprovalModeAgent)
-	s.Clock.SetTime(testserver.Tomorrow(17, 0))
+	scenario := startAccessNotesScenario(t, store.ApprovalModeAgent)
+	scenario.Clock.SetTime(testserver.Tomorrow(17, 0))
 
-	actual := testserver.DecodeBody[openapi.AccessNotes](s.getAccessNotes(s.ListingAgent.Client))
+	actual := testserver.DecodeBody[openapi.AccessNotes](scenario.getAccessNotes(scenario.ListingAgent.Client))
 
 	assert.Equal(t, openapi.AccessNotes{Text: showingAccessNotes, ExpiresAt: testserver.Tomorrow(18, 0)}, actual)
 }
 
 func TestAccessNotesAuditEachAgentsFirstView(t *testing.T) {
-	s := startAccessNotesScenario(t, store.ApprovalModeAuto)
+	scenario := startAccessNotesScenario(t, store.ApprovalModeAuto)
 
-	for _, agent := range []testserver.User{s.ListingAgent, s.ShowingAgent} {
-		s.getAccessNotes(agent.Client).RequireSuccess()
-		s.getAccessNotes(agent.Client).RequireSuccess()
+	for _, agent := range []testserver.User{scenario.ListingAgent, scenario.ShowingAgent} {
+		scenario.getAccessNotes(agent.Client).RequireSuccess()
+		scenario.getAccessNotes(agent.Client).RequireSuccess()
 
-		assert.Equal(t, 1, s.CountRows(`audit_log WHERE action = 'accessNotes.view' AND actor_id = $1`, agent.ID))
+		assert.Equal(t, 1, scenario.CountRows(`audit_log WHERE action = 'accessNotes.view' AND actor_id = $1`, agent.ID))
 	}
 }
 
 func TestAccessNotesAreInNoShowingOrNotice(t *testing.T) {
-	s := startAccessNotesScenario(t, store.ApprovalModeAgent)
-	s.ListingAgent.DecideShowing(s.ShowingID, "yes").RequireSuccess()
-	s.WaitForJobs()
+	scenario := startAccessNotesScenario(t, store.ApprovalModeAgent)
+	scenario.ListingAgent.DecideShowing(scenario.ShowingID, "yes").RequireSuccess()
+	scenario.WaitForJobs()
 
-	output := fmt.Sprint(s.ShowingAgent.Get("/showings").Body, s.Emails.ListMessages(), s.SMS.ListMessages(), s.Pushes.ListMessages())
+	output := fmt.Sprint(scenario.ShowingAgent.Get("/showings").Body, scenario.Emails.ListMessages(), scenario.SMS.ListMessages(), scenario.Pushes.ListMessages())
 
 	assert.NotContains(t, output, showingAccessNotes)
 }
 
 func TestShowingIsNotListedForUnrelatedAgent(t *testing.T) {
-	s := startAccessNotesScenario(t, store.ApprovalModeAuto)
-	unrelatedAgent := s.CreateAgent("Tom Becker")
+	scenario := startAccessNotesScenario(t, store.ApprovalModeAuto)
+	unrelatedAgent := scenario.CreateAgent("Tom Becker")
 
-	assert.Empty(t, fetchShowingIDs(unrelatedAgent, "mlsNumber="+s.MLSNumber))
+	assert.Empty(t, fetchShowingIDs(unrelatedAgent, "mlsNumber="+scenario.MLSNumber))
 }
 
 func TestShowingMovesToNewListingAgent(t *testing.T) {
-	s := startAccessNotesScenario(t, store.ApprovalModeAgent)
+	scenario := startAccessNotesScenario(t, store.ApprovalModeAgent)
 
-	newAgent := s.replaceListingAgent()
+	newAgent := scenario.replaceListingAgent()
 
-	s.getAccessNotes(s.ListingAgent.Client).RequireError(http.StatusNotFound, "not_found")
-	s.ListingAgent.DecideShowing(s.ShowingID, "yes").RequireError(http.StatusNotFound, "not_found")
-	assert.Empty(t, fetchShowingIDs(s.ListingAgent, ""))
-	newAgent.DecideShowing(s.ShowingID, "yes").RequireSuccess()
+	scenario.getAccessNotes(scenario.ListingAgent.Client).RequireError(http.StatusNotFound, "not_found")
+	scenario.ListingAgent.DecideShowing(scenario.ShowingID, "yes").RequireError(http.StatusNotFound, "not_found")
+	assert.Empty(t, fetchShowingIDs(scenario.ListingAgent, ""))
+	newAgent.DecideShowing(scenario.ShowingID, "yes").RequireSuccess()
 }
 
 func TestShowingNamesContactsToListingAgentOnly(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgentOccupant)
+	scenario := startShowingScenario(t, store.ApprovalModeAgentOccupant)
 
-	s.answerAsOccupant("yes").RequireSuccess()
+	scenario.answerAsOccupant("yes").RequireSuccess()
 
-	assert.NotContains(t, s.ShowingAgent.Get("/showings").Body, "Olivia")
-	listingAgentView := s.ListingAgent.GetShowing(s.ShowingID)
+	assert.NotContains(t, scenario.ShowingAgent.Get("/showings").Body, "Olivia")
+	listingAgentView := scenario.ListingAgent.GetShowing(scenario.ShowingID)
 	assert.Equal(t, "Olivia Grant", listingAgentView.Confirmations[1].Name)
 	assert.Equal(t, "Olivia Grant", listingAgentView.History[1].ActorName)
 }
 
 func TestShowingNamesUnreachableContactsToListingAgentOnly(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.WaitForJobs()
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.WaitForJobs()
 
-	s.ExecuteSQL(`INSERT INTO unreachable_contacts (id, showing_id, contact_id, notice_body, failed_at) VALUES ($1, $1, $2, '', $3)`,
-		s.ShowingID, s.Occupant.ID, s.Clock.Now())
+	scenario.ExecuteSQL(`INSERT INTO unreachable_contacts (id, showing_id, contact_id, notice_body, failed_at) VALUES ($1, $1, $2, '', $3)`,
+		scenario.ShowingID, scenario.Occupant.ID, scenario.Clock.Now())
 
-	assert.Empty(t, s.getShowing().UnreachableContactNames)
-	assert.Equal(t, []string{"Olivia Grant"}, s.ListingAgent.GetShowing(s.ShowingID).UnreachableContactNames)
+	assert.Empty(t, scenario.getShowing().UnreachableContactNames)
+	assert.Equal(t, []string{"Olivia Grant"}, scenario.ListingAgent.GetShowing(scenario.ShowingID).UnreachableContactNames)
 }

@@ -26,9 +26,9 @@ func (s showingScenario) decideProposal(agent testserver.User, decision string) 
 // startProposalScenario adds the listing agent's proposal of proposalStart.
 func startProposalScenario(t *testing.T, approvalMode store.ApprovalMode) showingScenario {
 	t.Helper()
-	s := startShowingScenario(t, approvalMode)
-	s.proposeTime(s.ListingAgent, proposalStart).RequireSuccess()
-	return s
+	scenario := startShowingScenario(t, approvalMode)
+	scenario.proposeTime(scenario.ListingAgent, proposalStart).RequireSuccess()
+	return scenario
 }
 
 func TestProposalLeavesShowingUnchanged(t *testing.T) {
@@ -40,9 +40,9 @@ func TestProposalLeavesShowingUnchanged(t *testing.T) {
 }
 
 func TestProposalAcceptedByShowingAgentHasListingAgentsYes(t *testing.T) {
-	s := startProposalScenario(t, store.ApprovalModeAgent)
+	scenario := startProposalScenario(t, store.ApprovalModeAgent)
 
-	showing := decodeShowing(s.decideProposal(s.ShowingAgent, "yes"))
+	showing := decodeShowing(scenario.decideProposal(scenario.ShowingAgent, "yes"))
 
 	assert.Equal(t, proposalStart, showing.Start)
 	assert.Equal(t, openapi.ShowingStatusConfirmed, showing.Status)
@@ -50,102 +50,102 @@ func TestProposalAcceptedByShowingAgentHasListingAgentsYes(t *testing.T) {
 }
 
 func TestProposalAcceptedByListingAgentIsConfirmed(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgent)
-	s.proposeTime(s.ShowingAgent, proposalStart).RequireSuccess()
+	scenario := startShowingScenario(t, store.ApprovalModeAgent)
+	scenario.proposeTime(scenario.ShowingAgent, proposalStart).RequireSuccess()
 
-	assert.Equal(t, openapi.ShowingStatusConfirmed, decodeShowing(s.decideProposal(s.ListingAgent, "yes")).Status)
+	assert.Equal(t, openapi.ShowingStatusConfirmed, decodeShowing(scenario.decideProposal(scenario.ListingAgent, "yes")).Status)
 }
 
 func TestProposalAcceptedAsksOccupantAgain(t *testing.T) {
-	s := startProposalScenario(t, store.ApprovalModeAgentOccupant)
-	s.answerAsOccupant("yes").RequireSuccess()
+	scenario := startProposalScenario(t, store.ApprovalModeAgentOccupant)
+	scenario.answerAsOccupant("yes").RequireSuccess()
 
-	require.Equal(t, openapi.ShowingStatusRequested, decodeShowing(s.decideProposal(s.ShowingAgent, "yes")).Status)
-	s.answerAsOccupant("yes").RequireSuccess()
+	require.Equal(t, openapi.ShowingStatusRequested, decodeShowing(scenario.decideProposal(scenario.ShowingAgent, "yes")).Status)
+	scenario.answerAsOccupant("yes").RequireSuccess()
 
-	assert.Equal(t, openapi.ShowingStatusConfirmed, s.getShowing().Status)
+	assert.Equal(t, openapi.ShowingStatusConfirmed, scenario.getShowing().Status)
 }
 
 func TestProposalIsValidatedAgainWhenAccepted(t *testing.T) {
-	s := startProposalScenario(t, store.ApprovalModeAuto)
-	s.CreateAgent("Tom Becker").BookShowing(s.MLSNumber, proposalStart)
+	scenario := startProposalScenario(t, store.ApprovalModeAuto)
+	scenario.CreateAgent("Tom Becker").BookShowing(scenario.MLSNumber, proposalStart)
 
-	s.decideProposal(s.ShowingAgent, "yes").RequireError(http.StatusConflict, "slot_full")
+	scenario.decideProposal(scenario.ShowingAgent, "yes").RequireError(http.StatusConflict, "slot_full")
 
-	assert.Equal(t, testserver.Tomorrow(10, 0), s.getShowing().Start)
+	assert.Equal(t, testserver.Tomorrow(10, 0), scenario.getShowing().Start)
 }
 
 func TestProposalCannotBeAcceptedByItsOwnSide(t *testing.T) {
-	s := startProposalScenario(t, store.ApprovalModeAuto)
+	scenario := startProposalScenario(t, store.ApprovalModeAuto)
 
-	s.decideProposal(s.ListingAgent, "yes").RequireError(http.StatusForbidden, "forbidden")
-	s.decideProposal(s.addCoManager(), "yes").RequireError(http.StatusForbidden, "forbidden")
+	scenario.decideProposal(scenario.ListingAgent, "yes").RequireError(http.StatusForbidden, "forbidden")
+	scenario.decideProposal(scenario.AddCoManager(), "yes").RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestProposalIsDeclinedByOtherAgent(t *testing.T) {
-	s := startProposalScenario(t, store.ApprovalModeAgent)
+	scenario := startProposalScenario(t, store.ApprovalModeAgent)
 
-	showing := decodeShowing(s.decideProposal(s.ShowingAgent, "no"))
+	showing := decodeShowing(scenario.decideProposal(scenario.ShowingAgent, "no"))
 
 	assert.Nil(t, showing.Proposal)
 	assert.Equal(t, []string{"requested", "proposed", "proposalDeclined"}, listShowingHistoryKinds(showing))
 }
 
 func TestProposalIsWithdrawnByProposer(t *testing.T) {
-	s := startProposalScenario(t, store.ApprovalModeAgent)
+	scenario := startProposalScenario(t, store.ApprovalModeAgent)
 
-	showing := decodeShowing(s.decideProposal(s.ListingAgent, "no"))
+	showing := decodeShowing(scenario.decideProposal(scenario.ListingAgent, "no"))
 
 	assert.Nil(t, showing.Proposal)
 	assert.Equal(t, []string{"requested", "proposed", "proposalWithdrawn"}, listShowingHistoryKinds(showing))
 }
 
 func TestProposalThatWasReplacedCannotBeAccepted(t *testing.T) {
-	s := startProposalScenario(t, store.ApprovalModeAuto)
+	scenario := startProposalScenario(t, store.ApprovalModeAuto)
 
-	s.proposeTime(s.ListingAgent, testserver.Tomorrow(16, 0)).RequireSuccess()
+	scenario.proposeTime(scenario.ListingAgent, testserver.Tomorrow(16, 0)).RequireSuccess()
 
-	s.decideProposal(s.ShowingAgent, "yes").RequireError(http.StatusConflict, "invalid_status")
+	scenario.decideProposal(scenario.ShowingAgent, "yes").RequireError(http.StatusConflict, "invalid_status")
 }
 
 func TestProposalIsVoidedByChangeOfStatus(t *testing.T) {
-	s := startProposalScenario(t, store.ApprovalModeAgent)
+	scenario := startProposalScenario(t, store.ApprovalModeAgent)
 
-	s.ListingAgent.DecideShowing(s.ShowingID, "yes").RequireSuccess()
+	scenario.ListingAgent.DecideShowing(scenario.ShowingID, "yes").RequireSuccess()
 
-	s.decideProposal(s.ShowingAgent, "yes").RequireError(http.StatusConflict, "invalid_status")
+	scenario.decideProposal(scenario.ShowingAgent, "yes").RequireError(http.StatusConflict, "invalid_status")
 }
 
 func TestProposalIsVoidedByChangeOfTime(t *testing.T) {
-	s := startProposalScenario(t, store.ApprovalModeAuto)
+	scenario := startProposalScenario(t, store.ApprovalModeAuto)
 
-	assert.Nil(t, decodeShowing(s.ShowingAgent.RescheduleShowing(s.ShowingID, testserver.Tomorrow(11, 0))).Proposal)
+	assert.Nil(t, decodeShowing(scenario.ShowingAgent.RescheduleShowing(scenario.ShowingID, testserver.Tomorrow(11, 0))).Proposal)
 }
 
 func TestProposalEndsWhenShowingStarts(t *testing.T) {
-	s := startProposalScenario(t, store.ApprovalModeAuto)
+	scenario := startProposalScenario(t, store.ApprovalModeAuto)
 
-	s.Clock.SetTime(testserver.Tomorrow(10, 0))
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 0))
 
-	s.decideProposal(s.ShowingAgent, "yes").RequireError(http.StatusConflict, "invalid_status")
+	scenario.decideProposal(scenario.ShowingAgent, "yes").RequireError(http.StatusConflict, "invalid_status")
 }
 
 func TestProposalOfPreviousListingAgentCannotBeAccepted(t *testing.T) {
-	s := startProposalScenario(t, store.ApprovalModeAgent)
+	scenario := startProposalScenario(t, store.ApprovalModeAgent)
 
-	s.replaceListingAgent()
+	scenario.replaceListingAgent()
 
-	s.decideProposal(s.ShowingAgent, "yes").RequireError(http.StatusConflict, "invalid_status")
+	scenario.decideProposal(scenario.ShowingAgent, "yes").RequireError(http.StatusConflict, "invalid_status")
 }
 
 func TestProposalOfUnavailableTimeIsRefused(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
 
-	s.proposeTime(s.ListingAgent, testserver.Tomorrow(20, 0)).RequireError(http.StatusConflict, "outside_hours")
+	scenario.proposeTime(scenario.ListingAgent, testserver.Tomorrow(20, 0)).RequireError(http.StatusConflict, "outside_hours")
 }
 
 func TestProposalOfCurrentTimeIsRefused(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
 
-	s.proposeTime(s.ListingAgent, testserver.Tomorrow(10, 0)).RequireInvalidField("start")
+	scenario.proposeTime(scenario.ListingAgent, testserver.Tomorrow(10, 0)).RequireInvalidField("start")
 }

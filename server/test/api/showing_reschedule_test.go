@@ -13,29 +13,29 @@ import (
 )
 
 func TestRescheduleCanOverlapItsOwnTime(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
 
-	s.ShowingAgent.RescheduleShowing(s.ShowingID, testserver.Tomorrow(10, 15)).RequireSuccess()
+	scenario.ShowingAgent.RescheduleShowing(scenario.ShowingID, testserver.Tomorrow(10, 15)).RequireSuccess()
 
-	assert.Equal(t, testserver.Tomorrow(10, 15), s.getShowing().Start)
-	assert.Equal(t, openapi.ShowingStatusConfirmed, s.getShowing().Status)
+	assert.Equal(t, testserver.Tomorrow(10, 15), scenario.getShowing().Start)
+	assert.Equal(t, openapi.ShowingStatusConfirmed, scenario.getShowing().Status)
 }
 
 func TestRescheduleOntoAnotherShowingChangesNothing(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.CreateAgent("Tom Becker").BookShowing(s.MLSNumber, testserver.Tomorrow(10, 30))
-	expected := s.getShowing()
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.CreateAgent("Tom Becker").BookShowing(scenario.MLSNumber, testserver.Tomorrow(10, 30))
+	expected := scenario.getShowing()
 
-	s.ShowingAgent.RescheduleShowing(s.ShowingID, testserver.Tomorrow(10, 15)).RequireError(http.StatusConflict, "slot_full")
+	scenario.ShowingAgent.RescheduleShowing(scenario.ShowingID, testserver.Tomorrow(10, 15)).RequireError(http.StatusConflict, "slot_full")
 
-	assert.Equal(t, expected, s.getShowing())
+	assert.Equal(t, expected, scenario.getShowing())
 }
 
 func TestRescheduleOfConfirmedShowingNeedsNewApproval(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgent)
-	s.ListingAgent.DecideShowing(s.ShowingID, "yes").RequireSuccess()
+	scenario := startShowingScenario(t, store.ApprovalModeAgent)
+	scenario.ListingAgent.DecideShowing(scenario.ShowingID, "yes").RequireSuccess()
 
-	showing := decodeShowing(s.ShowingAgent.RescheduleShowing(s.ShowingID, testserver.Tomorrow(14, 0)))
+	showing := decodeShowing(scenario.ShowingAgent.RescheduleShowing(scenario.ShowingID, testserver.Tomorrow(14, 0)))
 
 	assert.Equal(t, openapi.ShowingStatusRequested, showing.Status)
 	require.Len(t, showing.Confirmations, 1)
@@ -43,23 +43,23 @@ func TestRescheduleOfConfirmedShowingNeedsNewApproval(t *testing.T) {
 }
 
 func TestRescheduleToTheCurrentTimeKeepsApproval(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgent)
-	s.ListingAgent.DecideShowing(s.ShowingID, "yes").RequireSuccess()
-	expected := s.getShowing()
+	scenario := startShowingScenario(t, store.ApprovalModeAgent)
+	scenario.ListingAgent.DecideShowing(scenario.ShowingID, "yes").RequireSuccess()
+	expected := scenario.getShowing()
 
-	assert.Equal(t, expected, decodeShowing(s.ShowingAgent.RescheduleShowing(s.ShowingID, testserver.Tomorrow(10, 0))))
+	assert.Equal(t, expected, decodeShowing(scenario.ShowingAgent.RescheduleShowing(scenario.ShowingID, testserver.Tomorrow(10, 0))))
 }
 
 func TestRescheduleFromTheStartIsRefused(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.Clock.SetTime(testserver.Tomorrow(10, 0))
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 0))
 
-	s.ShowingAgent.RescheduleShowing(s.ShowingID, testserver.Tomorrow(14, 0)).RequireError(http.StatusConflict, "invalid_status")
+	scenario.ShowingAgent.RescheduleShowing(scenario.ShowingID, testserver.Tomorrow(14, 0)).RequireError(http.StatusConflict, "invalid_status")
 }
 
 func TestRescheduleOfDeclinedRequestIsRefused(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgent)
-	s.ListingAgent.DecideShowing(s.ShowingID, "no").RequireSuccess()
+	scenario := startShowingScenario(t, store.ApprovalModeAgent)
+	scenario.ListingAgent.DecideShowing(scenario.ShowingID, "no").RequireSuccess()
 
-	s.ShowingAgent.RescheduleShowing(s.ShowingID, testserver.Tomorrow(14, 0)).RequireError(http.StatusConflict, "invalid_status")
+	scenario.ShowingAgent.RescheduleShowing(scenario.ShowingID, testserver.Tomorrow(14, 0)).RequireError(http.StatusConflict, "invalid_status")
 }

@@ -30,92 +30,92 @@ func assertShowingCancelled(t *testing.T, expectedReason openapi.CancelReason, s
 }
 
 func TestShowingRequestReadsAsExpiredFromItsStart(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgent)
+	scenario := startShowingScenario(t, store.ApprovalModeAgent)
 
-	s.Clock.SetTime(testserver.Tomorrow(10, 0))
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 0))
 
-	assertShowingCancelled(t, "expired", s.getShowing())
-	assert.Equal(t, []string{"requested", "expired"}, listShowingHistoryKinds(s.getShowing()))
+	assertShowingCancelled(t, "expired", scenario.getShowing())
+	assert.Equal(t, []string{"requested", "expired"}, listShowingHistoryKinds(scenario.getShowing()))
 }
 
 func TestShowingRequestCannotBeApprovedFromItsStart(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgent)
-	s.Clock.SetTime(testserver.Tomorrow(10, 0))
+	scenario := startShowingScenario(t, store.ApprovalModeAgent)
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 0))
 
-	s.ListingAgent.DecideShowing(s.ShowingID, "yes").RequireError(http.StatusConflict, "invalid_status")
+	scenario.ListingAgent.DecideShowing(scenario.ShowingID, "yes").RequireError(http.StatusConflict, "invalid_status")
 }
 
 func TestShowingExpiryJobStoresWhatWasAlreadyRead(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgent)
-	s.Clock.SetTime(testserver.Tomorrow(11, 0))
-	expected := s.getShowing()
+	scenario := startShowingScenario(t, store.ApprovalModeAgent)
+	scenario.Clock.SetTime(testserver.Tomorrow(11, 0))
+	expected := scenario.getShowing()
 
-	s.WaitForJobs()
+	scenario.WaitForJobs()
 
-	assert.Equal(t, expected, s.getShowing())
-	assert.Equal(t, 1, s.CountRows(`showings WHERE status = 'cancelled' AND cancel_reason = 'expired'`))
+	assert.Equal(t, expected, scenario.getShowing())
+	assert.Equal(t, 1, scenario.CountRows(`showings WHERE status = 'cancelled' AND cancel_reason = 'expired'`))
 }
 
 func TestShowingExpiryNotifiesBothAgents(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgent)
-	s.WaitForJobs()
+	scenario := startShowingScenario(t, store.ApprovalModeAgent)
+	scenario.WaitForJobs()
 
-	s.Clock.SetTime(testserver.Tomorrow(10, 0))
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 0))
 
-	assert.Contains(t, s.getLatestEmailSubject(s.ShowingAgent.Email), "expired")
-	assert.Contains(t, s.getLatestEmailSubject(s.ListingAgent.Email), "expired")
+	assert.Contains(t, scenario.getLatestEmailSubject(scenario.ShowingAgent.Email), "expired")
+	assert.Contains(t, scenario.getLatestEmailSubject(scenario.ListingAgent.Email), "expired")
 }
 
 func TestShowingRequestDoesNotExpireAtItsPreviousStart(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgent)
-	s.ShowingAgent.RescheduleShowing(s.ShowingID, testserver.Tomorrow(15, 0)).RequireSuccess()
+	scenario := startShowingScenario(t, store.ApprovalModeAgent)
+	scenario.ShowingAgent.RescheduleShowing(scenario.ShowingID, testserver.Tomorrow(15, 0)).RequireSuccess()
 
-	s.Clock.SetTime(testserver.Tomorrow(10, 0))
-	s.WaitForJobs()
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 0))
+	scenario.WaitForJobs()
 
-	assert.Equal(t, openapi.ShowingStatusRequested, s.getShowing().Status)
+	assert.Equal(t, openapi.ShowingStatusRequested, scenario.getShowing().Status)
 }
 
 func TestShowingReadsAsCompletedFromItsEnd(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgent)
-	s.ListingAgent.DecideShowing(s.ShowingID, "yes").RequireSuccess()
-	s.Clock.SetTime(testserver.Tomorrow(10, 29))
-	s.WaitForJobs()
-	require.Equal(t, openapi.ShowingStatusConfirmed, s.getShowing().Status)
+	scenario := startShowingScenario(t, store.ApprovalModeAgent)
+	scenario.ListingAgent.DecideShowing(scenario.ShowingID, "yes").RequireSuccess()
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 29))
+	scenario.WaitForJobs()
+	require.Equal(t, openapi.ShowingStatusConfirmed, scenario.getShowing().Status)
 
-	s.Clock.SetTime(testserver.Tomorrow(10, 30))
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 30))
 
-	assert.Equal(t, openapi.ShowingStatusCompleted, s.getShowing().Status)
+	assert.Equal(t, openapi.ShowingStatusCompleted, scenario.getShowing().Status)
 }
 
 func TestShowingAgentCancelsRequest(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAgent)
+	scenario := startShowingScenario(t, store.ApprovalModeAgent)
 
-	assertShowingCancelled(t, "agent", decodeShowing(s.ShowingAgent.PostShowingAction(s.ShowingID, "cancel", nil)))
+	assertShowingCancelled(t, "agent", decodeShowing(scenario.ShowingAgent.PostShowingAction(scenario.ShowingID, "cancel", nil)))
 }
 
 func TestShowingIsCancelledByListingAgentWithNote(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
 
-	s.ListingAgent.PostShowingAction(s.ShowingID, "cancel", testserver.JSON{"reason": "Burst pipe"}).RequireSuccess()
+	scenario.ListingAgent.PostShowingAction(scenario.ShowingID, "cancel", testserver.JSON{"reason": "Burst pipe"}).RequireSuccess()
 
-	assertShowingCancelled(t, "agent", s.getShowing())
-	assert.Equal(t, "Burst pipe", s.getShowing().CancelNote)
+	assertShowingCancelled(t, "agent", scenario.getShowing())
+	assert.Equal(t, "Burst pipe", scenario.getShowing().CancelNote)
 }
 
 func TestShowingCancellationFreesTheSlot(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
 
-	s.ShowingAgent.PostShowingAction(s.ShowingID, "cancel", nil).RequireSuccess()
+	scenario.ShowingAgent.PostShowingAction(scenario.ShowingID, "cancel", nil).RequireSuccess()
 
-	s.ShowingAgent.RequestShowing(s.MLSNumber, testserver.Tomorrow(10, 0)).RequireSuccess()
+	scenario.ShowingAgent.RequestShowing(scenario.MLSNumber, testserver.Tomorrow(10, 0)).RequireSuccess()
 }
 
 func TestShowingCannotBeCancelledFromItsStart(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.Clock.SetTime(testserver.Tomorrow(10, 0))
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 0))
 
-	s.ShowingAgent.PostShowingAction(s.ShowingID, "cancel", nil).RequireError(http.StatusConflict, "invalid_status")
+	scenario.ShowingAgent.PostShowingAction(scenario.ShowingID, "cancel", nil).RequireError(http.StatusConflict, "invalid_status")
 }
 
 func TestShowingIsCancelledByListingStatus(t *testing.T) {
@@ -132,55 +132,62 @@ func TestShowingIsCancelledByListingStatus(t *testing.T) {
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
-			s := startShowingScenario(t, testCase.approvalMode)
+			scenario := startShowingScenario(t, testCase.approvalMode)
 
-			s.setListingStatus(t, testCase.listingStatus)
+			scenario.setListingStatus(t, testCase.listingStatus)
 
-			assertShowingCancelled(t, testCase.expectedReason, s.getShowing())
+			assertShowingCancelled(t, testCase.expectedReason, scenario.getShowing())
 		})
 	}
 }
 
-func TestShowingStaysConfirmedOnPendingListingAndBothAgentsAreTold(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.WaitForJobs()
+func TestShowingStaysConfirmedOnPendingListing(t *testing.T) {
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
 
-	s.setListingStatus(t, "pending")
+	scenario.setListingStatus(t, "pending")
 
-	assert.Equal(t, openapi.ShowingStatusConfirmed, s.getShowing().Status)
-	assert.Contains(t, s.getLatestEmailSubject(s.ShowingAgent.Email), "pending")
-	assert.Contains(t, s.getLatestEmailSubject(s.ListingAgent.Email), "pending")
+	assert.Equal(t, openapi.ShowingStatusConfirmed, scenario.getShowing().Status)
+}
+
+func TestShowingOnPendingListingNotifiesBothAgents(t *testing.T) {
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.WaitForJobs()
+
+	scenario.setListingStatus(t, "pending")
+
+	assert.Contains(t, scenario.getLatestEmailSubject(scenario.ShowingAgent.Email), "pending")
+	assert.Contains(t, scenario.getLatestEmailSubject(scenario.ListingAgent.Email), "pending")
 }
 
 func TestShowingInProgressStaysWhenListingIsSold(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.Clock.SetTime(testserver.Tomorrow(10, 0))
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 0))
 
-	s.setListingStatus(t, "sold")
+	scenario.setListingStatus(t, "sold")
 
-	assert.Equal(t, openapi.ShowingStatusConfirmed, s.getShowing().Status)
+	assert.Equal(t, openapi.ShowingStatusConfirmed, scenario.getShowing().Status)
 }
 
 func TestShowingIsCancelledWhenItsAgentIsDeactivated(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
 
-	require.NoError(t, s.App.Showings.DeactivateUser(t.Context(), s.ShowingAgent.ID))
+	require.NoError(t, scenario.App.Showings.DeactivateUser(t.Context(), scenario.ShowingAgent.ID))
 
-	assertShowingCancelled(t, "agentDeactivated", s.ListingAgent.GetShowing(s.ShowingID))
+	assertShowingCancelled(t, "agentDeactivated", scenario.ListingAgent.GetShowing(scenario.ShowingID))
 }
 
 func TestShowingBookedDuringDeactivationDoesNotStay(t *testing.T) {
-	s := testserver.StartScenario(t, store.ApprovalModeAuto)
+	scenario := testserver.StartScenario(t, store.ApprovalModeAuto)
 
 	var group sync.WaitGroup
 	for hour := 9; hour < 14; hour++ {
-		group.Go(func() { s.ShowingAgent.RequestShowing(s.MLSNumber, testserver.Tomorrow(hour, 0)) })
+		group.Go(func() { scenario.ShowingAgent.RequestShowing(scenario.MLSNumber, testserver.Tomorrow(hour, 0)) })
 	}
-	s.WaitUntil("the first showing exists", func() bool { return s.CountRows("showings") > 0 })
-	require.NoError(t, s.App.Showings.DeactivateUser(t.Context(), s.ShowingAgent.ID))
+	scenario.WaitUntil("the first showing exists", func() bool { return scenario.CountRows("showings") > 0 })
+	require.NoError(t, scenario.App.Showings.DeactivateUser(t.Context(), scenario.ShowingAgent.ID))
 	group.Wait()
 
-	assert.Zero(t, s.CountRows(`showings WHERE status <> 'cancelled'`))
+	assert.Zero(t, scenario.CountRows(`showings WHERE status <> 'cancelled'`))
 }
 
 func TestShowingAllowedActionsFollowRoleAndTime(t *testing.T) {
@@ -215,12 +222,12 @@ func TestShowingAllowedActionsFollowRoleAndTime(t *testing.T) {
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
-			s := startShowingScenario(t, testCase.approvalMode)
+			scenario := startShowingScenario(t, testCase.approvalMode)
 
-			s.Clock.SetTime(testCase.now)
+			scenario.Clock.SetTime(testCase.now)
 
-			assert.Equal(t, testCase.expectedForShowingAgent, s.getShowing().AllowedActions)
-			assert.Equal(t, testCase.expectedForListingAgent, s.ListingAgent.GetShowing(s.ShowingID).AllowedActions)
+			assert.Equal(t, testCase.expectedForShowingAgent, scenario.getShowing().AllowedActions)
+			assert.Equal(t, testCase.expectedForListingAgent, scenario.ListingAgent.GetShowing(scenario.ShowingID).AllowedActions)
 		})
 	}
 }

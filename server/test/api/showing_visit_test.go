@@ -16,86 +16,86 @@ func (s showingScenario) reportLate(agent testserver.User) testserver.Response {
 }
 
 func TestVisitDelayKeepsStatusAndTime(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.Clock.SetTime(testserver.Tomorrow(10, 29))
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 29))
 
-	showing := decodeShowing(s.reportLate(s.ShowingAgent))
+	showing := decodeShowing(scenario.reportLate(scenario.ShowingAgent))
 
 	assert.Equal(t, new(15), showing.DelayMin)
 	assert.Equal(t, openapi.ShowingStatusConfirmed, showing.Status)
 	assert.Equal(t, testserver.Tomorrow(10, 0), showing.Start)
 }
 
-func TestVisitDelayTellsListingAgentAndHousehold(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.WaitForJobs()
+func TestVisitDelayTellsListingAgentAndContacts(t *testing.T) {
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.WaitForJobs()
 
-	s.reportLate(s.ShowingAgent).RequireSuccess()
+	scenario.reportLate(scenario.ShowingAgent).RequireSuccess()
 
-	assert.Contains(t, s.getLatestEmailSubject(s.ListingAgent.Email), "late")
-	assert.Contains(t, s.getLatestEmailSubject(s.Occupant.Email), "late")
+	assert.Contains(t, scenario.getLatestEmailSubject(scenario.ListingAgent.Email), "late")
+	assert.Contains(t, scenario.getLatestEmailSubject(scenario.Occupant.Email), "late")
 }
 
 func TestVisitDelayRepeatedIsRecordedOnce(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	first := decodeShowing(s.reportLate(s.ShowingAgent))
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	first := decodeShowing(scenario.reportLate(scenario.ShowingAgent))
 
-	assert.Equal(t, first, decodeShowing(s.reportLate(s.ShowingAgent)))
+	assert.Equal(t, first, decodeShowing(scenario.reportLate(scenario.ShowingAgent)))
 }
 
 func TestVisitDelayIsClearedByReschedule(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.reportLate(s.ShowingAgent).RequireSuccess()
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.reportLate(scenario.ShowingAgent).RequireSuccess()
 
-	assert.Nil(t, decodeShowing(s.ShowingAgent.RescheduleShowing(s.ShowingID, testserver.Tomorrow(11, 0))).DelayMin)
+	assert.Nil(t, decodeShowing(scenario.ShowingAgent.RescheduleShowing(scenario.ShowingID, testserver.Tomorrow(11, 0))).DelayMin)
 }
 
 func TestVisitDelayIsRefusedFromTheEnd(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.Clock.SetTime(testserver.Tomorrow(10, 30))
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 30))
 
-	s.reportLate(s.ShowingAgent).RequireError(http.StatusConflict, "invalid_status")
+	scenario.reportLate(scenario.ShowingAgent).RequireError(http.StatusConflict, "invalid_status")
 }
 
-func TestVisitFinishTellsHousehold(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.Clock.SetTime(testserver.Tomorrow(10, 20))
-	s.WaitForJobs()
+func TestVisitFinishTellsContacts(t *testing.T) {
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 20))
+	scenario.WaitForJobs()
 
-	showing := decodeShowing(s.ShowingAgent.PostShowingAction(s.ShowingID, "finish", nil))
+	showing := decodeShowing(scenario.ShowingAgent.PostShowingAction(scenario.ShowingID, "finish", nil))
 
 	assert.Equal(t, new(testserver.Tomorrow(10, 20)), showing.FinishedAt)
-	assert.Contains(t, s.getLatestEmailSubject(s.Occupant.Email), "finished")
+	assert.Contains(t, scenario.getLatestEmailSubject(scenario.Occupant.Email), "finished")
 }
 
 func TestVisitFinishBeforeTheStartIsRefused(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
 
-	s.ShowingAgent.PostShowingAction(s.ShowingID, "finish", nil).RequireError(http.StatusConflict, "invalid_status")
+	scenario.ShowingAgent.PostShowingAction(scenario.ShowingID, "finish", nil).RequireError(http.StatusConflict, "invalid_status")
 }
 
 func TestVisitThatOverranCanBeFinishedOnce(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.Clock.SetTime(testserver.Tomorrow(10, 45))
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 45))
 
-	s.ShowingAgent.PostShowingAction(s.ShowingID, "finish", nil).RequireSuccess()
+	scenario.ShowingAgent.PostShowingAction(scenario.ShowingID, "finish", nil).RequireSuccess()
 
-	s.ShowingAgent.PostShowingAction(s.ShowingID, "finish", nil).RequireError(http.StatusConflict, "invalid_status")
+	scenario.ShowingAgent.PostShowingAction(scenario.ShowingID, "finish", nil).RequireError(http.StatusConflict, "invalid_status")
 }
 
 func TestVisitNoShowStopsFeedbackRequest(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.Clock.SetTime(testserver.Tomorrow(10, 30))
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 30))
 
-	assert.True(t, decodeShowing(s.ListingAgent.PostShowingAction(s.ShowingID, "no-show", nil)).IsNoShow)
+	assert.True(t, decodeShowing(scenario.ListingAgent.PostShowingAction(scenario.ShowingID, "no-show", nil)).IsNoShow)
 
-	assert.NotContains(t, s.getShowing().AllowedActions, openapi.ShowingActionGiveFeedback)
-	assert.Empty(t, fetchShowingIDs(s.ShowingAgent, "view=feedbackDue"))
+	assert.NotContains(t, scenario.getShowing().AllowedActions, openapi.ShowingActionGiveFeedback)
+	assert.Empty(t, fetchShowingIDs(scenario.ShowingAgent, "view=feedbackDue"))
 }
 
 func TestVisitNoShowBeforeTheEndIsRefused(t *testing.T) {
-	s := startShowingScenario(t, store.ApprovalModeAuto)
-	s.Clock.SetTime(testserver.Tomorrow(10, 29))
+	scenario := startShowingScenario(t, store.ApprovalModeAuto)
+	scenario.Clock.SetTime(testserver.Tomorrow(10, 29))
 
-	s.ShowingAgent.PostShowingAction(s.ShowingID, "no-show", nil).RequireError(http.StatusConflict, "invalid_status")
+	scenario.ShowingAgent.PostShowingAction(scenario.ShowingID, "no-show", nil).RequireError(http.StatusConflict, "invalid_status")
 }

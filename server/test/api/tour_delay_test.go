@@ -13,9 +13,9 @@ import (
 	"github.com/keyhour/keyhour/server/test/testserver"
 )
 
-// startTour books homes and sets the clock to the departure.
-func (s tourScenario) startTour(homes ...string) openapi.Tour {
-	tour := s.bookTour(homes...)
+// startTour books listings and sets the clock to the departure.
+func (s tourScenario) startTour(mlsNumbers ...string) openapi.Tour {
+	tour := s.bookTour(mlsNumbers...)
 	s.Clock.SetTime(s.departure)
 	return tour
 }
@@ -33,167 +33,167 @@ func listTourDelayEffects(stopDelays []openapi.StopDelay) []string {
 }
 
 func TestTourDelayMovesConsecutiveStopsWithoutConflicts(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.startTour(s.createHomes("auto", 3)...)
+	scenario := startTourScenario(t)
+	tour := scenario.startTour(scenario.createStopListings("auto", 3)...)
 
-	s.reportDelay(tour, 30)
+	scenario.reportDelay(tour, 30)
 
-	tour = s.reloadTour(tour)
+	tour = scenario.reloadTour(tour)
 	assert.Equal(t, []time.Time{testserver.Tomorrow(10, 30), testserver.Tomorrow(11, 10), testserver.Tomorrow(11, 50)}, listTourStarts(tour.Stops))
 	assert.Equal(t, []string{"", "", ""}, listTourConflicts(tour.Stops))
 }
 
 func TestTourDelayIsAbsorbedBySlack(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 3)
-	tour := s.createTour(
-		bookTourStop(s.agent, homes[0], testserver.Tomorrow(10, 0)),
-		bookTourStop(s.agent, homes[1], testserver.Tomorrow(11, 0)),
-		bookTourStop(s.agent, homes[2], testserver.Tomorrow(12, 0)),
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 3)
+	tour := scenario.createTour(
+		bookTourStop(scenario.agent, mlsNumbers[0], testserver.Tomorrow(10, 0)),
+		bookTourStop(scenario.agent, mlsNumbers[1], testserver.Tomorrow(11, 0)),
+		bookTourStop(scenario.agent, mlsNumbers[2], testserver.Tomorrow(12, 0)),
 	)
-	s.Clock.SetTime(s.departure)
+	scenario.Clock.SetTime(scenario.departure)
 
-	stopDelays := s.reportDelay(tour, 30)
+	stopDelays := scenario.reportDelay(tour, 30)
 
 	assert.Equal(t, []int{30, 10, 0}, mapTourItems(stopDelays, func(stopDelay openapi.StopDelay) int { return stopDelay.DelayMin }))
 	assert.Equal(t, []string{"moved", "moved", "unaffected"}, listTourDelayEffects(stopDelays))
 }
 
 func TestTourDelayKeepsTheBookingOfAStopThatNeedsApproval(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.startTour(s.createHomes("agent", 2)...)
-	s.listingAgent.DecideShowing(*tour.Stops[0].ShowingID, "yes").RequireSuccess()
+	scenario := startTourScenario(t)
+	tour := scenario.startTour(scenario.createStopListings("agent", 2)...)
+	scenario.listingAgent.DecideShowing(*tour.Stops[0].ShowingID, "yes").RequireSuccess()
 
-	assert.Equal(t, []string{"lateNotice", "lateNotice"}, listTourDelayEffects(s.reportDelay(tour, 15)))
+	assert.Equal(t, []string{"lateNotice", "lateNotice"}, listTourDelayEffects(scenario.reportDelay(tour, 15)))
 
-	lateShowing := s.agent.GetShowing(*tour.Stops[0].ShowingID)
+	lateShowing := scenario.agent.GetShowing(*tour.Stops[0].ShowingID)
 	assert.EqualValues(t, "confirmed", lateShowing.Status)
 	assert.Equal(t, testserver.Tomorrow(10, 0), lateShowing.Start)
 }
 
-func TestTourDelayTellsTheHouseholdOfAStopThatCannotMove(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 2)
-	s.blockTime(homes[1], testserver.Tomorrow(11, 15), testserver.Tomorrow(12, 0))
-	occupant := s.CreateOccupant(homes[1], "Olivia Grant")
-	tour := s.startTour(homes...)
-	s.WaitForJobs()
+func TestTourDelayTellsTheContactsOfAStopThatCannotMove(t *testing.T) {
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 2)
+	scenario.blockTime(mlsNumbers[1], testserver.Tomorrow(11, 15), testserver.Tomorrow(12, 0))
+	occupant := scenario.CreateOccupant(mlsNumbers[1], "Olivia Grant")
+	tour := scenario.startTour(mlsNumbers...)
+	scenario.WaitForJobs()
 
-	s.reportDelay(tour, 15)
-	s.WaitForJobs()
+	scenario.reportDelay(tour, 15)
+	scenario.WaitForJobs()
 
-	messages := s.ListSMSTo(occupant.Phone)
+	messages := scenario.ListSMSTo(occupant.Phone)
 	assert.Contains(t, messages[len(messages)-1].Text, "15 minutes late")
 }
 
 func TestTourDelayDoesNotMoveAStopOntoAnotherShowing(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 3)
-	s.CreateAgent("Sam Rivera").BookShowing(homes[1], testserver.Tomorrow(11, 15))
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 3)
+	scenario.CreateAgent("Sam Rivera").BookShowing(mlsNumbers[1], testserver.Tomorrow(11, 15))
 
-	stopDelays := s.reportDelay(s.startTour(homes...), 15)
+	stopDelays := scenario.reportDelay(scenario.startTour(mlsNumbers...), 15)
 
 	assert.Equal(t, []string{"moved", "lateNotice", "moved"}, listTourDelayEffects(stopDelays))
 }
 
 func TestTourDelayIgnoresTheMinimumNoticeForUpToAnHour(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 2)
-	s.changeSettings(homes[0], testserver.JSON{"minNoticeMin": 120})
-	tour := s.startTour(homes...)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 2)
+	scenario.changeSettings(mlsNumbers[0], testserver.JSON{"minNoticeMin": 120})
+	tour := scenario.startTour(mlsNumbers...)
 
-	firstStopDelays := []openapi.StopDelay{s.reportDelay(tour, 30)[0], s.reportDelay(tour, 30)[0], s.reportDelay(tour, 5)[0]}
+	firstStopDelays := []openapi.StopDelay{scenario.reportDelay(tour, 30)[0], scenario.reportDelay(tour, 30)[0], scenario.reportDelay(tour, 5)[0]}
 
 	assert.Equal(t, []string{"moved", "moved", "lateNotice"}, listTourDelayEffects(firstStopDelays))
 }
 
 func TestTourDelayKeepsTheOrderWhenAMovedStopPassesALateOne(t *testing.T) {
-	s := startTourScenario(t)
-	stops := buildTourStops(s.createHome("auto", 1), s.createHome("agent", 2))
+	scenario := startTourScenario(t)
+	stops := buildTourStops(scenario.createStopListing("auto", 1), scenario.createStopListing("agent", 2))
 	stops[0]["durationMin"] = 15
-	tour := s.requestStops(s.createTour(stops...)).Tour
-	s.Clock.SetTime(s.departure)
+	tour := scenario.requestStops(scenario.createTour(stops...)).Tour
+	scenario.Clock.SetTime(scenario.departure)
 
-	s.reportDelay(tour, 30)
+	scenario.reportDelay(tour, 30)
 
-	assert.Equal(t, tour.StopOrder, s.reloadTour(tour).StopOrder)
+	assert.Equal(t, tour.StopOrder, scenario.reloadTour(tour).StopOrder)
 }
 
 func TestTourDelayPostponesAStopThatIsNotRequestedYet(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 2)
-	tour := s.createTour(bookTourStop(s.agent, homes[0], testserver.Tomorrow(10, 0)), buildTourStop(homes[1]))
-	s.Clock.SetTime(s.departure)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 2)
+	tour := scenario.createTour(bookTourStop(scenario.agent, mlsNumbers[0], testserver.Tomorrow(10, 0)), buildTourStop(mlsNumbers[1]))
+	scenario.Clock.SetTime(scenario.departure)
 
-	s.reportDelay(tour, 15)
+	scenario.reportDelay(tour, 15)
 
-	assert.Equal(t, testserver.Tomorrow(10, 55), s.reloadTour(tour).Stops[1].Start)
+	assert.Equal(t, testserver.Tomorrow(10, 55), scenario.reloadTour(tour).Stops[1].Start)
 }
 
 func TestTourDelayPreviewChangesNothing(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.startTour(s.createHomes("auto", 2)...)
+	scenario := startTourScenario(t)
+	tour := scenario.startTour(scenario.createStopListings("auto", 2)...)
 
-	s.previewDelay(tour, testserver.JSON{"delayMin": 15})
+	scenario.previewDelay(tour, testserver.JSON{"delayMin": 15})
 
-	assert.Equal(t, tour.Stops, s.reloadTour(tour).Stops)
+	assert.Equal(t, tour.Stops, scenario.reloadTour(tour).Stops)
 }
 
 func TestTourDelayDoesWhatItsPreviewShowed(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.startTour(s.createHome("auto", 1), s.createHome("agent", 2))
+	scenario := startTourScenario(t)
+	tour := scenario.startTour(scenario.createStopListing("auto", 1), scenario.createStopListing("agent", 2))
 
-	preview := s.previewDelay(tour, testserver.JSON{"delayMin": 15})
+	preview := scenario.previewDelay(tour, testserver.JSON{"delayMin": 15})
 
-	assert.Equal(t, preview, s.reportDelay(tour, 15))
+	assert.Equal(t, preview, scenario.reportDelay(tour, 15))
 }
 
 func TestTourDelayBeginsAtTheFirstStopThatIsNotOver(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.bookTour(s.createHomes("auto", 3)...)
-	s.Clock.SetTime(testserver.Tomorrow(11, 5))
-	s.agent.PostShowingAction(*tour.Stops[1].ShowingID, "finish", nil).RequireSuccess()
+	scenario := startTourScenario(t)
+	tour := scenario.bookTour(scenario.createStopListings("auto", 3)...)
+	scenario.Clock.SetTime(testserver.Tomorrow(11, 5))
+	scenario.agent.PostShowingAction(*tour.Stops[1].ShowingID, "finish", nil).RequireSuccess()
 
-	stopDelays := s.reportDelay(tour, 10)
+	stopDelays := scenario.reportDelay(tour, 10)
 
 	require.Len(t, stopDelays, 1)
 	assert.Equal(t, *tour.Stops[2].ShowingID, stopDelays[0].ShowingID)
 }
 
 func TestTourDelayBeginsAtTheChosenStop(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.startTour(s.createHomes("auto", 2)...)
+	scenario := startTourScenario(t)
+	tour := scenario.startTour(scenario.createStopListings("auto", 2)...)
 
-	stopDelays := s.previewDelay(tour, testserver.JSON{"delayMin": 10, "showingId": tour.Stops[1].ShowingID})
+	stopDelays := scenario.previewDelay(tour, testserver.JSON{"delayMin": 10, "showingId": tour.Stops[1].ShowingID})
 
 	require.Len(t, stopDelays, 1)
 	assert.Equal(t, testserver.Tomorrow(10, 50), stopDelays[0].ExpectedStart)
 }
 
 func TestTourDelayIsAppliedOnceForOneIdempotencyKey(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.startTour(s.createHomes("auto", 2)...)
-	s.agent.Client = s.agent.WithHeader("Idempotency-Key", uuid.NewString())
+	scenario := startTourScenario(t)
+	tour := scenario.startTour(scenario.createStopListings("auto", 2)...)
+	scenario.agent.Client = scenario.agent.WithHeader("Idempotency-Key", uuid.NewString())
 
-	first, second := s.reportDelay(tour, 15), s.reportDelay(tour, 15)
+	first, second := scenario.reportDelay(tour, 15), scenario.reportDelay(tour, 15)
 
 	assert.Equal(t, first, second)
-	assert.Equal(t, testserver.Tomorrow(10, 15), s.reloadTour(tour).Stops[0].Start)
+	assert.Equal(t, testserver.Tomorrow(10, 15), scenario.reloadTour(tour).Stops[0].Start)
 }
 
 func TestTourDelayRefusesAShowingOutsideTheTour(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.startTour(s.createHomes("auto", 2)...)
+	scenario := startTourScenario(t)
+	tour := scenario.startTour(scenario.createStopListings("auto", 2)...)
 
-	s.agent.Post(getTourPath(tour)+"/late", testserver.JSON{"delayMin": 10, "showingId": uuid.New()}).RequireInvalidField("showingId")
+	scenario.agent.Post(getTourPath(tour)+"/late", testserver.JSON{"delayMin": 10, "showingId": uuid.New()}).RequireInvalidField("showingId")
 }
 
 func TestTourDelayIsRefusedBeforeTheDayAndAfterTheLastShowing(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.bookTour(s.createHomes("auto", 2)...)
+	scenario := startTourScenario(t)
+	tour := scenario.bookTour(scenario.createStopListings("auto", 2)...)
 
 	for _, now := range []time.Time{testserver.Today(23, 59), tour.Stops[1].End} {
-		s.Clock.SetTime(now)
-		s.agent.Post(getTourPath(tour)+"/late", testserver.JSON{"delayMin": 10}).RequireError(http.StatusConflict, "invalid_status")
+		scenario.Clock.SetTime(now)
+		scenario.agent.Post(getTourPath(tour)+"/late", testserver.JSON{"delayMin": 10}).RequireError(http.StatusConflict, "invalid_status")
 	}
 }

@@ -13,7 +13,7 @@ import (
 
 // readEventsOfEachChange takes a tour through every change and returns stream's events for each.
 func (s tourScenario) readEventsOfEachChange(stream testserver.EventStream) (openapi.Tour, map[string][]event.Event) {
-	stops := buildTourStops(s.createHomes("auto", 2)...)
+	stops := buildTourStops(s.createStopListings("auto", 2)...)
 	tour := s.createTour(stops...)
 	eventsByChange := map[string][]event.Event{"create": stream.ReadEvents()}
 	s.updateTour(tour, stops...)
@@ -29,9 +29,9 @@ func (s tourScenario) readEventsOfEachChange(stream testserver.EventStream) (ope
 }
 
 func TestTourChangesRefreshTheAgentsTour(t *testing.T) {
-	s := startTourScenario(t)
+	scenario := startTourScenario(t)
 
-	tour, eventsByChange := s.readEventsOfEachChange(s.OpenEventStream(s.agent))
+	tour, eventsByChange := scenario.readEventsOfEachChange(scenario.OpenEventStream(scenario.agent))
 
 	for change, events := range eventsByChange {
 		assert.Contains(t, events, event.Event{Topic: event.TopicTour, ID: tour.ID.String()}, change)
@@ -39,9 +39,9 @@ func TestTourChangesRefreshTheAgentsTour(t *testing.T) {
 }
 
 func TestTourChangesRefreshTheBuyersPortal(t *testing.T) {
-	s := startTourScenario(t)
+	scenario := startTourScenario(t)
 
-	_, eventsByChange := s.readEventsOfEachChange(s.OpenEventStream(s.AcceptInvite(s.buyer).User))
+	_, eventsByChange := scenario.readEventsOfEachChange(scenario.OpenEventStream(scenario.AcceptInvite(scenario.buyer).User))
 
 	for change, events := range eventsByChange {
 		assert.Contains(t, events, event.Event{Topic: event.TopicPortal}, change)
@@ -49,25 +49,25 @@ func TestTourChangesRefreshTheBuyersPortal(t *testing.T) {
 }
 
 func TestTourForANewBuyerRefreshesThePreviousBuyersPortal(t *testing.T) {
-	s := startTourScenario(t)
-	stops := buildTourStops(s.createHomes("auto", 2)...)
-	tour := s.createTour(stops...)
-	stream := s.OpenEventStream(s.AcceptInvite(s.buyer).User)
-	s.buyer = s.agent.InviteBuyer("Lee Park")
+	scenario := startTourScenario(t)
+	stops := buildTourStops(scenario.createStopListings("auto", 2)...)
+	tour := scenario.createTour(stops...)
+	stream := scenario.OpenEventStream(scenario.AcceptInvite(scenario.buyer).User)
+	scenario.buyer = scenario.agent.InviteBuyer("Lee Park")
 
-	s.updateTour(tour, stops...)
+	scenario.updateTour(tour, stops...)
 
 	assert.Contains(t, stream.ReadEvents(), event.Event{Topic: event.TopicPortal})
 }
 
 func TestTourHasTheSameTimesForTheAgentAndTheBuyer(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.bookTour(s.createHomes("agent", 3)...)
-	s.agent.RescheduleShowing(*tour.Stops[0].ShowingID, testserver.Tomorrow(14, 0)).RequireSuccess()
-	s.listingAgent.DecideShowing(*tour.Stops[1].ShowingID, "no").RequireSuccess()
+	scenario := startTourScenario(t)
+	tour := scenario.bookTour(scenario.createStopListings("agent", 3)...)
+	scenario.agent.RescheduleShowing(*tour.Stops[0].ShowingID, testserver.Tomorrow(14, 0)).RequireSuccess()
+	scenario.listingAgent.DecideShowing(*tour.Stops[1].ShowingID, "no").RequireSuccess()
 
-	buyerStops := s.AcceptInvite(s.buyer).GetPortal().Buying[0].Tours[0].Stops
+	buyerStops := scenario.AcceptInvite(scenario.buyer).GetPortal().Buying[0].Tours[0].Stops
 
 	buyerStarts := mapTourItems(buyerStops, func(stop openapi.BuyerTourStop) time.Time { return stop.Start })
-	assert.Equal(t, listTourStarts(s.reloadTour(tour).Stops), buyerStarts)
+	assert.Equal(t, listTourStarts(scenario.reloadTour(tour).Stops), buyerStarts)
 }

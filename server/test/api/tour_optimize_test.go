@@ -13,17 +13,17 @@ import (
 )
 
 func TestAcceptance07TourOptimization(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("agent", 4)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("agent", 4)
 
-	plan := s.optimizeTour(
-		bookTourStop(s.agent, homes[2], testserver.Tomorrow(10, 0)),
-		bookTourStop(s.agent, homes[0], testserver.Tomorrow(11, 0)),
-		bookTourStop(s.agent, homes[3], testserver.Tomorrow(12, 0)),
-		bookTourStop(s.agent, homes[1], testserver.Tomorrow(13, 0)),
+	plan := scenario.optimizeTour(
+		bookTourStop(scenario.agent, mlsNumbers[2], testserver.Tomorrow(10, 0)),
+		bookTourStop(scenario.agent, mlsNumbers[0], testserver.Tomorrow(11, 0)),
+		bookTourStop(scenario.agent, mlsNumbers[3], testserver.Tomorrow(12, 0)),
+		bookTourStop(scenario.agent, mlsNumbers[1], testserver.Tomorrow(13, 0)),
 	)
 
-	assert.Equal(t, homes, listTourHomes(plan.Stops))
+	assert.Equal(t, mlsNumbers, listTourMLSNumbers(plan.Stops))
 	assert.Equal(t, 28, plan.OriginalDriveMin)
 	assert.Equal(t, 16, plan.TotalDriveMin)
 	for _, stop := range plan.Stops {
@@ -32,147 +32,153 @@ func TestAcceptance07TourOptimization(t *testing.T) {
 }
 
 func TestTourOptimizeGivesEachStopTheFirstMarkAfterParking(t *testing.T) {
-	s := startTourScenario(t)
+	scenario := startTourScenario(t)
 
-	plan := s.optimizeTour(buildTourStops(s.createHomes("auto", 3)...)...)
+	plan := scenario.optimizeTour(buildTourStops(scenario.createStopListings("auto", 3)...)...)
 
 	assert.Equal(t, []time.Time{testserver.Tomorrow(10, 0), testserver.Tomorrow(10, 40), testserver.Tomorrow(11, 20)}, listTourStarts(plan.Stops))
 }
 
 func TestTourOptimizeShowsAMoveWithoutMakingIt(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("agent", 2)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("agent", 2)
 
-	stop := s.optimizeTour(bookTourStop(s.agent, homes[0], testserver.Tomorrow(15, 0)), buildTourStop(homes[1])).Stops[0]
+	stop := scenario.optimizeTour(bookTourStop(scenario.agent, mlsNumbers[0], testserver.Tomorrow(15, 0)), buildTourStop(mlsNumbers[1])).Stops[0]
 
 	assert.Equal(t, testserver.Tomorrow(10, 0), stop.Start)
 	assert.Equal(t, testserver.Tomorrow(15, 0), *stop.ShowingStart)
-	assert.Equal(t, testserver.Tomorrow(15, 0), s.agent.GetShowing(*stop.ShowingID).Start)
+	assert.Equal(t, testserver.Tomorrow(15, 0), scenario.agent.GetShowing(*stop.ShowingID).Start)
 }
 
 func TestTourOptimizeKeepsTheOrderOnRequest(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 3)
-	slices.Reverse(homes)
-	body := s.buildBody(buildTourStops(homes...)...)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 3)
+	slices.Reverse(mlsNumbers)
+	body := scenario.buildBody(buildTourStops(mlsNumbers...)...)
 	body["keepOrder"] = true
 
-	plan := testserver.DecodeBody[openapi.TourPlan](s.agent.Post("/tours/optimize", body))
+	plan := testserver.DecodeBody[openapi.TourPlan](scenario.agent.Post("/tours/optimize", body))
 
-	assert.Equal(t, homes, listTourHomes(plan.Stops))
+	assert.Equal(t, mlsNumbers, listTourMLSNumbers(plan.Stops))
 	assert.Equal(t, plan.OriginalDriveMin, plan.TotalDriveMin)
 }
 
 func TestTourPreviewCanKeepARequestedTime(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("agent", 2)
-	body := s.buildBody(buildTourStop(homes[0]), bookTourStop(s.agent, homes[1], testserver.Tomorrow(14, 0)))
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("agent", 2)
+	body := scenario.buildBody(buildTourStop(mlsNumbers[0]), bookTourStop(scenario.agent, mlsNumbers[1], testserver.Tomorrow(14, 0)))
 	body["keepOrder"], body["keepRequestedTimes"] = true, true
 
-	plan := testserver.DecodeBody[openapi.TourPlan](s.agent.Post("/tours/optimize", body))
+	plan := testserver.DecodeBody[openapi.TourPlan](scenario.agent.Post("/tours/optimize", body))
 
 	assert.Equal(t, testserver.Tomorrow(14, 0), plan.Stops[1].Start)
 }
 
 func TestTourOptimizeKeepsAConfirmedSlot(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 2)
-	confirmedStop := bookTourStop(s.agent, homes[1], testserver.Tomorrow(14, 0))
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 2)
+	confirmedStop := bookTourStop(scenario.agent, mlsNumbers[1], testserver.Tomorrow(14, 0))
 	confirmedStop["durationMin"] = 60
 
-	stop := s.optimizeTour(buildTourStop(homes[0]), confirmedStop).Stops[1]
+	stop := scenario.optimizeTour(buildTourStop(mlsNumbers[0]), confirmedStop).Stops[1]
 
 	assert.Equal(t, testserver.Tomorrow(14, 0), stop.Start)
 	assert.Equal(t, testserver.Tomorrow(14, 30), stop.End)
 }
 
 func TestTourOptimizeOffersALongerOrderInPlaceOfALateStop(t *testing.T) {
-	s := startTourScenario(t)
-	nearHome, farHome := s.createHome("auto", 1), s.createHome("auto", 11)
+	scenario := startTourScenario(t)
+	nearHome, farHome := scenario.createStopListing("auto", 1), scenario.createStopListing("auto", 11)
 
-	plan := s.optimizeTour(buildTourStop(nearHome), bookTourStop(s.agent, farHome, testserver.Tomorrow(10, 45)))
+	plan := scenario.optimizeTour(buildTourStop(nearHome), bookTourStop(scenario.agent, farHome, testserver.Tomorrow(10, 45)))
 
 	assert.Equal(t, &openapi.TourConflict{Reason: "late", LateMin: new(7)}, plan.Stops[1].Conflict)
 	require.NotNil(t, plan.Alternative)
-	assert.Equal(t, []string{farHome, nearHome}, listTourHomes(plan.Alternative.Stops))
+	assert.Equal(t, []string{farHome, nearHome}, listTourMLSNumbers(plan.Alternative.Stops))
 	assert.Equal(t, []string{"", ""}, listTourConflicts(plan.Alternative.Stops))
 }
 
 func TestTourOptimizePlansAroundBlocksAndOtherShowings(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 2)
-	s.blockTime(homes[0], testserver.Tomorrow(10, 15), testserver.Tomorrow(11, 0))
-	s.CreateAgent("Sam Rivera").BookShowing(homes[1], testserver.Tomorrow(12, 0))
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 2)
+	scenario.blockTime(mlsNumbers[0], testserver.Tomorrow(10, 15), testserver.Tomorrow(11, 0))
+	scenario.CreateAgent("Sam Rivera").BookShowing(mlsNumbers[1], testserver.Tomorrow(12, 0))
 
-	plan := s.optimizeTour(buildTourStops(homes...)...)
+	plan := scenario.optimizeTour(buildTourStops(mlsNumbers...)...)
 
 	assert.Equal(t, []time.Time{testserver.Tomorrow(11, 0), testserver.Tomorrow(12, 30)}, listTourStarts(plan.Stops))
 }
 
 func TestTourOptimizeExcludesTheStopsOwnShowingFromTheOverlapCount(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("agent", 2)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("agent", 2)
 
-	plan := s.optimizeTour(bookTourStop(s.agent, homes[0], testserver.Tomorrow(10, 15)), buildTourStop(homes[1]))
+	plan := scenario.optimizeTour(bookTourStop(scenario.agent, mlsNumbers[0], testserver.Tomorrow(10, 15)), buildTourStop(mlsNumbers[1]))
 
 	assert.Equal(t, testserver.Tomorrow(10, 0), plan.Stops[0].Start)
 }
 
 func TestTourOptimizeKeepsARequestedTimeInsideTheMinimumNotice(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("agent", 2)
-	s.changeSettings(homes[0], testserver.JSON{"minNoticeMin": 120})
-	requestedStop := bookTourStop(s.agent, homes[0], testserver.Tomorrow(10, 15))
-	s.Clock.SetTime(testserver.Tomorrow(9, 30))
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("agent", 2)
+	scenario.changeSettings(mlsNumbers[0], testserver.JSON{"minNoticeMin": 120})
+	requestedStop := bookTourStop(scenario.agent, mlsNumbers[0], testserver.Tomorrow(10, 15))
+	scenario.Clock.SetTime(testserver.Tomorrow(9, 30))
 
-	stop := s.optimizeTour(requestedStop, buildTourStop(homes[1])).Stops[0]
+	stop := scenario.optimizeTour(requestedStop, buildTourStop(mlsNumbers[1])).Stops[0]
 
 	assert.Equal(t, testserver.Tomorrow(10, 15), stop.Start)
 	assert.Nil(t, stop.Conflict)
 }
 
 func TestTourOptimizeAvoidsADeclinedTime(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.bookTour(s.createHomes("agent", 2)...)
-	s.listingAgent.DecideShowing(*tour.Stops[1].ShowingID, "no").RequireSuccess()
+	scenario := startTourScenario(t)
+	tour := scenario.bookTour(scenario.createStopListings("agent", 2)...)
+	scenario.listingAgent.DecideShowing(*tour.Stops[1].ShowingID, "no").RequireSuccess()
 
-	stop := s.optimizeTour(copyTourStops(tour.Stops)...).Stops[1]
+	stop := scenario.optimizeTour(copyTourStops(tour.Stops)...).Stops[1]
 
 	assert.Equal(t, tour.Stops[1].End, stop.Start)
 	assert.Nil(t, stop.ShowingID)
 }
 
 func TestTourOptimizeAvoidsACancelledTimeOnlyIfTheListingAgentCancelled(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.bookTour(s.createHomes("auto", 2)...)
-	s.agent.PostShowingAction(*tour.Stops[0].ShowingID, "cancel", testserver.JSON{}).RequireSuccess()
-	s.listingAgent.PostShowingAction(*tour.Stops[1].ShowingID, "cancel", testserver.JSON{}).RequireSuccess()
+	scenario := startTourScenario(t)
+	tour := scenario.bookTour(scenario.createStopListings("auto", 2)...)
+	scenario.agent.PostShowingAction(*tour.Stops[0].ShowingID, "cancel", testserver.JSON{}).RequireSuccess()
+	scenario.listingAgent.PostShowingAction(*tour.Stops[1].ShowingID, "cancel", testserver.JSON{}).RequireSuccess()
 
-	plan := s.optimizeTour(buildTourStops(tour.StopOrder...)...)
+	plan := scenario.optimizeTour(buildTourStops(tour.StopOrder...)...)
 
 	assert.Equal(t, []time.Time{tour.Stops[0].Start, tour.Stops[1].End}, listTourStarts(plan.Stops))
 }
 
 func TestTourOptimizeGivesTheReasonOfEachConflict(t *testing.T) {
 	preparationByReason := map[string]func(tourScenario, string){
-		"listing_not_bookable": func(s tourScenario, home string) { s.changeSettings(home, testserver.JSON{"paused": true}) },
-		"minimum_notice":       func(s tourScenario, home string) { s.changeSettings(home, testserver.JSON{"minNoticeMin": 48 * 60}) },
-		"outside_hours":        func(s tourScenario, home string) { s.changeSettings(home, testserver.JSON{"closeHour": 10}) },
-		"slot_blocked": func(s tourScenario, home string) {
-			s.blockTime(home, testserver.Tomorrow(9, 0), testserver.Tomorrow(18, 0))
+		"listing_not_bookable": func(scenario tourScenario, mlsNumber string) {
+			scenario.changeSettings(mlsNumber, testserver.JSON{"paused": true})
 		},
-		"slot_full": func(s tourScenario, home string) {
-			s.changeSettings(home, testserver.JSON{"maxPerDay": 1})
-			s.listingAgent.BookShowing(home, testserver.Tomorrow(16, 0))
+		"minimum_notice": func(scenario tourScenario, mlsNumber string) {
+			scenario.changeSettings(mlsNumber, testserver.JSON{"minNoticeMin": 48 * 60})
+		},
+		"outside_hours": func(scenario tourScenario, mlsNumber string) {
+			scenario.changeSettings(mlsNumber, testserver.JSON{"closeHour": 10})
+		},
+		"slot_blocked": func(scenario tourScenario, mlsNumber string) {
+			scenario.blockTime(mlsNumber, testserver.Tomorrow(9, 0), testserver.Tomorrow(18, 0))
+		},
+		"slot_full": func(scenario tourScenario, mlsNumber string) {
+			scenario.changeSettings(mlsNumber, testserver.JSON{"maxPerDay": 1})
+			scenario.listingAgent.BookShowing(mlsNumber, testserver.Tomorrow(16, 0))
 		},
 	}
 	for reason, prepareHome := range preparationByReason {
 		t.Run(reason, func(t *testing.T) {
-			s := startTourScenario(t)
-			homes := s.createHomes("auto", 2)
-			prepareHome(s, homes[1])
+			scenario := startTourScenario(t)
+			mlsNumbers := scenario.createStopListings("auto", 2)
+			prepareHome(scenario, mlsNumbers[1])
 
-			plan := s.optimizeTour(buildTourStops(homes...)...)
+			plan := scenario.optimizeTour(buildTourStops(mlsNumbers...)...)
 
 			assert.Equal(t, []string{"", reason}, listTourConflicts(plan.Stops))
 		})
@@ -180,24 +186,24 @@ func TestTourOptimizeGivesTheReasonOfEachConflict(t *testing.T) {
 }
 
 func TestTourOptimizeFlagsAStopAfterMidnight(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 2)
-	for _, home := range homes {
-		s.changeSettings(home, testserver.JSON{"openHour": 0, "closeHour": 24})
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 2)
+	for _, mlsNumber := range mlsNumbers {
+		scenario.changeSettings(mlsNumber, testserver.JSON{"openHour": 0, "closeHour": 24})
 	}
-	s.departure = testserver.Tomorrow(23, 20)
+	scenario.departure = testserver.Tomorrow(23, 20)
 
-	plan := s.optimizeTour(buildTourStops(homes...)...)
+	plan := scenario.optimizeTour(buildTourStops(mlsNumbers...)...)
 
 	assert.Equal(t, []string{"", "outside_hours"}, listTourConflicts(plan.Stops))
 }
 
 func TestTourOptimizeUsesTheZIPCentroidOfAListingWithoutCoordinates(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 2)
-	s.ExecuteSQL(`UPDATE listings SET lat = NULL, lng = NULL WHERE mls_number = $1`, homes[1])
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 2)
+	scenario.ExecuteSQL(`UPDATE listings SET lat = NULL, lng = NULL WHERE mls_number = $1`, mlsNumbers[1])
 
-	stop := s.optimizeTour(buildTourStops(homes...)...).Stops[1]
+	stop := scenario.optimizeTour(buildTourStops(mlsNumbers...)...).Stops[1]
 
 	assert.True(t, stop.IsLocationApproximate)
 	assert.InDelta(t, 41.92, *stop.Listing.Lat, 0.01)

@@ -23,7 +23,7 @@ func (s tourScenario) listTours(query string) openapi.TourPage {
 
 // createDailyTours returns the ids of tours today, tomorrow and the day after.
 func (s tourScenario) createDailyTours() []uuid.UUID {
-	stops := buildTourStops(s.createHomes("auto", 2)...)
+	stops := buildTourStops(s.createStopListings("auto", 2)...)
 	return mapTourItems([]int{0, 1, 2}, func(dayCount int) uuid.UUID {
 		s.departure = testserver.Today(10, 0).AddDate(0, 0, dayCount)
 		return s.createTour(stops...).ID
@@ -31,189 +31,189 @@ func (s tourScenario) createDailyTours() []uuid.UUID {
 }
 
 func TestTourIsSavedInTheGivenOrderWithoutBooking(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 3)
-	slices.Reverse(homes)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 3)
+	slices.Reverse(mlsNumbers)
 
-	tour := s.reloadTour(s.createTour(buildTourStops(homes...)...))
+	tour := scenario.reloadTour(scenario.createTour(buildTourStops(mlsNumbers...)...))
 
-	assert.Equal(t, homes, tour.StopOrder)
+	assert.Equal(t, mlsNumbers, tour.StopOrder)
 	assert.Equal(t, 16, tour.TotalDriveMin)
-	assert.Zero(t, s.CountRows("showings"))
+	assert.Zero(t, scenario.CountRows("showings"))
 }
 
 func TestTourIsSavedAsItWasPreviewed(t *testing.T) {
-	s := startTourScenario(t)
-	plan := s.optimizeTour(
-		bookTourStop(s.agent, s.createHome("agent", 1), testserver.Tomorrow(15, 0)),
-		bookTourStop(s.agent, s.createHome("auto", 2), testserver.Tomorrow(9, 45)),
-		buildTourStop(s.createHome("auto", 3)),
+	scenario := startTourScenario(t)
+	plan := scenario.optimizeTour(
+		bookTourStop(scenario.agent, scenario.createStopListing("agent", 1), testserver.Tomorrow(15, 0)),
+		bookTourStop(scenario.agent, scenario.createStopListing("auto", 2), testserver.Tomorrow(9, 45)),
+		buildTourStop(scenario.createStopListing("auto", 3)),
 	)
 
-	assert.Equal(t, plan.Stops, s.createTour(copyTourStops(plan.Stops)...).Stops)
+	assert.Equal(t, plan.Stops, scenario.createTour(copyTourStops(plan.Stops)...).Stops)
 }
 
 func TestTourSavedWithoutStartsKeepsReachableRequestedTimes(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("agent", 2)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("agent", 2)
 
-	tour := s.createTour(bookTourStop(s.agent, homes[0], testserver.Tomorrow(13, 0)), bookTourStop(s.agent, homes[1], testserver.Tomorrow(13, 15)))
+	tour := scenario.createTour(bookTourStop(scenario.agent, mlsNumbers[0], testserver.Tomorrow(13, 0)), bookTourStop(scenario.agent, mlsNumbers[1], testserver.Tomorrow(13, 15)))
 
 	assert.Equal(t, []time.Time{testserver.Tomorrow(13, 0), testserver.Tomorrow(13, 40)}, listTourStarts(tour.Stops))
 }
 
 func TestTourDateIsInTheListingsTimeZone(t *testing.T) {
-	s := startTourScenario(t)
-	s.departure = testserver.Tomorrow(20, 0)
+	scenario := startTourScenario(t)
+	scenario.departure = testserver.Tomorrow(20, 0)
 
-	tour := s.createTour(buildTourStops(s.createHomes("auto", 2)...)...)
+	tour := scenario.createTour(buildTourStops(scenario.createStopListings("auto", 2)...)...)
 
 	assert.Equal(t, "2027-06-15", tour.Date.String())
 	assert.Equal(t, testserver.TimeZone, tour.TimeZone)
 }
 
 func TestTourIsCreatedOnceForOneIdempotencyKey(t *testing.T) {
-	s := startTourScenario(t)
-	stops := buildTourStops(s.createHomes("auto", 2)...)
-	s.agent.Client = s.agent.WithHeader("Idempotency-Key", uuid.NewString())
+	scenario := startTourScenario(t)
+	stops := buildTourStops(scenario.createStopListings("auto", 2)...)
+	scenario.agent.Client = scenario.agent.WithHeader("Idempotency-Key", uuid.NewString())
 
-	first, second := s.createTour(stops...), s.createTour(stops...)
+	first, second := scenario.createTour(stops...), scenario.createTour(stops...)
 
 	assert.Equal(t, first.ID, second.ID)
 }
 
 func TestTourPutsItsBuyerOnItsShowings(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 2)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 2)
 
-	tour := s.requestStops(s.createTour(bookTourStop(s.agent, homes[0], testserver.Tomorrow(10, 0)), buildTourStop(homes[1]))).Tour
+	tour := scenario.requestStops(scenario.createTour(bookTourStop(scenario.agent, mlsNumbers[0], testserver.Tomorrow(10, 0)), buildTourStop(mlsNumbers[1]))).Tour
 
 	for _, stop := range tour.Stops {
-		assert.Equal(t, &s.buyer.ClientID, s.agent.GetShowing(*stop.ShowingID).BuyerClientID)
+		assert.Equal(t, &scenario.buyer.ClientID, scenario.agent.GetShowing(*stop.ShowingID).BuyerClientID)
 	}
 }
 
 func TestTourMovesItsShowingsToANewBuyer(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.bookTour(s.createHomes("auto", 2)...)
-	s.buyer = s.agent.InviteBuyer("Lee Park")
+	scenario := startTourScenario(t)
+	tour := scenario.bookTour(scenario.createStopListings("auto", 2)...)
+	scenario.buyer = scenario.agent.InviteBuyer("Lee Park")
 
-	tour = s.updateTour(tour, copyTourStops(tour.Stops)...)
+	tour = scenario.updateTour(tour, copyTourStops(tour.Stops)...)
 
 	assert.Equal(t, "Lee Park", tour.BuyerName)
-	assert.Equal(t, 2, s.CountRows("showings WHERE buyer_client_id = $1", s.buyer.ClientID))
+	assert.Equal(t, 2, scenario.CountRows("showings WHERE buyer_client_id = $1", scenario.buyer.ClientID))
 }
 
 func TestTourUpdateLeavesARemovedStopsShowingBooked(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.bookTour(s.createHomes("auto", 3)...)
+	scenario := startTourScenario(t)
+	tour := scenario.bookTour(scenario.createStopListings("auto", 3)...)
 
-	s.updateTour(tour, copyTourStops(tour.Stops[:2])...)
+	scenario.updateTour(tour, copyTourStops(tour.Stops[:2])...)
 
-	removedShowing := s.agent.GetShowing(*tour.Stops[2].ShowingID)
+	removedShowing := scenario.agent.GetShowing(*tour.Stops[2].ShowingID)
 	assert.EqualValues(t, "confirmed", removedShowing.Status)
 	assert.Nil(t, removedShowing.TourID)
 }
 
 func TestTourUpdateFromAStaleDraftKeepsTheShowings(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("agent", 2)
-	tour := s.bookTour(homes...)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("agent", 2)
+	tour := scenario.bookTour(mlsNumbers...)
 
-	assert.Equal(t, tour.Stops, s.updateTour(tour, buildTourStops(homes...)...).Stops)
+	assert.Equal(t, tour.Stops, scenario.updateTour(tour, buildTourStops(mlsNumbers...)...).Stops)
 }
 
 func TestTourIsUnchangedByARefusedUpdate(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 2)
-	tour := s.createTour(buildTourStops(homes...)...)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 2)
+	tour := scenario.createTour(buildTourStops(mlsNumbers...)...)
 
-	s.agent.Put(getTourPath(tour), s.buildBody(buildTourStops(homes[0], homes[0])...)).RequireInvalidField("stops")
+	scenario.agent.Put(getTourPath(tour), scenario.buildBody(buildTourStops(mlsNumbers[0], mlsNumbers[0])...)).RequireInvalidField("stops")
 
-	assert.Equal(t, tour, s.reloadTour(tour))
+	assert.Equal(t, tour, scenario.reloadTour(tour))
 }
 
 func TestTourCannotBeUpdatedAfterItsDate(t *testing.T) {
-	s := startTourScenario(t)
-	stops := buildTourStops(s.createHomes("auto", 2)...)
-	tour := s.createTour(stops...)
-	s.Clock.SetTime(testserver.Tomorrow(24, 0))
+	scenario := startTourScenario(t)
+	stops := buildTourStops(scenario.createStopListings("auto", 2)...)
+	tour := scenario.createTour(stops...)
+	scenario.Clock.SetTime(testserver.Tomorrow(24, 0))
 
-	s.agent.Put(getTourPath(tour), s.buildBody(stops...)).RequireError(http.StatusConflict, "invalid_status")
+	scenario.agent.Put(getTourPath(tour), scenario.buildBody(stops...)).RequireError(http.StatusConflict, "invalid_status")
 }
 
 func TestTourDeletionLeavesItsShowingsBooked(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.bookTour(s.createHomes("auto", 2)...)
+	scenario := startTourScenario(t)
+	tour := scenario.bookTour(scenario.createStopListings("auto", 2)...)
 
-	s.agent.Delete(getTourPath(tour)).RequireSuccess()
+	scenario.agent.Delete(getTourPath(tour)).RequireSuccess()
 
-	s.agent.Get(getTourPath(tour)).RequireError(http.StatusNotFound, "not_found")
-	assert.Equal(t, 2, s.CountRows("showings WHERE status = 'confirmed'"))
+	scenario.agent.Get(getTourPath(tour)).RequireError(http.StatusNotFound, "not_found")
+	assert.Equal(t, 2, scenario.CountRows("showings WHERE status = 'confirmed'"))
 }
 
 func TestTourAllowedActionsFollowItsState(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.createTour(buildTourStops(s.createHomes("auto", 2)...)...)
+	scenario := startTourScenario(t)
+	tour := scenario.createTour(buildTourStops(scenario.createStopListings("auto", 2)...)...)
 	assert.Equal(t, []openapi.TourAction{"edit", "requestAll", "delete"}, tour.AllowedActions)
 
-	assert.Equal(t, []openapi.TourAction{"edit", "delete"}, s.requestStops(tour).Tour.AllowedActions)
+	assert.Equal(t, []openapi.TourAction{"edit", "delete"}, scenario.requestStops(tour).Tour.AllowedActions)
 
-	s.Clock.SetTime(testserver.Tomorrow(9, 0))
-	assert.Equal(t, []openapi.TourAction{"edit", "reportLate", "delete"}, s.reloadTour(tour).AllowedActions)
+	scenario.Clock.SetTime(testserver.Tomorrow(9, 0))
+	assert.Equal(t, []openapi.TourAction{"edit", "reportLate", "delete"}, scenario.reloadTour(tour).AllowedActions)
 
-	s.Clock.SetTime(testserver.Tomorrow(24, 0))
-	assert.Equal(t, []openapi.TourAction{"delete"}, s.reloadTour(tour).AllowedActions)
+	scenario.Clock.SetTime(testserver.Tomorrow(24, 0))
+	assert.Equal(t, []openapi.TourAction{"delete"}, scenario.reloadTour(tour).AllowedActions)
 }
 
 func TestTourListKeepsATourUpcomingUntilLocalMidnight(t *testing.T) {
-	s := startTourScenario(t)
-	tourIDs := s.createDailyTours()
-	s.Clock.SetTime(testserver.Tomorrow(23, 59))
+	scenario := startTourScenario(t)
+	tourIDs := scenario.createDailyTours()
+	scenario.Clock.SetTime(testserver.Tomorrow(23, 59))
 
-	assert.Equal(t, tourIDs[1:], listTourIDs(s.listTours("view=upcoming")))
-	assert.Equal(t, tourIDs[:1], listTourIDs(s.listTours("view=past")))
+	assert.Equal(t, tourIDs[1:], listTourIDs(scenario.listTours("view=upcoming")))
+	assert.Equal(t, tourIDs[:1], listTourIDs(scenario.listTours("view=past")))
 }
 
 func TestTourListHasPastToursLatestFirst(t *testing.T) {
-	s := startTourScenario(t)
-	tourIDs := s.createDailyTours()
-	s.Clock.SetTime(testserver.Tomorrow(24, 0))
+	scenario := startTourScenario(t)
+	tourIDs := scenario.createDailyTours()
+	scenario.Clock.SetTime(testserver.Tomorrow(24, 0))
 
-	assert.Equal(t, []uuid.UUID{tourIDs[1], tourIDs[0]}, listTourIDs(s.listTours("view=past")))
+	assert.Equal(t, []uuid.UUID{tourIDs[1], tourIDs[0]}, listTourIDs(scenario.listTours("view=past")))
 }
 
 func TestTourListContinuesAtItsCursor(t *testing.T) {
-	s := startTourScenario(t)
-	tourIDs := s.createDailyTours()
+	scenario := startTourScenario(t)
+	tourIDs := scenario.createDailyTours()
 
-	secondPage := s.listTours("limit=2&cursor=" + *s.listTours("limit=2").NextCursor)
+	secondPage := scenario.listTours("limit=2&cursor=" + *scenario.listTours("limit=2").NextCursor)
 
 	assert.Equal(t, tourIDs[2:], listTourIDs(secondPage))
 	assert.Nil(t, secondPage.NextCursor)
 }
 
 func TestTourListOmitsOtherAgentsTours(t *testing.T) {
-	s := startTourScenario(t)
-	s.createDailyTours()
+	scenario := startTourScenario(t)
+	scenario.createDailyTours()
 
-	assert.Empty(t, testserver.DecodeBody[openapi.TourPage](s.listingAgent.Get("/tours")).Items)
+	assert.Empty(t, testserver.DecodeBody[openapi.TourPage](scenario.listingAgent.Get("/tours")).Items)
 }
 
 func TestTourBuiltByAnOperatorIsAuditedForTheAgent(t *testing.T) {
-	s := startTourScenario(t)
-	operator := s.CreateOperator("Casey Moore")
+	scenario := startTourScenario(t)
+	operator := scenario.CreateOperator("Casey Moore")
 
-	operator.OnBehalfOf(s.agent).Post("/tours", s.buildBody(buildTourStops(s.createHomes("auto", 2)...)...)).RequireSuccess()
+	operator.OnBehalfOf(scenario.agent).Post("/tours", scenario.buildBody(buildTourStops(scenario.createStopListings("auto", 2)...)...)).RequireSuccess()
 
-	assert.Equal(t, 1, s.CountRows("audit_log WHERE action = 'tour.create' AND actor_id = $1 AND on_behalf_of = $2", operator.ID, s.agent.ID))
+	assert.Equal(t, 1, scenario.CountRows("audit_log WHERE action = 'tour.create' AND actor_id = $1 AND on_behalf_of = $2", operator.ID, scenario.agent.ID))
 }
 
 func TestTourBuiltByAnOperatorIsInTheAgentsInbox(t *testing.T) {
-	s := startTourScenario(t)
-	operator := s.CreateOperator("Casey Moore")
+	scenario := startTourScenario(t)
+	operator := scenario.CreateOperator("Casey Moore")
 
-	operator.OnBehalfOf(s.agent).Post("/tours", s.buildBody(buildTourStops(s.createHomes("auto", 2)...)...)).RequireSuccess()
+	operator.OnBehalfOf(scenario.agent).Post("/tours", scenario.buildBody(buildTourStops(scenario.createStopListings("auto", 2)...)...)).RequireSuccess()
 
-	assert.Contains(t, s.agent.Get("/inbox").Body, "built a tour")
+	assert.Contains(t, scenario.agent.Get("/inbox").Body, "built a tour")
 }

@@ -15,8 +15,8 @@ const (
 	kmPerLatDegree = 111.195
 )
 
-// tourScenario has homes on a line north of the start point. Driving 1, 2, 3 and 10 km takes 4, 6, 8
-// and 17 minutes, and parking 5. From 9:50, homes 1 km apart are shown at 10:00, 10:40, 11:20 and so on.
+// tourScenario has listings on a line north of the start point. Driving 1, 2, 3 and 10 km takes 4, 6, 8
+// and 17 minutes, and parking 5. From 9:50, listings 1 km apart are shown at 10:00, 10:40, 11:20 and so on.
 type tourScenario struct {
 	*testserver.Server
 	listingAgent testserver.User
@@ -38,19 +38,19 @@ func startTourScenario(t *testing.T) tourScenario {
 	}
 }
 
-func (s tourScenario) createHome(approvalMode store.ApprovalMode, northKm float64) string {
+func (s tourScenario) createStopListing(approvalMode store.ApprovalMode, northKm float64) string {
 	mlsNumber := s.CreateListing(s.listingAgent, approvalMode)
 	s.ExecuteSQL(`UPDATE listings SET lat = $2, lng = $3 WHERE mls_number = $1`, mlsNumber, tourStartLat+northKm/kmPerLatDegree, tourStartLng)
 	return mlsNumber
 }
 
-// createHomes returns homeCount homes at 1 km, 2 km and so on.
-func (s tourScenario) createHomes(approvalMode store.ApprovalMode, homeCount int) []string {
-	homes := make([]string, homeCount)
-	for index := range homes {
-		homes[index] = s.createHome(approvalMode, float64(index+1))
+// createStopListings returns listingCount listings at 1 km, 2 km and so on.
+func (s tourScenario) createStopListings(approvalMode store.ApprovalMode, listingCount int) []string {
+	mlsNumbers := make([]string, listingCount)
+	for index := range mlsNumbers {
+		mlsNumbers[index] = s.createStopListing(approvalMode, float64(index+1))
 	}
-	return homes
+	return mlsNumbers
 }
 
 func (s tourScenario) changeSettings(mlsNumber string, settings testserver.JSON) {
@@ -87,8 +87,8 @@ func (s tourScenario) requestStops(tour openapi.Tour) openapi.TourRequestResult 
 	return testserver.DecodeBody[openapi.TourRequestResult](s.agent.Post(getTourPath(tour)+"/request", nil))
 }
 
-func (s tourScenario) bookTour(homes ...string) openapi.Tour {
-	return s.requestStops(s.createTour(buildTourStops(homes...)...)).Tour
+func (s tourScenario) bookTour(mlsNumbers ...string) openapi.Tour {
+	return s.requestStops(s.createTour(buildTourStops(mlsNumbers...)...)).Tour
 }
 
 func getTourPath(tour openapi.Tour) string {
@@ -121,7 +121,7 @@ func listTourStarts(stops []openapi.TourStop) []time.Time {
 	return mapTourItems(stops, func(stop openapi.TourStop) time.Time { return stop.Start })
 }
 
-func listTourHomes(stops []openapi.TourStop) []string {
+func listTourMLSNumbers(stops []openapi.TourStop) []string {
 	return mapTourItems(stops, func(stop openapi.TourStop) string { return stop.MLSNumber })
 }
 

@@ -12,68 +12,68 @@ import (
 )
 
 func TestTourFollowsARescheduledShowing(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 3)
-	tour := s.bookTour(homes...)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 3)
+	tour := scenario.bookTour(mlsNumbers...)
 
-	s.agent.RescheduleShowing(*tour.Stops[0].ShowingID, testserver.Tomorrow(14, 0)).RequireSuccess()
+	scenario.agent.RescheduleShowing(*tour.Stops[0].ShowingID, testserver.Tomorrow(14, 0)).RequireSuccess()
 
-	tour = s.reloadTour(tour)
-	assert.Equal(t, []string{homes[1], homes[2], homes[0]}, tour.StopOrder)
+	tour = scenario.reloadTour(tour)
+	assert.Equal(t, []string{mlsNumbers[1], mlsNumbers[2], mlsNumbers[0]}, tour.StopOrder)
 	assert.Equal(t, []time.Time{testserver.Tomorrow(10, 40), testserver.Tomorrow(11, 20), testserver.Tomorrow(14, 0)}, listTourStarts(tour.Stops))
 }
 
 func TestTourFlagsAStopThatARescheduleMakesLate(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.bookTour(s.createHomes("auto", 2)...)
+	scenario := startTourScenario(t)
+	tour := scenario.bookTour(scenario.createStopListings("auto", 2)...)
 
-	s.agent.RescheduleShowing(*tour.Stops[0].ShowingID, testserver.Tomorrow(10, 15)).RequireSuccess()
+	scenario.agent.RescheduleShowing(*tour.Stops[0].ShowingID, testserver.Tomorrow(10, 15)).RequireSuccess()
 
-	assert.Equal(t, &openapi.TourConflict{Reason: "late", LateMin: new(14)}, s.reloadTour(tour).Stops[1].Conflict)
+	assert.Equal(t, &openapi.TourConflict{Reason: "late", LateMin: new(14)}, scenario.reloadTour(tour).Stops[1].Conflict)
 }
 
 func TestTourFlagsAPlannedTimeThatAnotherAgentTook(t *testing.T) {
-	s := startTourScenario(t)
-	tour := s.createTour(buildTourStops(s.createHomes("auto", 2)...)...)
+	scenario := startTourScenario(t)
+	tour := scenario.createTour(buildTourStops(scenario.createStopListings("auto", 2)...)...)
 
-	s.CreateAgent("Sam Rivera").BookShowing(tour.Stops[1].MLSNumber, tour.Stops[1].Start)
+	scenario.CreateAgent("Sam Rivera").BookShowing(tour.Stops[1].MLSNumber, tour.Stops[1].Start)
 
-	assert.Equal(t, []string{"", "slot_full"}, listTourConflicts(s.reloadTour(tour).Stops))
+	assert.Equal(t, []string{"", "slot_full"}, listTourConflicts(scenario.reloadTour(tour).Stops))
 }
 
 func TestTourGivesUpAPlannedMoveWhenTheShowingIsConfirmed(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("agent", 2)
-	plan := s.optimizeTour(buildTourStop(homes[0]), bookTourStop(s.agent, homes[1], testserver.Tomorrow(15, 0)))
-	tour := s.createTour(copyTourStops(plan.Stops)...)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("agent", 2)
+	plan := scenario.optimizeTour(buildTourStop(mlsNumbers[0]), bookTourStop(scenario.agent, mlsNumbers[1], testserver.Tomorrow(15, 0)))
+	tour := scenario.createTour(copyTourStops(plan.Stops)...)
 
-	s.listingAgent.DecideShowing(*tour.Stops[1].ShowingID, "yes").RequireSuccess()
+	scenario.listingAgent.DecideShowing(*tour.Stops[1].ShowingID, "yes").RequireSuccess()
 
-	assert.Equal(t, testserver.Tomorrow(15, 0), s.requestStops(tour).Tour.Stops[1].Start)
+	assert.Equal(t, testserver.Tomorrow(15, 0), scenario.requestStops(tour).Tour.Stops[1].Start)
 }
 
 func TestTourDropsAStopAndKeepsTheOtherTimes(t *testing.T) {
 	changeByName := map[string]func(tourScenario, uuid.UUID) testserver.Response{
-		"declined": func(s tourScenario, showingID uuid.UUID) testserver.Response {
-			return s.listingAgent.DecideShowing(showingID, "no")
+		"declined": func(scenario tourScenario, showingID uuid.UUID) testserver.Response {
+			return scenario.listingAgent.DecideShowing(showingID, "no")
 		},
-		"cancelled": func(s tourScenario, showingID uuid.UUID) testserver.Response {
-			return s.agent.PostShowingAction(showingID, "cancel", testserver.JSON{})
+		"cancelled": func(scenario tourScenario, showingID uuid.UUID) testserver.Response {
+			return scenario.agent.PostShowingAction(showingID, "cancel", testserver.JSON{})
 		},
-		"moved to another day": func(s tourScenario, showingID uuid.UUID) testserver.Response {
-			return s.agent.RescheduleShowing(showingID, testserver.Today(15, 0))
+		"moved to another day": func(scenario tourScenario, showingID uuid.UUID) testserver.Response {
+			return scenario.agent.RescheduleShowing(showingID, testserver.Today(15, 0))
 		},
 	}
 	for name, changeShowing := range changeByName {
 		t.Run(name, func(t *testing.T) {
-			s := startTourScenario(t)
-			homes := s.createHomes("agent", 3)
-			tour := s.bookTour(homes...)
+			scenario := startTourScenario(t)
+			mlsNumbers := scenario.createStopListings("agent", 3)
+			tour := scenario.bookTour(mlsNumbers...)
 
-			changeShowing(s, *tour.Stops[1].ShowingID).RequireSuccess()
+			changeShowing(scenario, *tour.Stops[1].ShowingID).RequireSuccess()
 
-			tour = s.reloadTour(tour)
-			assert.Equal(t, []string{homes[1]}, listTourHomes(tour.DroppedStops))
+			tour = scenario.reloadTour(tour)
+			assert.Equal(t, []string{mlsNumbers[1]}, listTourMLSNumbers(tour.DroppedStops))
 			assert.Equal(t, []time.Time{testserver.Tomorrow(10, 0), testserver.Tomorrow(11, 20)}, listTourStarts(tour.Stops))
 			assert.Equal(t, 10, tour.TotalDriveMin)
 		})
@@ -81,44 +81,44 @@ func TestTourDropsAStopAndKeepsTheOtherTimes(t *testing.T) {
 }
 
 func TestTourDropsARequestThatWasNotAnsweredByItsStart(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("agent", 2)
-	tour := s.bookTour(homes...)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("agent", 2)
+	tour := scenario.bookTour(mlsNumbers...)
 
-	s.Clock.SetTime(tour.Stops[1].Start)
+	scenario.Clock.SetTime(tour.Stops[1].Start)
 
-	assert.Equal(t, homes, listTourHomes(s.reloadTour(tour).DroppedStops))
+	assert.Equal(t, mlsNumbers, listTourMLSNumbers(scenario.reloadTour(tour).DroppedStops))
 }
 
 func TestTourGivesADeclinedListingAnotherTimeWhenItIsSavedAgain(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("agent", 3)
-	tour := s.bookTour(homes...)
-	s.listingAgent.DecideShowing(*tour.Stops[2].ShowingID, "no").RequireSuccess()
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("agent", 3)
+	tour := scenario.bookTour(mlsNumbers...)
+	scenario.listingAgent.DecideShowing(*tour.Stops[2].ShowingID, "no").RequireSuccess()
 
-	tour = s.updateTour(tour, append(copyTourStops(tour.Stops[:2]), buildTourStop(homes[2]))...)
+	tour = scenario.updateTour(tour, append(copyTourStops(tour.Stops[:2]), buildTourStop(mlsNumbers[2]))...)
 
 	assert.Empty(t, tour.DroppedStops)
 	assert.Equal(t, []time.Time{testserver.Tomorrow(10, 0), testserver.Tomorrow(10, 40), testserver.Tomorrow(11, 50)}, listTourStarts(tour.Stops))
 }
 
 func TestTourKeepsAStopDroppedWhenItIsSavedWithItsDeclinedShowing(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("agent", 2)
-	tour := s.bookTour(homes...)
-	s.listingAgent.DecideShowing(*tour.Stops[0].ShowingID, "no").RequireSuccess()
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("agent", 2)
+	tour := scenario.bookTour(mlsNumbers...)
+	scenario.listingAgent.DecideShowing(*tour.Stops[0].ShowingID, "no").RequireSuccess()
 
-	tour = s.updateTour(tour, copyTourStops(tour.Stops)...)
+	tour = scenario.updateTour(tour, copyTourStops(tour.Stops)...)
 
-	assert.Equal(t, homes[:1], listTourHomes(tour.DroppedStops))
+	assert.Equal(t, mlsNumbers[:1], listTourMLSNumbers(tour.DroppedStops))
 }
 
 func TestTourStaysReadableWhenAListingLosesItsLocation(t *testing.T) {
-	s := startTourScenario(t)
-	homes := s.createHomes("auto", 2)
-	tour := s.bookTour(homes...)
+	scenario := startTourScenario(t)
+	mlsNumbers := scenario.createStopListings("auto", 2)
+	tour := scenario.bookTour(mlsNumbers...)
 
-	s.ExecuteSQL(`UPDATE listings SET lat = NULL, lng = NULL, postal_code = '' WHERE mls_number = $1`, homes[0])
+	scenario.ExecuteSQL(`UPDATE listings SET lat = NULL, lng = NULL, postal_code = '' WHERE mls_number = $1`, mlsNumbers[0])
 
-	assert.Equal(t, listTourStarts(tour.Stops), listTourStarts(s.reloadTour(tour).Stops))
+	assert.Equal(t, listTourStarts(tour.Stops), listTourStarts(scenario.reloadTour(tour).Stops))
 }

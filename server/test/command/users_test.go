@@ -63,25 +63,41 @@ func TestUserCommandsAreAuditedOnce(t *testing.T) {
 	assert.Equal(t, 1, server.CountRows("audit_log WHERE action = 'user.deactivate'"))
 }
 
-func TestDeactivateUserEndsSessionsAndCodes(t *testing.T) {
+func TestDeactivateUserEndsSessions(t *testing.T) {
+	server := testserver.StartServer(t)
+	agent := server.CreateAgent("Priya Nair")
+
+	requireSuccess(t, newDeactivateUserCommand(t, server, agent.Email))
+
+	agent.Get("/me").RequireError(http.StatusUnauthorized, "unauthenticated")
+}
+
+func TestDeactivateUserVoidsCodes(t *testing.T) {
 	server := testserver.StartServer(t)
 	agent := server.CreateAgent("Priya Nair")
 	code := server.RequestSignInCode(agent.Email)
 
 	requireSuccess(t, newDeactivateUserCommand(t, server, agent.Email))
 
-	agent.Get("/me").RequireError(http.StatusUnauthorized, "unauthenticated")
 	server.SubmitCode(agent.Email, code).RequireError(http.StatusUnauthorized, "invalid_code")
 }
 
-func TestDeactivateUserCancelsShowingsAndNotifiesOccupant(t *testing.T) {
+func TestDeactivateUserCancelsShowings(t *testing.T) {
+	scenario := testserver.StartScenario(t, "auto")
+	scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Tomorrow(10, 0))
+
+	requireSuccess(t, newDeactivateUserCommand(t, scenario.Server, scenario.ShowingAgent.Email))
+
+	assert.Equal(t, 1, scenario.CountRows("showings WHERE cancel_reason = 'agentDeactivated'"))
+}
+
+func TestDeactivateUserNotifiesTheOccupant(t *testing.T) {
 	scenario := testserver.StartScenario(t, "auto")
 	scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Tomorrow(10, 0))
 	emailCount := len(scenario.ListEmailsTo(scenario.Occupant.Email))
 
 	requireSuccess(t, newDeactivateUserCommand(t, scenario.Server, scenario.ShowingAgent.Email))
 
-	assert.Equal(t, 1, scenario.CountRows("showings WHERE cancel_reason = 'agentDeactivated'"))
 	assert.Len(t, scenario.ListEmailsTo(scenario.Occupant.Email), emailCount+1)
 }
 

@@ -54,11 +54,11 @@ func (c *collection) deleteRecord(record Record) {
 
 func (c *collection) sortEntries(orderField string) []entry {
 	if c.sortedEntries[orderField] == nil {
-		c.sortedEntries[orderField] = slices.SortedFunc(maps.Values(c.entries), func(a, b entry) int {
+		c.sortedEntries[orderField] = slices.SortedFunc(maps.Values(c.entries), func(first, second entry) int {
 			if orderField == c.keyField {
-				return cmp.Compare(a.key, b.key)
+				return cmp.Compare(first.key, second.key)
 			}
-			return cmp.Or(a.cursor.Compare(b.cursor), cmp.Compare(a.key, b.key))
+			return cmp.Or(first.cursor.Compare(second.cursor), cmp.Compare(first.key, second.key))
 		})
 	}
 	return c.sortedEntries[orderField]

@@ -55,12 +55,12 @@ func startCluster(t *testing.T) *cluster {
 	require.NoError(t, err)
 	t.Cleanup(func() { database.Close(t.Context()) })
 
-	c := &cluster{t: t, binary: binary, database: database, smtpServer: testsmtp.StartServer(t)}
+	cluster := &cluster{t: t, binary: binary, database: database, smtpServer: testsmtp.StartServer(t)}
 	// With the listeners and the sync lock, the cluster stays below 20 connections.
-	c.environment = testbinary.BuildEnvironment(databaseURL+"&pool_max_conns=6", feedServer.URL, c.smtpServer.URL)
-	c.waitForLog(c.startInstance(killedIndex), "MLS sync finished")
-	c.startInstance(survivorIndex)
-	return c
+	cluster.environment = testbinary.BuildEnvironment(databaseURL+"&pool_max_conns=6", feedServer.URL, cluster.smtpServer.URL)
+	cluster.waitForLog(cluster.startInstance(killedIndex), "MLS sync finished")
+	cluster.startInstance(survivorIndex)
+	return cluster
 }
 
 func (c *cluster) startInstance(index int) *testbinary.Process {

@@ -31,42 +31,42 @@ var (
 var defectLogPattern = regexp.MustCompile(`(deadlock detected|panic).*`)
 
 func TestClusterUnderFaults(t *testing.T) {
-	c := startCluster(t)
-	workers := c.createWorkers(*seed)
+	cluster := startCluster(t)
+	workers := cluster.createWorkers(*seed)
 	// A later cancellation would hide an overbooking, so it is also counted during the run.
 	overbookedCount := 0
 
-	c.runWorkload(workers, *requestCount, func() { overbookedCount += c.countOverbookedShowings() })
-	c.waitForDeliveries()
-	c.logStatistics(workers)
+	cluster.runWorkload(workers, *requestCount, func() { overbookedCount += cluster.countOverbookedShowings() })
+	cluster.waitForDeliveries()
+	cluster.logStatistics(workers)
 
 	t.Run("no listing exceeds maxConcurrent", func(t *testing.T) {
-		assert.Zero(t, overbookedCount+c.countOverbookedShowings())
+		assert.Zero(t, overbookedCount+cluster.countOverbookedShowings())
 	})
 	t.Run("each acknowledged showing exists once, with its last time and status", func(t *testing.T) {
-		actual := c.queryCounts(`SELECT concat_ws(' ', id, status, extract(epoch FROM start_at)::bigint), 1 FROM showings`)
+		actual := cluster.queryCounts(`SELECT concat_ws(' ', id, status, extract(epoch FROM start_at)::bigint), 1 FROM showings`)
 		assert.Empty(t, subtractExpectedRows(actual, workers, describeShowings))
 	})
 	t.Run("each acknowledged message exists once", func(t *testing.T) {
-		actual := c.queryCounts(`SELECT id::text, 1 FROM messages`)
-		assert.Empty(t, subtractExpectedRows(actual, workers, func(w *worker) []string { return w.messageIDs }))
+		actual := cluster.queryCounts(`SELECT id::text, 1 FROM messages`)
+		assert.Empty(t, subtractExpectedRows(actual, workers, func(worker *worker) []string { return worker.messageIDs }))
 	})
 	t.Run("each acknowledged write has one audit row", func(t *testing.T) {
-		actual := c.queryCounts(`SELECT action || ' ' || entity_id, count(*) FROM audit_log WHERE action ~ '^(showing|message)' GROUP BY 1`)
-		assert.Empty(t, subtractExpectedRows(actual, workers, func(w *worker) []string { return w.auditEntries }))
+		actual := cluster.queryCounts(`SELECT action || ' ' || entity_id, count(*) FROM audit_log WHERE action ~ '^(showing|message)' GROUP BY 1`)
+		assert.Empty(t, subtractExpectedRows(actual, workers, func(worker *worker) []string { return worker.auditEntries }))
 	})
 	t.Run("each revision of a showing has one notice for the occupant", func(t *testing.T) {
-		expected := c.queryCounts(`SELECT id::text, revision + 1 FROM showings`)
-		assert.Equal(t, expected, c.queryCounts(`SELECT showing_id::text, count(DISTINCT notice_id) FROM notifications WHERE contact_id IS NOT NULL GROUP BY 1`))
+		expected := cluster.queryCounts(`SELECT id::text, revision + 1 FROM showings`)
+		assert.Equal(t, expected, cluster.queryCounts(`SELECT showing_id::text, count(DISTINCT notice_id) FROM notifications WHERE contact_id IS NOT NULL GROUP BY 1`))
 	})
 	t.Run("each email that is recorded as sent has arrived", func(t *testing.T) {
-		for address, sentCount := range c.countSentEmails() {
-			assert.GreaterOrEqual(t, len(c.smtpServer.ListMessagesTo(address)), sentCount, address)
+		for address, sentCount := range cluster.countSentEmails() {
+			assert.GreaterOrEqual(t, len(cluster.smtpServer.ListMessagesTo(address)), sentCount, address)
 		}
 	})
 	t.Run("no instance logged a deadlock or a panic", func(t *testing.T) {
-		for _, process := range c.processes {
-			assert.Empty(t, defectLogPattern.FindAllString(c.waitForLog(process, ""), 3))
+		for _, process := range cluster.processes {
+			assert.Empty(t, defectLogPattern.FindAllString(cluster.waitForLog(process, ""), 3))
 		}
 	})
 }
@@ -106,9 +106,9 @@ func (c *cluster) countSentEmails() map[string]int {
 		GROUP BY email`)
 }
 
-func describeShowings(w *worker) []string {
-	descriptions := make([]string, len(w.showings))
-	for index, expected := range w.showings {
+func describeShowings(worker *worker) []string {
+	descriptions := make([]string, len(worker.showings))
+	for index, expected := range worker.showings {
 		descriptions[index] = fmt.Sprintf("%s %s %d", expected.id, expected.status, expected.start.Unix())
 	}
 	return descriptions
@@ -117,8 +117,8 @@ func describeShowings(w *worker) []string {
 // subtractExpectedRows returns the rows that differ: a positive count is a duplicate, a negative one a loss.
 func subtractExpectedRows(actualCounts map[string]int, workers []*worker, listExpectedRows func(*worker) []string) map[string]int {
 	differences := maps.Clone(actualCounts)
-	for _, w := range workers {
-		for _, row := range listExpectedRows(w) {
+	for _, worker := range workers {
+		for _, row := range listExpectedRows(worker) {
 			differences[row]--
 		}
 	}
@@ -128,8 +128,8 @@ func subtractExpectedRows(actualCounts map[string]int, workers []*worker, listEx
 
 func (c *cluster) logStatistics(workers []*worker) {
 	totals := map[string]int{"kills": c.killCount, "terminated connections": c.terminatedConnectionCount}
-	for _, w := range workers {
-		for name, count := range w.statistics {
+	for _, worker := range workers {
+		for name, count := range worker.statistics {
 			totals[name] += count
 		}
 	}

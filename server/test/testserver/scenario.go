@@ -32,3 +32,11 @@ func StartScenario(t *testing.T, approvalMode store.ApprovalMode, options ...Opt
 		ListingPath:  "/listings/" + mlsNumber,
 	}
 }
+
+// AddCoManager adds an agent and makes them a co-manager of the listing.
+func (s Scenario) AddCoManager() User {
+	s.t.Helper()
+	coManager := s.CreateAgent("Ada Lin")
+	s.ListingAgent.Post(s.ListingPath+"/managers", JSON{"agentId": coManager.ID}).RequireSuccess()
+	return coManager
+}

@@ -42,7 +42,7 @@ func (m mediaList) listPhotoURLs() []string {
 	if m == nil {
 		return nil
 	}
-	compareOrder := func(a, b mediaRecord) int { return cmp.Compare(a.getOrder(), b.getOrder()) }
+	compareOrder := func(first, second mediaRecord) int { return cmp.Compare(first.getOrder(), second.getOrder()) }
 	photoURLs := []string{}
 	for _, record := range slices.SortedStableFunc(slices.Values(m), compareOrder) {
 		photoURL := string(record.MediaURL)

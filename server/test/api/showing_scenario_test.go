@@ -19,18 +19,12 @@ type showingScenario struct {
 
 func startShowingScenario(t *testing.T, approvalMode store.ApprovalMode) showingScenario {
 	t.Helper()
-	s := testserver.StartScenario(t, approvalMode)
-	return showingScenario{Scenario: s, ShowingID: s.ShowingAgent.BookShowing(s.MLSNumber, testserver.Tomorrow(10, 0)).ID}
+	scenario := testserver.StartScenario(t, approvalMode)
+	return showingScenario{Scenario: scenario, ShowingID: scenario.ShowingAgent.BookShowing(scenario.MLSNumber, testserver.Tomorrow(10, 0)).ID}
 }
 
 func (s showingScenario) getShowing() openapi.Showing {
 	return s.ShowingAgent.GetShowing(s.ShowingID)
-}
-
-func (s showingScenario) addCoManager() testserver.User {
-	coManager := s.CreateAgent("Cora Diaz")
-	s.ExecuteSQL(`INSERT INTO listing_managers (mls_number, user_id, role) VALUES ($1, $2, 'coManager')`, s.MLSNumber, coManager.ID)
-	return coManager
 }
 
 func (s showingScenario) replaceListingAgent() testserver.User {
