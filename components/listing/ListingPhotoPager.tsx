@@ -39,7 +39,7 @@ export function ListingPhotoPager({ listing }: ListingPhotoPagerProps): ReactEle
             onPress={() => router.navigate(`${getListingHref(mlsNumber, 'photos')}?index=${index}`)}
             style={styles.fill}
           >
-            <Photo uri={uri} shade="top" style={styles.fill} />
+            <Photo uri={uri} hasDarkTop style={styles.fill} />
           </Touchable>
         )}
       />

@@ -1,7 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ChoiceChipRow } from '@/components/ui/ChoiceChip';
@@ -11,14 +11,12 @@ import { ModalSheet } from '@/components/ui/ModalSheet';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import type { ListingSearch } from '@/hooks/useListings';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useSheet } from '@/hooks/useSheet';
 import { joinDetails } from '@/lib/format/text';
 import { describeFilters, type ListingFilters } from '@/lib/listing/filters';
 
 import { ListingFilterForm } from './ListingFilterForm';
-
-/** Below this width, at the default text size, a labelled button clips the search placeholder. */
-const MIN_LABELLED_WIDTH = 360;
 
 interface ListingSearchControlsProps {
   search: ListingSearch;
@@ -83,10 +81,11 @@ interface FiltersButtonProps {
 
 function FiltersButton({ isActive, onPress }: FiltersButtonProps): ReactElement {
   const { t } = useTranslation('listing');
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const action = { icon: SlidersHorizontal, label: t('filters.title'), onPress };
 
-  if (width / fontScale < MIN_LABELLED_WIDTH) {
+  // A labelled button would clip the search placeholder.
+  if (isNarrow) {
     return (
       <IconButton {...action} variant={isActive ? 'solid' : 'tinted'} style={styles.iconButton} />
     );

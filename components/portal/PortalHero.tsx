@@ -55,7 +55,7 @@ export function PortalHero({ view }: PortalHeroProps): ReactElement {
       </LinearGradient>
     );
   return (
-    <Photo uri={photo} shade="top" style={frameStyle}>
+    <Photo uri={photo} hasDarkTop style={frameStyle}>
       <LinearGradient colors={TITLE_SHADE_COLORS} locations={[0, 0.45, 1]}>
         {titles}
       </LinearGradient>

@@ -19,7 +19,7 @@ interface AgendaListProps {
   role: ShowingRole | undefined;
 }
 
-/** What needs an answer, then feedback due, then the upcoming showings by day. */
+/** What needs an answer, then today's showings, then feedback due, then the later days. */
 export function AgendaList({ role }: AgendaListProps): ReactElement {
   const { t } = useTranslation('showing');
   const [isFeedbackExpanded, setIsFeedbackExpanded] = useState(false);

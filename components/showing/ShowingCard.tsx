@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Photo } from '@/components/ui/Photo';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { SPACING } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Showing } from '@/lib/api/schema';
 import { joinDetails } from '@/lib/format/text';
 import { formatDayAndTime, formatDuration, getTimeParts } from '@/lib/format/time';
@@ -18,9 +19,8 @@ import { getActiveDelay } from '@/lib/showing/state';
 
 import { ShowingStatusChip } from './ShowingStatusChip';
 
-// Window widths divided by the font scale. Below them, the text needs the photo's space.
+/** The window width divided by the font scale. Below it, the text needs the photo's space. */
 const MIN_WIDTH_FOR_PHOTO = 280;
-const MIN_WIDTH_FOR_LARGE_PHOTO = 360;
 
 interface ShowingCardProps {
   showing: Showing;
@@ -30,8 +30,7 @@ interface ShowingCardProps {
 export const ShowingCard = memo(function ShowingCard({ showing }: ShowingCardProps): ReactElement {
   const { t } = useTranslation('showing');
   const { width, fontScale } = useWindowDimensions();
-  const scaledWidth = width / fontScale;
-  const isNarrow = scaledWidth < MIN_WIDTH_FOR_LARGE_PHOTO;
+  const isNarrow = useIsNarrow();
   const { listing, start, status, isNoShow } = showing;
   const { clock, period, zoneLabel } = getTimeParts(start, listing.timeZone);
   const delayMin = getActiveDelay(showing);
@@ -54,14 +53,14 @@ export const ShowingCard = memo(function ShowingCard({ showing }: ShowingCardPro
       onPress={() => router.navigate(`/showing/${showing.id}`)}
       style={styles.card}
     >
-      <Row gap={isNarrow ? 'sm' : 'md'}>
-        <Column align="center" style={styles.time}>
+      <Row gap="md">
+        <Column align="center" style={[styles.time, isNarrow && styles.narrowTime]}>
           <AppText variant="heading">{clock}</AppText>
           <AppText variant="caption" color="textTertiary">
             {zoneLabel ? `${period} ${zoneLabel}` : period}
           </AppText>
         </Column>
-        {scaledWidth >= MIN_WIDTH_FOR_PHOTO && (
+        {width / fontScale >= MIN_WIDTH_FOR_PHOTO && (
           <Photo uri={listing.photo} size={isNarrow ? 48 : 64} />
         )}
         <Column fill gap="xs">
@@ -87,4 +86,5 @@ export const ShowingCard = memo(function ShowingCard({ showing }: ShowingCardPro
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },
   time: { minWidth: 46 },
+  narrowTime: { marginHorizontal: -SPACING.xs },
 });

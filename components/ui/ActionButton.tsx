@@ -1,14 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { CONTROL_HEIGHT, MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/theme';
 import type { DisablingProps } from '@/hooks/useIsDisabled';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createThemedStyles, useColors } from '@/lib/theme';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Row } from './Flex';
+import { SharesRowContext } from './Grid';
 import { Touchable } from './Touchable';
 
 const LABEL_COLORS = {
@@ -46,6 +48,8 @@ export function ActionButton({
 }: ActionButtonProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isNarrow = useIsNarrow();
+  const sharesRow = use(SharesRowContext);
   const labelColor = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -53,13 +57,13 @@ export function ActionButton({
       aria-busy={isLoading}
       {...touchableProps}
       onPress={() => onPress()}
-      style={[styles.button, isCompact && styles.compact, styles[variant], style]}
+      style={[styles.button, isCompact && styles.compact, sharesRow && styles.inRow, styles[variant], style]}
     >
       {/* The hidden label keeps the button's width while the spinner shows. */}
       <Row justify="center" style={isLoading && styles.hidden}>
         {icon && <AppIcon icon={icon} size={isCompact ? 16 : 20} color={labelColor} />}
         <AppText
-          variant={isCompact ? 'label' : 'button'}
+          variant={isCompact || (sharesRow && isNarrow) ? 'label' : 'button'}
           weight="semibold"
           color={labelColor}
           align="center"
@@ -84,6 +88,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control,
   },
   compact: { minHeight: MIN_TOUCH_TARGET },
+  // Grows to the height of a neighbor whose label wraps.
+  inRow: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   solid: { backgroundColor: colors.brandFill },
   outlined: { borderWidth: 1.5, borderColor: colors.brand },
   text: { paddingHorizontal: SPACING.xs },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET, RADII, SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createThemedStyles } from '@/lib/theme';
 
 import { AppText } from './AppText';
@@ -13,10 +14,11 @@ interface ChoiceChipProps extends SelectionProps {
 
 export function ChoiceChip({ label, ...selectionProps }: ChoiceChipProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { isSelected } = selectionProps;
   return (
     <Selectable aria-label={label} {...selectionProps} style={styles.touchTarget}>
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isNarrow && styles.narrow, isSelected && styles.selected]}>
         <AppText variant="detail" weight="semibold" color={isSelected ? 'onFill' : 'text'}>
           {label}
         </AppText>
@@ -70,6 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  narrow: { paddingHorizontal: 10 },
   selected: { borderColor: colors.brandFill, backgroundColor: colors.brandFill },
   row: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN, marginVertical: -SPACING.xs },
   rowContent: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },

@@ -1,9 +1,12 @@
-import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, createContext, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
 const LARGE_FONT_SCALE = 1.5;
+
+/** True in a cell of a grid with several columns. */
+export const SharesRowContext = createContext(false);
 
 interface GridProps extends Pick<ViewProps, 'role' | 'aria-label'> {
   /** Defaults to the number of children. It is halved at large text sizes. */
@@ -27,7 +30,7 @@ export function Grid({ columnCount, gap = 'sm', children, ...viewProps }: GridPr
           key={cell.key}
           style={{ width: `${Math.floor(10_000 / fittedCount) / 100}%`, padding }}
         >
-          {cell}
+          <SharesRowContext value={fittedCount > 1}>{cell}</SharesRowContext>
         </View>
       ))}
     </View>

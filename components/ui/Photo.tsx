@@ -10,12 +10,9 @@ import { createThemedStyles } from '@/lib/theme';
 
 import { AppIcon } from './AppIcon';
 
-const DARK = 'rgba(0, 0, 0, 0.72)';
-const CLEAR = 'rgba(0, 0, 0, 0)';
-const SHADE_COLORS = {
-  top: [DARK, CLEAR, CLEAR, CLEAR],
-  bottom: [CLEAR, CLEAR, 'rgba(0, 0, 0, 0.45)', DARK],
-  both: [DARK, CLEAR, 'rgba(0, 0, 0, 0.3)', DARK],
+const TOP_SHADE = {
+  colors: ['rgba(18, 3, 46, 0.7)', 'rgba(18, 3, 46, 0.26)', 'rgba(18, 3, 46, 0)'],
+  locations: [0, 0.2, 0.42],
 } as const;
 
 interface PhotoProps {
@@ -25,8 +22,8 @@ interface PhotoProps {
   /** Makes a rounded square thumbnail. Otherwise `style` sets the dimensions. */
   size?: number;
   contentFit?: 'cover' | 'contain';
-  /** Darkens an edge, behind white text or the status bar. */
-  shade?: keyof typeof SHADE_COLORS;
+  /** Keeps the top edge dark, also without a photo, for a white status bar. */
+  hasDarkTop?: boolean;
   /** Replaces the house icon of a missing photo. */
   fallback?: ReactNode;
   /** Rendered over the photo. */
@@ -40,7 +37,7 @@ export function Photo({
   label,
   size,
   contentFit = 'cover',
-  shade,
+  hasDarkTop = false,
   fallback,
   children,
   style,
@@ -48,6 +45,7 @@ export function Photo({
   const { t } = useTranslation();
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState<string>();
+  const hasPhoto = uri && uri !== failedUri;
   return (
     <View
       style={[
@@ -56,7 +54,7 @@ export function Photo({
         style,
       ]}
     >
-      {uri && uri !== failedUri ? (
+      {hasPhoto ? (
         <Image
           source={{ uri }}
           recyclingKey={uri}
@@ -73,14 +71,14 @@ export function Photo({
           role="img"
           aria-label={t('noPhoto')}
           aria-hidden={label === undefined}
-          style={[StyleSheet.absoluteFill, styles.fallback]}
+          style={[StyleSheet.absoluteFill, styles.fallback, hasDarkTop && styles.darkFallback]}
         >
-          {fallback ?? <AppIcon icon={House} size={size ? size * 0.42 : 48} color="brand" />}
+          {fallback ?? <AppIcon icon={House} size={size ? size * 0.42 : 48} color={hasDarkTop ? 'onFill' : 'brand'} />}
         </View>
       )}
-      {shade && (
+      {hasDarkTop && Boolean(hasPhoto) && (
         <LinearGradient
-          colors={SHADE_COLORS[shade]}
+          {...TOP_SHADE}
           style={[StyleSheet.absoluteFill, styles.shade]}
         />
       )}
@@ -92,5 +90,6 @@ export function Photo({
 const useStyles = createThemedStyles((colors) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.sunken },
   fallback: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.brandTint },
+  darkFallback: { backgroundColor: colors.brandFill },
   shade: { pointerEvents: 'none' },
 }));

@@ -1,8 +1,9 @@
 import type { Showing, ShowingRole } from '@/lib/api/schema';
+import { getToday, toLocalTime } from '@/lib/format/zone';
 
 import { isActionAllowed, isAwaitingOwnAnswer } from './state';
 
-/** More rows of feedback due would push today's showings off the screen. */
+/** More rows of feedback due would push the coming days off the screen. */
 const COLLAPSED_FEEDBACK_COUNT = 2;
 
 export interface AgendaSections {
@@ -42,13 +43,18 @@ export function buildAgenda(
   );
   return [
     ...buildRows('needsAnswer', [...unansweredById.values()]),
+    ...buildRows('upcoming', upcoming.filter((showing) => !isAfterToday(showing))),
     ...buildRows(
       'feedbackDue',
       feedbackDue,
       isFeedbackExpanded ? Infinity : COLLAPSED_FEEDBACK_COUNT,
     ),
-    ...buildRows('upcoming', upcoming),
+    ...buildRows('upcoming', upcoming.filter(isAfterToday)),
   ];
+}
+
+function isAfterToday({ start, listing: { timeZone } }: Showing): boolean {
+  return toLocalTime(start, timeZone).date > getToday(timeZone);
 }
 
 function filterByRole(showings: Showing[], role: ShowingRole | undefined): Showing[] {

@@ -29,7 +29,7 @@ async function selectFilter(name: string) {
 }
 
 describe('sections', () => {
-  it('lists answers, then feedback due, then each day', async () => {
+  it('lists answers, then today, then feedback due, then each later day', async () => {
     addShowing({ start: '2027-06-19T14:00:00Z' });
     addShowing({ start: LATER_TODAY });
     addShowing();
@@ -43,7 +43,7 @@ describe('sections', () => {
       within(list)
         .getAllByRole('heading')
         .map((heading) => heading.props.children),
-    ).toEqual(['Needs your answer', 'Feedback due', 'Today', 'Tomorrow', 'Saturday, June 19']);
+    ).toEqual(['Needs your answer', 'Today', 'Feedback due', 'Tomorrow', 'Saturday, June 19']);
   });
 
   it('gives the time, status, length and buyer of a showing', async () => {
