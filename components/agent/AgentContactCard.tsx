@@ -7,6 +7,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Agent } from '@/lib/api/schema';
 import { joinDetails } from '@/lib/format/text';
 import { dialPhone } from '@/lib/links';
@@ -21,6 +22,7 @@ interface AgentContactCardProps {
 /** An agent's name and office, with a call button if the phone number is known. */
 export function AgentContactCard({ agent, caption, variant }: AgentContactCardProps): ReactElement {
   const { t } = useTranslation('listing');
+  const isNarrow = useIsNarrow();
   const { name, officeName, phone } = agent;
 
   return (
@@ -30,7 +32,7 @@ export function AgentContactCard({ agent, caption, variant }: AgentContactCardPr
         <Column fill accessible>
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="detail" color="textTertiary">
-            {joinDetails(caption, officeName)}
+            {isNarrow ? [caption, officeName].filter(Boolean).join('\n') : joinDetails(caption, officeName)}
           </AppText>
         </Column>
         {phone ? (

@@ -11,6 +11,7 @@ import { LoadingPlaceholder, PlaceholderBlock } from '@/components/ui/LoadingPla
 import { Photo } from '@/components/ui/Photo';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { ListingSummary } from '@/lib/api/schema';
 import { formatShortAddress } from '@/lib/format/address';
 import { getListingHref } from '@/lib/listing/routes';
@@ -27,6 +28,7 @@ interface ListingCardProps {
 
 export const ListingCard = memo(function ListingCard({ listing }: ListingCardProps): ReactElement {
   const { t } = useTranslation('listing');
+  const isNarrow = useIsNarrow();
   const { mlsNumber, isListingAgent } = listing;
 
   return (
@@ -42,14 +44,14 @@ export const ListingCard = memo(function ListingCard({ listing }: ListingCardPro
           <ListingFacts listing={listing} headlineVariant="figure" />
           <Row justify="space-between">
             <Fact icon={MapPin} text={formatShortAddress(listing)} numberOfLines={1} />
-            <AppText
+{!isNarrow && <AppText
               variant="detail"
               color="textTertiary"
               numberOfLines={1}
               style={styles.mlsNumber}
             >
               {t('mlsNumber', { mlsNumber })}
-            </AppText>
+            </AppText>}
           </Row>
         </Column>
       </Touchable>

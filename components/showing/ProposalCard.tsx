@@ -8,17 +8,19 @@ import { IconAvatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { SPACING } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatDay, formatTimeRange } from '@/lib/format/time';
 
 import { ProposalButtons, type ProposalProps } from './ProposalButtons';
 
 export function ProposalCard({ showing, proposal }: ProposalProps): ReactElement {
   const { t } = useTranslation('showing');
+  const isNarrow = useIsNarrow();
   const { timeZone } = showing.listing;
   return (
     <Card gap="md">
       <Row accessible gap="md" align="flex-start">
-        <IconAvatar icon={CalendarClock} />
+        {!isNarrow && <IconAvatar icon={CalendarClock} />}
         <Column fill>
           <AppText variant="detail" weight="semibold" color="brand">
             {proposal.isOwn

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Grid } from '@/components/ui/Grid';
 import { FactTile } from '@/components/ui/ValueTiles';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Slot } from '@/lib/api/schema';
 import { formatDayAndTime } from '@/lib/format/time';
 
@@ -21,6 +22,7 @@ export function RescheduleWarningSheet({
   onConfirm,
 }: RescheduleWarningSheetProps): ReactElement {
   const { t } = useTranslation('showing', { keyPrefix: 'timeChange.warning' });
+  const isNarrow = useIsNarrow();
   const { timeZone } = showing.listing;
   return (
     <ConfirmSheet
@@ -32,7 +34,7 @@ export function RescheduleWarningSheet({
       cancelLabel={t('keep')}
       onConfirm={onConfirm}
     >
-      <Grid>
+      <Grid columnCount={isNarrow ? 1 : 2}>
         <FactTile label={t('from')} value={formatDayAndTime(showing.start, timeZone)} />
         <FactTile label={t('to')} value={formatDayAndTime(slot.start, timeZone)} />
       </Grid>

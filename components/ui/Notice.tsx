@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_TARGET, RADII, SPACING, type Tone } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useColors } from '@/lib/theme';
 
 import type { ButtonAction } from './ActionButton';
@@ -28,10 +29,11 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   useAnnouncement(tone === 'error' && message);
   return (
-    <Row style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <Row fill align="flex-start" style={styles.content}>
+    <Row wrap={isNarrow} justify="flex-end" style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <Row fill align="flex-start" style={[styles.content, isNarrow && styles.narrowContent]}>
         {icon && <AppIcon icon={icon} size={title ? 20 : 18} color={tone} />}
         <Column fill accessible role={tone === 'error' ? 'alert' : undefined} aria-live="polite">
           {title !== undefined && (
@@ -51,7 +53,7 @@ export function Notice({
           disabled={action.disabled}
           isWrite={action.isWrite}
           onPress={() => action.onPress()}
-          style={styles.action}
+          style={[styles.action, isNarrow && styles.narrowAction]}
         >
           {action.isLoading ? (
             <ActivityIndicator aria-hidden color={colors[tone]} />
@@ -75,4 +77,7 @@ const styles = StyleSheet.create({
     maxWidth: '40%',
     justifyContent: 'center',
   },
+  // The action moves below the message, and its touch target overlaps the padding between them.
+  narrowContent: { minWidth: '100%' },
+  narrowAction: { maxWidth: '100%', marginTop: -SPACING.xxl },
 });

@@ -5,10 +5,11 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { RADII } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
 import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
 
 const TOP_SHADE = {
   colors: ['rgba(18, 3, 46, 0.7)', 'rgba(18, 3, 46, 0.26)', 'rgba(18, 3, 46, 0)'],
@@ -45,6 +46,7 @@ export function Photo({
   const { t } = useTranslation();
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState<string>();
+  const fallbackColor = hasDarkTop ? 'onFill' : 'brand';
   const hasPhoto = uri && uri !== failedUri;
   return (
     <View
@@ -73,7 +75,8 @@ export function Photo({
           aria-hidden={label === undefined}
           style={[StyleSheet.absoluteFill, styles.fallback, hasDarkTop && styles.darkFallback]}
         >
-          {fallback ?? <AppIcon icon={House} size={size ? size * 0.42 : 48} color={hasDarkTop ? 'onFill' : 'brand'} />}
+          {fallback ?? <AppIcon icon={House} size={size ? size * 0.42 : 48} color={fallbackColor} />}
+{label !== undefined && <AppText variant="label" color={fallbackColor}>{t('noPhoto')}</AppText>}
         </View>
       )}
       {hasDarkTop && Boolean(hasPhoto) && (
@@ -89,7 +92,7 @@ export function Photo({
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.sunken },
-  fallback: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.brandTint },
+  fallback: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, backgroundColor: colors.brandTint },
   darkFallback: { backgroundColor: colors.brandFill },
   shade: { pointerEvents: 'none' },
 }));
