@@ -32,7 +32,9 @@ export function AgentContactCard({ agent, caption, variant }: AgentContactCardPr
         <Column fill accessible>
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="detail" color="textTertiary">
-            {isNarrow ? [caption, officeName].filter(Boolean).join('\n') : joinDetails(caption, officeName)}
+            {isNarrow
+              ? [caption, officeName].filter(Boolean).join('\n')
+              : joinDetails(caption, officeName)}
           </AppText>
         </Column>
         {phone ? (

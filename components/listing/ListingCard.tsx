@@ -44,14 +44,16 @@ export const ListingCard = memo(function ListingCard({ listing }: ListingCardPro
           <ListingFacts listing={listing} headlineVariant="figure" />
           <Row justify="space-between">
             <Fact icon={MapPin} text={formatShortAddress(listing)} numberOfLines={1} />
-{!isNarrow && <AppText
-              variant="detail"
-              color="textTertiary"
-              numberOfLines={1}
-              style={styles.mlsNumber}
-            >
-              {t('mlsNumber', { mlsNumber })}
-            </AppText>}
+            {!isNarrow && (
+              <AppText
+                variant="detail"
+                color="textTertiary"
+                numberOfLines={1}
+                style={styles.mlsNumber}
+              >
+                {t('mlsNumber', { mlsNumber })}
+              </AppText>
+            )}
           </Row>
         </Column>
       </Touchable>

@@ -1,6 +1,6 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Headset from 'lucide-react-native/icons/headset';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,8 +51,8 @@ export function ManageNotices({ settings }: SettingsProps): ReactElement {
       {unreachableContacts.map(({ id, name }) => (
         <Notice
           key={id}
-          tone="error"
-          icon={TriangleAlert}
+          tone="warning"
+          icon={PhoneMissed}
           message={t('contacts.unreachableNamed', { name })}
           action={{
             label: t('contacts.review'),

@@ -42,6 +42,7 @@ export function TextSettingForm({ settings, name }: TextSettingFormProps): React
       <TextField
         {...FIELD_PROPS[name]}
         multiline
+        isLabelHidden
         autoComplete="off"
         label={t(`${name}.label`)}
         placeholder={t(`${name}.placeholder`)}

@@ -16,7 +16,6 @@ import { Section } from '@/components/ui/Section';
 import type { TourEditor } from '@/hooks/useTourEditor';
 import { DURATIONS_MIN } from '@/lib/api/limits';
 import { openDirections } from '@/lib/directions';
-import { formatDuration } from '@/lib/format/time';
 import { getListingHref } from '@/lib/listing/routes';
 import { showToast } from '@/lib/toast';
 import { type DraftStop, findStop, removeStop, setStopDuration } from '@/lib/tour/draft';
@@ -85,7 +84,7 @@ interface StopControlsProps extends Omit<StopSheetProps, 'mlsNumber'> {
 }
 
 function StopControls({ editor, stop, isTimeFixed, onClose }: StopControlsProps): ReactElement {
-  const { t } = useTranslation('tour');
+  const { t } = useTranslation(['tour', 'common']);
   const { draft, setDraft } = editor;
   const { mlsNumber, address } = stop.listing;
 
@@ -104,7 +103,10 @@ function StopControls({ editor, stop, isTimeFixed, onClose }: StopControlsProps)
           <ChoiceGrid
             isWrite
             label={t('stop.length')}
-            options={DURATIONS_MIN.map((value) => ({ value, label: formatDuration(value) }))}
+            options={DURATIONS_MIN.map((value) => ({
+              value,
+              label: t('common:duration.minutes', { count: value }),
+            }))}
             value={stop.durationMin}
             onChange={(durationMin) => setDraft(setStopDuration(draft, mlsNumber, durationMin))}
           />

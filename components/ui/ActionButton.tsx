@@ -57,7 +57,13 @@ export function ActionButton({
       aria-busy={isLoading}
       {...touchableProps}
       onPress={() => onPress()}
-      style={[styles.button, isCompact && styles.compact, sharesRow && styles.inRow, styles[variant], style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        sharesRow && styles.inRow,
+        styles[variant],
+        style,
+      ]}
     >
       {/* The hidden label keeps the button's width while the spinner shows. */}
       <Row justify="center" style={isLoading && styles.hidden}>

@@ -32,7 +32,11 @@ export function Notice({
   const isNarrow = useIsNarrow();
   useAnnouncement(tone === 'error' && message);
   return (
-    <Row wrap={isNarrow} justify="flex-end" style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <Row
+      wrap={isNarrow}
+      justify="flex-end"
+      style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
       <Row fill align="flex-start" style={[styles.content, isNarrow && styles.narrowContent]}>
         {icon && <AppIcon icon={icon} size={title ? 20 : 18} color={tone} />}
         <Column fill accessible role={tone === 'error' ? 'alert' : undefined} aria-live="polite">

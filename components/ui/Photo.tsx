@@ -75,15 +75,18 @@ export function Photo({
           aria-hidden={label === undefined}
           style={[StyleSheet.absoluteFill, styles.fallback, hasDarkTop && styles.darkFallback]}
         >
-          {fallback ?? <AppIcon icon={House} size={size ? size * 0.42 : 48} color={fallbackColor} />}
-{label !== undefined && <AppText variant="label" color={fallbackColor}>{t('noPhoto')}</AppText>}
+          {fallback ?? (
+            <AppIcon icon={House} size={size ? size * 0.42 : 48} color={fallbackColor} />
+          )}
+          {label !== undefined && (
+            <AppText variant="label" color={fallbackColor}>
+              {t('noPhoto')}
+            </AppText>
+          )}
         </View>
       )}
       {hasDarkTop && Boolean(hasPhoto) && (
-        <LinearGradient
-          {...TOP_SHADE}
-          style={[StyleSheet.absoluteFill, styles.shade]}
-        />
+        <LinearGradient {...TOP_SHADE} style={[StyleSheet.absoluteFill, styles.shade]} />
       )}
       {children}
     </View>
@@ -92,7 +95,12 @@ export function Photo({
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.sunken },
-  fallback: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, backgroundColor: colors.brandTint },
+  fallback: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    backgroundColor: colors.brandTint,
+  },
   darkFallback: { backgroundColor: colors.brandFill },
   shade: { pointerEvents: 'none' },
 }));

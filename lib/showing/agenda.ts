@@ -43,7 +43,10 @@ export function buildAgenda(
   );
   return [
     ...buildRows('needsAnswer', [...unansweredById.values()]),
-    ...buildRows('upcoming', upcoming.filter((showing) => !isAfterToday(showing))),
+    ...buildRows(
+      'upcoming',
+      upcoming.filter((showing) => !isAfterToday(showing)),
+    ),
     ...buildRows(
       'feedbackDue',
       feedbackDue,

@@ -88,7 +88,7 @@ describe('summaries', () => {
     contacts.push(buildContact({ isUnreachable: true }));
     await renderManage();
 
-    expect(await screen.findByText('Helen Brooks could not be reached.')).toBeOnTheScreen();
+    expect(await screen.findByText("We couldn't reach Helen Brooks.")).toBeOnTheScreen();
   });
 });
 
