@@ -1,0 +1,13 @@
+import { pressControl, type Scene } from '../scene';
+
+/** Scenes that change the seeded data. Opening a thread marks it read. */
+export const WRITE_SCENES: Scene[] = [
+  { name: 'messages', path: '/showing/{confirmed 9 Larch Rd}/messages' },
+  { name: 'approved', path: '/showing/{requested 27 Goden St}', steps: [pressControl('Approve')] },
+  { name: 'calendar-link', path: '/profile/calendar', steps: [pressControl('Create my link')] },
+  {
+    name: 'tour-requested',
+    path: '/tour/{upcoming tour for Maya}',
+    steps: [pressControl('Request all')],
+  },
+];
