@@ -24,12 +24,7 @@ import type { Showing, User } from '@/lib/api/schema';
 
 const COMMENTS = 'The third bedroom felt small.';
 
-let agent: User;
-
-// With one account for all tests, a throttled cache write could land in the next test.
-beforeEach(() => {
-  agent = buildUser();
-});
+const agent = buildUser();
 
 function addCompletedShowing(overrides: Partial<Showing> = {}) {
   return addShowing({

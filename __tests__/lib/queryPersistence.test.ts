@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, QueryClient } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
+import { setImmediate } from 'node:timers/promises';
 
 import { buildUser } from '@/__tests__/support/builders';
 import { getAccountStorage, getCurrentScope } from '@/lib/account/storage';
@@ -108,4 +109,14 @@ it('drops a write that arrives after sign-out', async () => {
   await storage.setItem('queries', 'late');
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+it('drops a write that was pending when saving stopped', async () => {
+  const stopPersisting = persistQueries(queryClient, getCurrentScope());
+  queryClient.setQueryData(['showings'], 'data of a closed cache');
+
+  stopPersisting();
+  await setImmediate();
+
+  expect(await restoreData()).toEqual([]);
 });

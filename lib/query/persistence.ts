@@ -7,7 +7,7 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
-import { getAccountStorage } from '@/lib/account/storage';
+import { type AccountStorage, getAccountStorage } from '@/lib/account/storage';
 import { isNotFound } from '@/lib/api/errors';
 import { DAY_MS } from '@/lib/format/zone';
 
@@ -40,25 +40,35 @@ export function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-function createPersister(scope: string | null): Persister {
-  return createAsyncStoragePersister({
-    storage: getAccountStorage(scope),
-    key: STORAGE_KEY,
-    serialize: serializeCache,
-  });
+function createPersister(storage: AccountStorage): Persister {
+  return createAsyncStoragePersister({ storage, key: STORAGE_KEY, serialize: serializeCache });
 }
 
 /** Saves the `PERSISTED` queries after each change. Returns a function that stops saving. */
 export function persistQueries(queryClient: QueryClient, scope: string | null): () => void {
-  return persistQueryClientSubscribe({
+  const storage = getAccountStorage(scope);
+  let isStopped = false;
+
+  // The persister throttles, and cannot cancel a scheduled write. If the same scope opened again
+  // first, that write would restore erased data or overwrite the newer cache.
+  async function setItemUnlessStopped(key: string, value: string): Promise<void> {
+    if (!isStopped) await storage.setItem(key, value);
+  }
+
+  const unsubscribe = persistQueryClientSubscribe({
     queryClient,
-    persister: createPersister(scope),
+    persister: createPersister({ ...storage, setItem: setItemUnlessStopped }),
     buster: CACHE_VERSION,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) =>
         meta?.isPersisted === true && state.data !== undefined && !isNotFound(state.error),
     },
   });
+
+  return () => {
+    isStopped = true;
+    unsubscribe();
+  };
 }
 
 export async function restoreQueries(
@@ -68,7 +78,7 @@ export async function restoreQueries(
   try {
     await persistQueryClientRestore({
       queryClient,
-      persister: createPersister(scope),
+      persister: createPersister(getAccountStorage(scope)),
       buster: CACHE_VERSION,
       maxAge: MAX_AGE_MS,
       hydrateOptions: { defaultOptions: { queries: PERSISTED } },
