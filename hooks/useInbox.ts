@@ -3,7 +3,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { apiClient } from '@/lib/api/client';
 import type { InboxFilter, InboxPage, InboxReadInput, UnreadCount } from '@/lib/api/schema';
 import { useIsOffline } from '@/lib/stores/connectivity';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
@@ -30,7 +30,7 @@ export function useUnreadCountQuery(): UseQueryResult<UnreadCount> {
 /** What an operator opens stays unread, because the agent has not seen it. */
 export function useCanMarkRead(): boolean {
   const isOffline = useIsOffline();
-  return useActingAgent() === null && !isOffline;
+  return !useIsOperator() && !isOffline;
 }
 
 export function useMarkReadMutation(

@@ -10,9 +10,9 @@ interface SheetControls {
 export function useSheet(): SheetControls {
   const [isOpen, setIsOpen] = useState(false);
 
-  function close(): void {
+  function closeSheet(): void {
     setIsOpen(false);
   }
 
-  return { open: () => setIsOpen(true), close, props: { isOpen, onClose: close } };
+  return { open: () => setIsOpen(true), close: closeSheet, props: { isOpen, onClose: closeSheet } };
 }

@@ -30,7 +30,7 @@ export function useShowingRequest(): ShowingRequest {
     onSuccess: promptForNotifications,
   });
 
-  function send(input: ShowingInput): void {
+  function sendRequest(input: ShowingInput): void {
     // The toast of an earlier refusal would stay on top of the new showing.
     hideToast();
     mutate(input, {
@@ -42,7 +42,7 @@ export function useShowingRequest(): ShowingRequest {
   }
 
   return {
-    send,
+    send: sendRequest,
     // Stays set during the transition to the showing, so that the form cannot be sent twice.
     isSending: isPending || isSuccess,
     failure: error && variables && !isSlotRefusal(error) ? { error, input: variables } : undefined,

@@ -64,7 +64,7 @@ export function useTourActions(
     else showToast('error', t('tooFewStops', { count: MIN_STOP_COUNT }));
   }
 
-  function optimize(): void {
+  function optimizeTour(): void {
     if (!planInput) return promptForMissingInput();
     startAction('optimize');
     optimizer.optimize(planInput);
@@ -97,7 +97,7 @@ export function useTourActions(
 
   const isPending = optimizer.isPending || saveMutation.isPending || requestMutation.isPending;
   return {
-    optimize,
+    optimize: optimizeTour,
     save: () => saveDraft('save', () => showToast('success', t('builder.saved'))),
     requestAll: () =>
       tour && !editor.hasChanges ? requestStops(tourId) : saveDraft('requestAll', requestStops),

@@ -42,7 +42,7 @@ export function useTourOptimizer(
     setResult({ plan, storedDraft: getStoredDraft(tourId) });
   }
 
-  function optimize(input: TourPlanInput): void {
+  function optimizeTour(input: TourPlanInput): void {
     optimizeMutation.mutate(input, {
       onSuccess: (plan) => {
         // A plan for an earlier draft would undo what the agent changed while it was loading.
@@ -59,7 +59,7 @@ export function useTourOptimizer(
   // Offline, the editor displays the saved tour instead of its stored draft.
   const displayedDraft = hasChanges ? storedDraft : undefined;
   return {
-    optimize,
+    optimize: optimizeTour,
     acceptAlternative,
     isPending: optimizeMutation.isPending,
     plan: result?.storedDraft === displayedDraft ? result?.plan : undefined,

@@ -100,12 +100,11 @@ describe('a pending link', () => {
   });
 
   it('calls the listing agent', async () => {
-    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await renderLink();
 
     await pressButton('Call your agent');
 
-    expect(openUrl).toHaveBeenCalledWith('tel:+16175550177');
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:+16175550177');
   });
 
   it('stays open when a session starts', async () => {

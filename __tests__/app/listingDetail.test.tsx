@@ -16,10 +16,6 @@ import type { Listing, UnbookableReason } from '@/lib/api/schema';
 
 const LISTING_URL = '/listing/73210458';
 
-beforeEach(() => {
-  jest.mocked(Linking.openURL).mockResolvedValue(undefined);
-});
-
 async function renderListing(overrides: Partial<Listing> = {}, url = LISTING_URL) {
   listings.push(buildListing(overrides));
   await renderApp({ url, routes: { '(agent)/listing/[mls]/manage/index': () => null } });

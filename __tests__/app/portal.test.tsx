@@ -31,7 +31,6 @@ let user: User;
 
 beforeEach(() => {
   user = buildUser({ role: 'client', email: 'jordan@example.com', hasPortal: true });
-  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
 });
 
 function findHeading(name: string) {

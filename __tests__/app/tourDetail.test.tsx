@@ -24,10 +24,6 @@ import {
 } from '@/__tests__/support/tourFixtures';
 import type { Showing, TourConflict } from '@/lib/api/schema';
 
-beforeEach(() => {
-  jest.mocked(Linking.openURL).mockResolvedValue(true);
-});
-
 describe('saved tour', () => {
   it('shows each leg as an estimate', async () => {
     await openTour({ stops: buildStops({ driveMin: 7 }, { driveMin: 6 }) });

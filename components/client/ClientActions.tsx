@@ -19,7 +19,7 @@ import type { ClientLink } from '@/lib/api/schema';
 import { formatDate } from '@/lib/format/date';
 import { joinDetails } from '@/lib/format/text';
 import { getPhoneTimeZone, toLocalTime } from '@/lib/format/zone';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 
 import { InviteStatusChip } from './InviteStatusChip';
 
@@ -34,7 +34,7 @@ interface ClientActionsProps {
 export function ClientActions({ link, onClose }: ClientActionsProps): ReactElement {
   const { t } = useTranslation('client');
   const [pendingAction, setPendingAction] = useState<DestructiveAction>();
-  const isOperator = useActingAgent() !== null;
+  const isOperator = useIsOperator();
   const resendInvite = useResendInviteMutation(link.id);
   const mutations = {
     revoke: useRevokeInviteMutation(link.id),

@@ -9,7 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { useClientForm } from '@/hooks/useClientForm';
 import { useClientsQuery } from '@/hooks/useClients';
 import { useSheet } from '@/hooks/useSheet';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 
 import { AddClientSheet } from './AddClientSheet';
 import { ClientRow } from './ClientRow';
@@ -22,7 +22,7 @@ interface SellerSectionProps {
 export function SellerSection({ mlsNumber }: SellerSectionProps): ReactElement {
   const { t } = useTranslation('client');
   const sheet = useSheet();
-  const isOperator = useActingAgent() !== null;
+  const isOperator = useIsOperator();
   const sellersQuery = useClientsQuery({ kind: 'seller', mlsNumber });
   const form = useClientForm({ kind: 'seller', mlsNumber, onAdded: sheet.close });
   const placeholder = (

@@ -15,7 +15,7 @@ import { Column } from '@/components/ui/Flex';
 import type { Tone } from '@/constants/theme';
 import type { ConfirmationLink, ConfirmationLinkState } from '@/lib/api/schema';
 
-import { VisitFacts } from './VisitFacts';
+import { ShowingFacts } from './ShowingFacts';
 
 type OutcomeState = Exclude<ConfirmationLinkState, 'pending'> | 'unknown';
 
@@ -56,7 +56,7 @@ export function ConfirmationOutcome({
           </AppText>
         </Column>
       </Column>
-      {showing && <VisitFacts showing={showing} />}
+      {showing && <ShowingFacts showing={showing} />}
     </Column>
   );
 }

@@ -14,7 +14,7 @@ import { countDaysBetween, formatDate } from '@/lib/format/date';
 import { getToday, toLocalTime } from '@/lib/format/zone';
 import { i18n } from '@/lib/i18n';
 
-import { VisitFacts } from './VisitFacts';
+import { ShowingFacts } from './ShowingFacts';
 
 const DECISIONS: Decision[] = ['yes', 'no'];
 
@@ -37,7 +37,7 @@ export function ConfirmationQuestion({ token, showing }: ConfirmationQuestionPro
       <AppText role="heading" variant="title">
         {formatQuestion(showing)}
       </AppText>
-      <VisitFacts showing={showing} />
+      <ShowingFacts showing={showing} />
       <ErrorNotice error={error} onRetry={sentDecision && (() => mutate(sentDecision))} />
       <Column gap="md">
         {DECISIONS.map((decision) => (

@@ -12,7 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { useShareFeedbackMutation } from '@/hooks/useFeedback';
 import type { Feedback } from '@/lib/api/schema';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 import { createThemedStyles } from '@/lib/theme';
 
 import { RatingBars } from './RatingBars';
@@ -32,7 +32,7 @@ export function FeedbackCard({
 }: FeedbackCardProps): ReactElement {
   const { t } = useTranslation('feedback');
   const styles = useStyles();
-  const isOperator = useActingAgent() !== null;
+  const isOperator = useIsOperator();
   const sharing = useShareFeedbackMutation(feedback.id);
   const { showingAgent, comments } = feedback;
   const { shared } = sharing.isPending && sharing.variables ? sharing.variables : feedback;

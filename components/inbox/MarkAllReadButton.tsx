@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useMarkReadMutation, useUnreadCountQuery } from '@/hooks/useInbox';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 
 export function MarkAllReadButton(): ReactElement | null {
   const { t } = useTranslation('inbox');
-  const actingAgent = useActingAgent();
+  const isOperator = useIsOperator();
   const unreadCount = useUnreadCountQuery().data?.count ?? 0;
   const mutation = useMarkReadMutation('toast');
-  if (unreadCount === 0 || actingAgent) return null;
+  if (unreadCount === 0 || isOperator) return null;
   return (
     <ActionButton
       isWrite

@@ -12,7 +12,7 @@ import { useContactsQuery } from '@/hooks/useContacts';
 import { useOptimisticSettings } from '@/hooks/useListingSettings';
 import type { ApprovalMode } from '@/lib/api/schema';
 import { openManageScreen } from '@/lib/manage/routes';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 
 import type { SettingsProps } from './settingsProps';
 
@@ -24,7 +24,7 @@ const MODES: { mode: ApprovalMode; icon: LucideIcon }[] = [
 
 export function ApprovalModeSection({ settings }: SettingsProps): ReactElement {
   const { t } = useTranslation('manage');
-  const isOperator = useActingAgent() !== null;
+  const isOperator = useIsOperator();
   const [{ mlsNumber, approvalMode }, saveSettings] = useOptimisticSettings(settings);
   const contacts = useContactsQuery(mlsNumber).data?.items;
   const needsConfirmingContact = contacts?.every((contact) => !contact.mustConfirm);

@@ -14,7 +14,7 @@ import { useDeleteBlockMutation } from '@/hooks/useBlocks';
 import { useSheet } from '@/hooks/useSheet';
 import type { BlockedTime } from '@/lib/api/schema';
 import { formatBlockDays, formatBlockTimes } from '@/lib/manage/blockText';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 
 interface BlockCardProps {
   block: BlockedTime;
@@ -24,7 +24,7 @@ interface BlockCardProps {
 export function BlockCard({ block, timeZone }: BlockCardProps): ReactElement {
   const { t } = useTranslation('manage');
   const sheet = useSheet();
-  const isOperator = useActingAgent() !== null;
+  const isOperator = useIsOperator();
   const mutation = useDeleteBlockMutation(block);
   const time = `${formatBlockDays(block, timeZone)}, ${formatBlockTimes(block, timeZone)}`;
 

@@ -12,14 +12,14 @@ import { PagedList } from '@/components/ui/PagedList';
 import { SPACING } from '@/constants/theme';
 import { useContactsQuery } from '@/hooks/useContacts';
 import { openManageScreen } from '@/lib/manage/routes';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 
 import { ContactCard } from './ContactCard';
 import type { SettingsProps } from './settingsProps';
 
 export function ContactList({ settings: { mlsNumber } }: SettingsProps): ReactElement {
   const { t } = useTranslation('manage');
-  const isOperator = useActingAgent() !== null;
+  const isOperator = useIsOperator();
   const contactsQuery = useContactsQuery(mlsNumber);
   const hasContacts = Boolean(contactsQuery.data?.items.length);
   const addAction = {

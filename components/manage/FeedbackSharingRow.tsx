@@ -13,7 +13,7 @@ import { OptionCard } from '@/components/ui/OptionCard';
 import { Section } from '@/components/ui/Section';
 import { useOptimisticSettings } from '@/hooks/useListingSettings';
 import { useSheet } from '@/hooks/useSheet';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 
 import type { SettingsProps } from './settingsProps';
 
@@ -26,7 +26,7 @@ const SHARING_OPTIONS = [
 export function FeedbackSharingRow({ settings }: SettingsProps): ReactElement {
   const { t } = useTranslation('manage');
   const sheet = useSheet();
-  const isOperator = useActingAgent() !== null;
+  const isOperator = useIsOperator();
   const [{ feedbackShare }, saveSettings] = useOptimisticSettings(settings);
 
   function selectSharing(value: boolean): void {

@@ -8,14 +8,14 @@ import { ListItem } from '@/components/ui/ListItem';
 import { ListSection } from '@/components/ui/ListSection';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useOptimisticSettings } from '@/hooks/useListingSettings';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 
 import { LimitRow } from './LimitRow';
 import type { SettingsProps } from './settingsProps';
 
 export function LimitsSection({ settings }: SettingsProps): ReactElement {
   const { t } = useTranslation('manage');
-  const isOperator = useActingAgent() !== null;
+  const isOperator = useIsOperator();
   const [{ paused }, saveSettings] = useOptimisticSettings(settings);
   return (
     <ListSection title={t('sections.limits')}>

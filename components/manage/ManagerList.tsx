@@ -5,7 +5,7 @@ import { ListSection } from '@/components/ui/ListSection';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useManagersQuery } from '@/hooks/useManagers';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 
 import { AddManagerRow } from './AddManagerRow';
 import { ManagerRow } from './ManagerRow';
@@ -13,7 +13,7 @@ import type { SettingsProps } from './settingsProps';
 
 export function ManagerList({ settings: { mlsNumber } }: SettingsProps): ReactElement {
   const { t } = useTranslation('manage');
-  const isOperator = useActingAgent() !== null;
+  const isOperator = useIsOperator();
   const managersQuery = useManagersQuery(mlsNumber);
   return (
     <QueryView query={managersQuery}>

@@ -10,7 +10,7 @@ import { ListSection } from '@/components/ui/ListSection';
 import { useListingQuery } from '@/hooks/useListings';
 import { getListingHref } from '@/lib/listing/routes';
 import { openManageScreen } from '@/lib/manage/routes';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 
 import type { SettingsProps } from './settingsProps';
 import { TimeZoneRow } from './TimeZoneRow';
@@ -18,7 +18,7 @@ import { TimeZoneRow } from './TimeZoneRow';
 export function MoreSection({ settings }: SettingsProps): ReactElement {
   const { t } = useTranslation('manage');
   const { mlsNumber } = settings;
-  const isOperator = useActingAgent() !== null;
+  const isOperator = useIsOperator();
   const isBookable = !useListingQuery(mlsNumber).data?.unbookableReason;
   return (
     <ListSection title={t('sections.more')}>

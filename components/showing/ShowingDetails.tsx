@@ -7,7 +7,7 @@ import { LoadingPlaceholder, PlaceholderBlock } from '@/components/ui/LoadingPla
 import { Notice } from '@/components/ui/Notice';
 import { RADII } from '@/constants/theme';
 import { hasAccessNotes } from '@/lib/showing/accessNotes';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 
 import { AccessNotesCard } from './AccessNotesCard';
 import { ProposalCard } from './ProposalCard';
@@ -22,7 +22,7 @@ import type { ShowingActionProps } from './useShowingSheets';
 /** The scrolling content of Showing detail. */
 export function ShowingDetails({ showing, onOpenSheet }: ShowingActionProps): ReactElement {
   const { t } = useTranslation('showing');
-  const isOperator = useActingAgent() !== null;
+  const isOperator = useIsOperator();
   return (
     <>
       <ShowingSummaryCard showing={showing} />

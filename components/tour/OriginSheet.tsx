@@ -14,7 +14,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SheetResults } from '@/components/ui/SheetResults';
 import { useAddressSuggestionsQuery } from '@/hooks/useAddresses';
 import { useAdapters } from '@/lib/adapters/context';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 import type { TourOrigin } from '@/lib/tour/draft';
 
 interface OriginInputProps {
@@ -27,7 +27,7 @@ export function OriginSheet({
 }: SheetProps & OriginInputProps): ReactElement {
   const { t } = useTranslation('tour');
   // An operator's phone is not where the agent is.
-  const isOperator = Boolean(useActingAgent());
+  const isOperator = useIsOperator();
   return (
     <ModalSheet {...sheetProps} title={t('origin.title')}>
       {!isOperator && <PhoneLocationButton onChange={onChange} />}

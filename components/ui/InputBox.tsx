@@ -76,12 +76,7 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multiline,
-          inputProps.readOnly && styles.readOnly,
-          style,
-        ]}
+        style={[styles.input, inputProps.multiline && styles.multiline, style]}
       />
       {trailing}
     </View>
@@ -112,5 +107,4 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
   },
   multiline: { minHeight: 96, maxHeight: 180, paddingTop: SPACING.md, textAlignVertical: 'top' },
-  readOnly: { color: colors.textSecondary },
 }));

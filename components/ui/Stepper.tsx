@@ -16,7 +16,6 @@ interface StepperProps extends DisablingProps {
   value: number;
   min: number;
   max: number;
-  step?: number;
   formatValue?: (value: number) => string;
   onChange: (value: number) => void;
 }
@@ -26,7 +25,6 @@ export function Stepper({
   value,
   min,
   max,
-  step = 1,
   formatValue = String,
   onChange,
   ...disablingProps
@@ -40,7 +38,7 @@ export function Stepper({
         variant="tinted"
         label={t('decrease', { label })}
         disabled={isDisabled || value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => onChange(value - 1)}
       />
       <LiveText variant="button" align="center" style={styles.value}>
         {formatValue(value)}
@@ -50,7 +48,7 @@ export function Stepper({
         variant="tinted"
         label={t('increase', { label })}
         disabled={isDisabled || value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => onChange(value + 1)}
       />
     </Row>
   );

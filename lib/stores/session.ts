@@ -31,6 +31,11 @@ export function useActingAgent(): Agent | null {
   return useSessionStore((state) => state.actingAgent);
 }
 
+/** On an agent's screens, true exactly while an operator acts for the agent. */
+export function useIsOperator(): boolean {
+  return useSessionStore((state) => state.session?.user.role === 'operator');
+}
+
 /** Identifies whose data is on screen. Two scopes never share a cache or storage. */
 export function getAccountScope({ session, actingAgent }: SessionState): string | null {
   if (!session) return null;

@@ -8,7 +8,7 @@ interface TourDraftState {
   drafts: Record<string, TourDraft>;
 }
 
-const useTourDraftStore = createAccountStore<TourDraftState>('tour-drafts', { drafts: {} });
+const useTourDraftStore = createAccountStore<TourDraftState>('tourDrafts', { drafts: {} });
 
 /**
  * Returns the id that the next new tour has until it is saved. It stays the same until a draft is

@@ -117,13 +117,12 @@ describe('an operator', () => {
   });
 
   it("dials the agent's number on file", async () => {
-    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await renderShowing(INCOMING_REQUEST, { actingAgent });
 
     await pressButton('Approve');
     await pressButton('Call (617) 555-0111');
 
-    expect(openUrl).toHaveBeenCalledWith('tel:+16175550111');
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:+16175550111');
   });
 
   it('records a yes after the call back', async () => {

@@ -96,12 +96,11 @@ describe('links', () => {
     { name: 'Call Priya Nair', expectedUrl: 'tel:+16175550142' },
     { name: 'Directions', expectedUrl: '64%20Standish%20St' },
   ])('$name opens $expectedUrl', async ({ name, expectedUrl }) => {
-    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await renderShowing();
 
     await pressButton(name);
 
-    expect(openUrl).toHaveBeenCalledWith(expect.stringContaining(expectedUrl));
+    expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining(expectedUrl));
   });
 
   it.each<[string, string, Partial<Showing>]>([

@@ -9,21 +9,21 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useProfileQuery } from '@/hooks/useProfile';
-import { useActingAgent, useSessionUser } from '@/lib/stores/session';
+import { useIsOperator, useSessionUser } from '@/lib/stores/session';
 
 export default function AgentAgentProfileScreen(): ReactElement {
   const { t } = useTranslation('profile');
   const query = useProfileQuery();
   const sessionUser = useSessionUser();
-  const isActing = useActingAgent() !== null;
+  const isOperator = useIsOperator();
   // The session's copy keeps "Call support" available while the server fails.
-  const data = isActing ? query.data : (query.data ?? sessionUser);
+  const data = isOperator ? query.data : (query.data ?? sessionUser);
   return (
     <Screen header={<TabHeader title={t('title')} />}>
       <QueryView query={{ ...query, data }} loading={<RowsPlaceholder />}>
         {(user) => (
           <ScrollContent padding="none" gap="xl" onRefresh={query.refetch}>
-            {isActing ? <ReadOnlyProfile user={user} /> : <OwnProfile user={user} />}
+            {isOperator ? <ReadOnlyProfile user={user} /> : <OwnProfile user={user} />}
           </ScrollContent>
         )}
       </QueryView>

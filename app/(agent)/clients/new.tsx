@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClientFields } from '@/components/client/ClientFields';
-import { SellerHomePicker } from '@/components/client/SellerHomePicker';
+import { SellerListingPicker } from '@/components/client/SellerListingPicker';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
@@ -16,7 +16,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useClientForm } from '@/hooks/useClientForm';
 import type { ClientKind, ListingSummary } from '@/lib/api/schema';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 
 const KIND_OPTIONS = [
   { value: 'buyer', icon: Route },
@@ -26,7 +26,7 @@ const KIND_OPTIONS = [
 export default function AddClientScreen(): ReactElement {
   const { t } = useTranslation('client');
   const params = useLocalSearchParams<{ kind?: string }>();
-  const canAddSeller = useActingAgent() === null;
+  const canAddSeller = !useIsOperator();
   const [kind, setKind] = useState<ClientKind>(
     canAddSeller && params.kind === 'seller' ? 'seller' : 'buyer',
   );
@@ -68,7 +68,7 @@ export default function AddClientScreen(): ReactElement {
           </Column>
         )}
         {kind === 'seller' && (
-          <SellerHomePicker
+          <SellerListingPicker
             value={listing}
             onChange={setListing}
             error={form.fieldErrors.mlsNumber}

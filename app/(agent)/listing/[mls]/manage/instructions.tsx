@@ -6,11 +6,11 @@ import { TextSettingForm } from '@/components/manage/TextSettingForm';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useActingAgent } from '@/lib/stores/session';
+import { useIsOperator } from '@/lib/stores/session';
 
 export default function ShowingInstructionsScreen(): ReactElement {
   const { t } = useTranslation('manage');
-  const isOperator = useActingAgent() !== null;
+  const isOperator = useIsOperator();
   return (
     <ManageScreen title={t('showingInstructions.label')} background="surface">
       {(settings) =>

@@ -17,17 +17,21 @@ import { useSheet } from '@/hooks/useSheet';
 import type { ListingSummary } from '@/lib/api/schema';
 import { formatLocality } from '@/lib/format/address';
 
-interface HomeSearchProps {
+interface OwnListingSearchProps {
   onChange: (listing: ListingSummary) => void;
 }
 
-interface SellerHomePickerProps extends HomeSearchProps {
+interface SellerListingPickerProps extends OwnListingSearchProps {
   value: ListingSummary | undefined;
   error?: string;
 }
 
 /** Chooses one of the listings that the agent manages. */
-export function SellerHomePicker({ value, onChange, error }: SellerHomePickerProps): ReactElement {
+export function SellerListingPicker({
+  value,
+  onChange,
+  error,
+}: SellerListingPickerProps): ReactElement {
   const { t } = useTranslation('client');
   const sheet = useSheet();
 
@@ -51,13 +55,13 @@ export function SellerHomePicker({ value, onChange, error }: SellerHomePickerPro
       )}
       <FieldError message={error} />
       <ModalSheet {...sheet.props} title={t('home.choose')}>
-        <HomeSearch onChange={selectListing} />
+        <OwnListingSearch onChange={selectListing} />
       </ModalSheet>
     </Column>
   );
 }
 
-function HomeSearch({ onChange }: HomeSearchProps): ReactElement {
+function OwnListingSearch({ onChange }: OwnListingSearchProps): ReactElement {
   const { t } = useTranslation('client');
   const [query, setQuery] = useState('');
   const listingsQuery = useListingsQuery({ mine: true, query });

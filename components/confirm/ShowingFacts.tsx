@@ -15,12 +15,12 @@ import { formatDate } from '@/lib/format/date';
 import { formatTimeRange } from '@/lib/format/time';
 import { toLocalTime } from '@/lib/format/zone';
 
-interface VisitFactsProps {
+interface ShowingFactsProps {
   showing: ConfirmationLinkShowing;
 }
 
 /** When, where and who. */
-export function VisitFacts({ showing }: VisitFactsProps): ReactElement {
+export function ShowingFacts({ showing }: ShowingFactsProps): ReactElement {
   const { start, timeZone, address, showingAgentName, showingAgentOfficeName } = showing;
   const facts = [
     {
