@@ -25,7 +25,7 @@ async function renderExistingLink(user = buildUser()) {
   await screen.findByText(FEED_URL);
 }
 
-test('creates a link', async () => {
+it('creates a link', async () => {
   await renderApp({ url });
 
   await pressButton('Create my link');
@@ -33,7 +33,7 @@ test('creates a link', async () => {
   expect(await screen.findByText(/^https:.*\/calendar\//)).toBeOnTheScreen();
 });
 
-test('does not offer a new link when loading fails, because it would revoke the current one', async () => {
+it('does not offer a new link when loading fails, because it would revoke the current one', async () => {
   failRoute('get', '/me/calendar-link');
   await renderApp({ url });
   await screen.findByRole('button', { name: 'Try again' });
@@ -41,7 +41,7 @@ test('does not offer a new link when loading fails, because it would revoke the 
   expect(screen.queryByRole('button', { name: 'Create my link' })).not.toBeOnTheScreen();
 });
 
-test("subscribes through the platform's calendar", async () => {
+it("subscribes through the platform's calendar", async () => {
   await renderExistingLink();
 
   await pressButton('Subscribe');
@@ -55,7 +55,7 @@ test("subscribes through the platform's calendar", async () => {
   );
 });
 
-test('copies the link', async () => {
+it('copies the link', async () => {
   await renderExistingLink();
 
   await pressButton('Copy link');
@@ -63,7 +63,7 @@ test('copies the link', async () => {
   expect(setStringAsync).toHaveBeenCalledWith(FEED_URL);
 });
 
-test('replaces the link after a confirmation', async () => {
+it('replaces the link after a confirmation', async () => {
   await renderExistingLink();
 
   await pressButton('Replace link');
@@ -72,7 +72,7 @@ test('replaces the link after a confirmation', async () => {
   await waitFor(() => expect(screen.getByText(/^https:/)).not.toHaveTextContent(FEED_URL));
 });
 
-test('turns the link off after a confirmation', async () => {
+it('turns the link off after a confirmation', async () => {
   await renderExistingLink();
 
   await pressButton('Turn off link');
@@ -81,7 +81,7 @@ test('turns the link off after a confirmation', async () => {
   expect(await screen.findByRole('button', { name: 'Create my link' })).toBeOnTheScreen();
 });
 
-test.each(['Replace link', 'Turn off link'])('disables "%s" offline', async (name) => {
+it.each(['Replace link', 'Turn off link'])('disables "%s" offline', async (name) => {
   await renderExistingLink();
 
   await goOffline();
@@ -89,7 +89,7 @@ test.each(['Replace link', 'Turn off link'])('disables "%s" offline', async (nam
   expect(screen.getByRole('button', { name })).toBeDisabled();
 });
 
-test('keeps the link out of AsyncStorage', async () => {
+it('keeps the link out of AsyncStorage', async () => {
   const user = buildUser();
   await renderExistingLink(user);
 

@@ -37,7 +37,7 @@ function waitForEmptyQueue() {
 }
 
 describe('list', () => {
-  test.each<[Partial<CallQueueItem>, string]>([
+  it.each<[Partial<CallQueueItem>, string]>([
     [{}, 'Occupant · (617) 555-0123'],
     [{ party: 'listingAgent', contactKind: undefined }, 'Listing agent · (617) 555-0123'],
     [{ phone: undefined }, 'Occupant · No phone on file'],
@@ -48,7 +48,7 @@ describe('list', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('dials the person', async () => {
+  it('dials the person', async () => {
     await renderQueue();
 
     await pressButton('Call Olivia Park');
@@ -56,21 +56,21 @@ describe('list', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('tel:+16175550123');
   });
 
-  test('shows a placeholder while loading', async () => {
+  it('shows a placeholder while loading', async () => {
     hangRoute('get', '/operator/queue');
     await renderQueue();
 
     expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
   });
 
-  test('offers a retry after a failure', async () => {
+  it('offers a retry after a failure', async () => {
     failRoute('get', '/operator/queue');
     await renderQueue();
 
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeEnabled();
   });
 
-  test('cannot record offline', async () => {
+  it('cannot record offline', async () => {
     await renderQueue();
     const button = await screen.findByRole('button', { name: RECORD_ANSWER });
 
@@ -81,7 +81,7 @@ describe('list', () => {
 });
 
 describe('recording an answer', () => {
-  test('a yes is refused before the call back', async () => {
+  it('a yes is refused before the call back', async () => {
     await renderQueue();
 
     await selectAnswer('Yes, that time works');
@@ -89,7 +89,7 @@ describe('recording an answer', () => {
     expect(await screen.findByRole('button', { name: 'Record yes' })).toBeDisabled();
   });
 
-  test('a yes is recorded for the displayed time', async () => {
+  it('a yes is recorded for the displayed time', async () => {
     const { start } = await renderQueue();
 
     await selectAnswer('Yes, that time works');
@@ -103,7 +103,7 @@ describe('recording an answer', () => {
     });
   });
 
-  test('a no is recorded with its reason', async () => {
+  it('a no is recorded with its reason', async () => {
     await renderQueue();
 
     await selectAnswer('No, decline it');
@@ -117,7 +117,7 @@ describe('recording an answer', () => {
     });
   });
 
-  test('a failure keeps the typed reason', async () => {
+  it('a failure keeps the typed reason', async () => {
     failRoute('post', DECISION_PATH);
     await renderQueue();
 
@@ -129,7 +129,7 @@ describe('recording an answer', () => {
     expect(screen.getByLabelText(/^Reason/)).toHaveDisplayValue('Guests are staying');
   });
 
-  test('a conflict is explained above the current queue', async () => {
+  it('a conflict is explained above the current queue', async () => {
     failRoute('post', DECISION_PATH, 'invalid_status', { message: 'This showing was cancelled.' });
     await renderQueue();
     await selectAnswer('No, decline it');
@@ -141,7 +141,7 @@ describe('recording an answer', () => {
     await waitForEmptyQueue();
   });
 
-  test('"Another time" opens the showing for its listing agent', async () => {
+  it('"Another time" opens the showing for its listing agent', async () => {
     const { showingId } = await renderQueue();
 
     await selectAnswer('Another time');
@@ -152,7 +152,7 @@ describe('recording an answer', () => {
 });
 
 describe('recording a call', () => {
-  test('removes a contact who owes no answer', async () => {
+  it('removes a contact who owes no answer', async () => {
     await renderQueue({ ...UNDELIVERED_NOTICE, confirmationId: undefined });
 
     await pressButton('Record call to Olivia Park');
@@ -161,7 +161,7 @@ describe('recording a call', () => {
     expect(await waitForEmptyQueue()).toBeOnTheScreen();
   });
 
-  test('records no decision for a contact who has not decided', async () => {
+  it('records no decision for a contact who has not decided', async () => {
     await renderQueue(UNDELIVERED_NOTICE);
 
     await selectAnswer("They haven't decided");

@@ -32,20 +32,20 @@ async function openSheet(title: string) {
 }
 
 describe('list', () => {
-  test('shows the title, address, text and age of an entry', async () => {
+  it('shows the title, address, text and age of an entry', async () => {
     await renderInbox({});
 
     const name = 'Showing confirmed, 64 Standish St, Wednesday, 10:00 – 10:30 AM., 4 min';
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 
-  test('shows an entry of a kind that only a newer server knows', async () => {
+  it('shows an entry of a kind that only a newer server knows', async () => {
     await renderInbox({ kind: 'offerReceived' as NoticeKind, title: 'New offer' });
 
     expect(await screen.findByText('New offer')).toBeOnTheScreen();
   });
 
-  test.each([
+  it.each([
     ['Messages', 'Marcus Chen', 'Showing confirmed'],
     ['Notifications', 'Showing confirmed', 'Marcus Chen'],
   ])('the %s filter keeps only its own entries', async (filter, keptTitle, removedTitle) => {
@@ -58,7 +58,7 @@ describe('list', () => {
     expect(screen.queryByText(removedTitle)).not.toBeOnTheScreen();
   });
 
-  test('requests the next page at the end of the list', async () => {
+  it('requests the next page at the end of the list', async () => {
     await renderInbox(...Array.from({ length: 26 }, (_, index) => ({ title: `Entry ${index}` })));
 
     fireEvent(await screen.findByText('Entry 0'), 'endReached');
@@ -66,7 +66,7 @@ describe('list', () => {
     await waitFor(() => expect(getRequests('get', '/inbox').at(-1)?.query.cursor).toBe('25'));
   });
 
-  test('shows a new entry without a refresh', async () => {
+  it('shows a new entry without a refresh', async () => {
     await renderInbox();
     await screen.findByText('Nothing here yet');
 
@@ -76,14 +76,14 @@ describe('list', () => {
     expect(await screen.findByText('Showing confirmed')).toBeOnTheScreen();
   });
 
-  test('shows a placeholder while loading', async () => {
+  it('shows a placeholder while loading', async () => {
     hangRoute('get', '/inbox');
     await renderInbox();
 
     expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
   });
 
-  test('leads to Showings when empty', async () => {
+  it('leads to Showings when empty', async () => {
     await renderInbox();
 
     await pressButton('Go to Showings');
@@ -91,7 +91,7 @@ describe('list', () => {
     await waitForPathname('/showings');
   });
 
-  test('loads on retry after a failure', async () => {
+  it('loads on retry after a failure', async () => {
     const restoreRoute = failRoute('get', '/inbox');
     await renderInbox({});
     const retryButton = await screen.findByRole('button', { name: 'Try again' });
@@ -104,7 +104,7 @@ describe('list', () => {
 });
 
 describe('opening an entry', () => {
-  test.each<[NoticeKind, string]>([
+  it.each<[NoticeKind, string]>([
     ['confirmed', '/showing/s1'],
     ['message', '/showing/s1/messages'],
     ['feedbackRequested', '/showing/s1/feedback'],
@@ -116,7 +116,7 @@ describe('opening an entry', () => {
     await waitForPathname(expectedPathname);
   });
 
-  test('a listing update shows its text untruncated', async () => {
+  it('a listing update shows its text untruncated', async () => {
     const body = 'Offers are due on Monday. '.repeat(76).trim();
     await renderInbox({ ...LISTING_UPDATE, body });
 
@@ -125,7 +125,7 @@ describe('opening an entry', () => {
     expect(sheet.getByText(body)).not.toHaveProp('numberOfLines');
   });
 
-  test('a listing update leads to its listing', async () => {
+  it('a listing update leads to its listing', async () => {
     await renderInbox(LISTING_UPDATE);
     await openSheet('Listing update');
 
@@ -134,7 +134,7 @@ describe('opening an entry', () => {
     await waitForPathname('/listing/73210458');
   });
 
-  test('an operator action without a listing offers none', async () => {
+  it('an operator action without a listing offers none', async () => {
     await renderInbox({
       kind: 'operatorAction',
       title: 'Call center',
@@ -150,14 +150,14 @@ describe('opening an entry', () => {
 });
 
 describe('unread state', () => {
-  test('the tab counts unread entries when notifications are denied', async () => {
+  it('the tab counts unread entries when notifications are denied', async () => {
     device.notificationPermission = 'denied';
     await renderInbox({ isUnread: true }, { isUnread: true }, {});
 
     expect(await screen.findByLabelText('Inbox, 2 unread')).toBeOnTheScreen();
   });
 
-  test('opening an entry marks only that entry read', async () => {
+  it('opening an entry marks only that entry read', async () => {
     await renderInbox({ ...LISTING_UPDATE, isUnread: true }, { isUnread: true });
 
     await pressButton(/^Unread, Listing update/);
@@ -166,7 +166,7 @@ describe('unread state', () => {
     expect(await screen.findByLabelText('Inbox, 1 unread')).toBeOnTheScreen();
   });
 
-  test('"Mark all read" marks every entry read', async () => {
+  it('"Mark all read" marks every entry read', async () => {
     await renderInbox({ isUnread: true }, { ...THREAD, isUnread: true });
     await screen.findAllByRole('button', { name: /^Unread/ });
 
@@ -175,7 +175,7 @@ describe('unread state', () => {
     await waitFor(() => expect(screen.queryAllByLabelText(/unread/i)).toHaveLength(0));
   });
 
-  test('"Mark all read" is disabled offline', async () => {
+  it('"Mark all read" is disabled offline', async () => {
     await renderInbox({ isUnread: true });
     const button = await screen.findByRole('button', { name: 'Mark all read' });
 
@@ -192,11 +192,11 @@ describe('as an operator', () => {
     await screen.findByLabelText('Inbox, 1 unread');
   });
 
-  test('"Mark all read" is not offered', () => {
+  it('"Mark all read" is not offered', () => {
     expect(screen.queryByRole('button', { name: 'Mark all read' })).not.toBeOnTheScreen();
   });
 
-  test('an opened entry stays unread', async () => {
+  it('an opened entry stays unread', async () => {
     await pressButton(/^Unread/);
     await screen.findByText('No messages yet');
 

@@ -27,7 +27,7 @@ async function renderLoadedListing(overrides: Partial<Listing> = {}) {
 }
 
 describe('content', () => {
-  test.each<[Partial<Listing>, string]>([
+  it.each<[Partial<Listing>, string]>([
     [{ approvalMode: 'agentOccupant' }, 'Approval: Agent and occupant approve'],
     [{ openHour: 9, closeHour: 18 }, 'Hours: 9 AM – 6 PM'],
     [{ openHour: 0, closeHour: 24 }, 'Hours: Any time'],
@@ -44,13 +44,13 @@ describe('content', () => {
     expect(screen.getByLabelText(expectedName)).toBeOnTheScreen();
   });
 
-  test('omits a next opening that has passed', async () => {
+  it('omits a next opening that has passed', async () => {
     await renderLoadedListing({ nextOpening: '2027-06-14T15:45:00Z' });
 
     expect(screen.queryByText('Next opening')).toBeNull();
   });
 
-  test('omits unknown values', async () => {
+  it('omits unknown values', async () => {
     await renderLoadedListing({
       price: undefined,
       beds: undefined,
@@ -61,13 +61,13 @@ describe('content', () => {
     expect(screen.queryByText(/\$|bed|bath|sq ft|Built/)).toBeNull();
   });
 
-  test("shows the listing agent's instructions", async () => {
+  it("shows the listing agent's instructions", async () => {
     await renderLoadedListing({ showingInstructions: 'Please remove shoes.' });
 
     expect(screen.getByText('Please remove shoes.')).toBeOnTheScreen();
   });
 
-  test('expands a long description', async () => {
+  it('expands a long description', async () => {
     await renderLoadedListing({ description: 'Sunny rooms. '.repeat(40) });
     expect(screen.getByText(/Sunny rooms/)).toHaveProp('numberOfLines', 4);
 
@@ -76,7 +76,7 @@ describe('content', () => {
     expect(screen.getByText(/Sunny rooms/).props.numberOfLines).toBeUndefined();
   });
 
-  test('calls the listing agent', async () => {
+  it('calls the listing agent', async () => {
     await renderLoadedListing();
 
     await pressButton('Call Marcus Chen');
@@ -84,13 +84,13 @@ describe('content', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('tel:+16175550177');
   });
 
-  test('has no call button for an agent without a phone number', async () => {
+  it('has no call button for an agent without a phone number', async () => {
     await renderLoadedListing({ listingAgent: buildAgent({ phone: undefined }) });
 
     expect(screen.queryByRole('button', { name: /Call/ })).toBeNull();
   });
 
-  test('shows the address as a title after scrolling past the photo', async () => {
+  it('shows the address as a title after scrolling past the photo', async () => {
     await renderLoadedListing();
 
     fireEvent.scroll(screen.getByText('Location'), { nativeEvent: { contentOffset: { y: 400 } } });
@@ -100,7 +100,7 @@ describe('content', () => {
 });
 
 describe('location', () => {
-  test('opens directions to the street address', async () => {
+  it('opens directions to the street address', async () => {
     await renderLoadedListing();
 
     await pressButton('Directions');
@@ -111,19 +111,19 @@ describe('location', () => {
     );
   });
 
-  test('has a map', async () => {
+  it('has a map', async () => {
     await renderLoadedListing();
 
     expect(screen.getByLabelText('Map of 64 Standish St')).toBeOnTheScreen();
   });
 
-  test('has no map without coordinates', async () => {
+  it('has no map without coordinates', async () => {
     await renderLoadedListing({ lat: undefined, lng: undefined });
 
     expect(screen.queryByLabelText('Map of 64 Standish St')).toBeNull();
   });
 
-  test('says when it is approximate', async () => {
+  it('says when it is approximate', async () => {
     await renderLoadedListing({ isLocationApproximate: true });
 
     expect(screen.getByText(/The pin is approximate/)).toBeOnTheScreen();
@@ -131,7 +131,7 @@ describe('location', () => {
 });
 
 describe('photos', () => {
-  test('the counter follows a swipe', async () => {
+  it('the counter follows a swipe', async () => {
     await renderLoadedListing();
 
     fireEvent(screen.getByTestId('pager'), 'indexChange', 1);
@@ -139,7 +139,7 @@ describe('photos', () => {
     expect(await screen.findByText('2 / 2')).toBeOnTheScreen();
   });
 
-  test('only those near the current one are loaded', async () => {
+  it('only those near the current one are loaded', async () => {
     await renderLoadedListing({
       photos: Array.from({ length: 50 }, (_, index) => `https://photos.example.com/${index}.jpg`),
     });
@@ -147,7 +147,7 @@ describe('photos', () => {
     expect(screen.getAllByRole('button', { name: /^Photo/ })).toHaveLength(3);
   });
 
-  test('the gallery opens on the pressed photo', async () => {
+  it('the gallery opens on the pressed photo', async () => {
     await renderLoadedListing();
 
     await pressButton('Photo 2 of 2');
@@ -156,13 +156,13 @@ describe('photos', () => {
     expect(await screen.findByText('2 / 2')).toBeOnTheScreen();
   });
 
-  test('the gallery opens on the first photo for an index out of range', async () => {
+  it('the gallery opens on the first photo for an index out of range', async () => {
     await renderListing({}, `${LISTING_URL}/photos?index=7`);
 
     expect(await screen.findByText('1 / 2')).toBeOnTheScreen();
   });
 
-  test('closing the gallery returns to the listing', async () => {
+  it('closing the gallery returns to the listing', async () => {
     await renderLoadedListing();
     await pressButton('Photo 1 of 2');
 
@@ -171,13 +171,13 @@ describe('photos', () => {
     await waitForPathname(LISTING_URL);
   });
 
-  test('a listing without photos has a fallback image', async () => {
+  it('a listing without photos has a fallback image', async () => {
     await renderLoadedListing({ photos: [] });
 
     expect(screen.getByRole('img', { name: 'No photo' })).toBeOnTheScreen();
   });
 
-  test('the gallery says when there are none', async () => {
+  it('the gallery says when there are none', async () => {
     await renderListing({ photos: [] }, `${LISTING_URL}/photos`);
 
     expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
@@ -185,7 +185,7 @@ describe('photos', () => {
 });
 
 describe('actions', () => {
-  test.each([
+  it.each([
     ['Manage', 'manage'],
     ['Book a showing', 'request'],
   ])('the listing agent has %j', async (label, expectedSubroute) => {
@@ -196,13 +196,13 @@ describe('actions', () => {
     await waitForPathname(`${LISTING_URL}/${expectedSubroute}`);
   });
 
-  test('another agent has no Manage button', async () => {
+  it('another agent has no Manage button', async () => {
     await renderLoadedListing();
 
     expect(screen.queryByRole('button', { name: 'Manage' })).toBeNull();
   });
 
-  test.each<[UnbookableReason, string]>([
+  it.each<[UnbookableReason, string]>([
     ['notActive', 'No longer showing'],
     ['comingSoon', 'Not showing yet'],
     ['noAgentAccount', 'Not on Keyhour'],
@@ -214,7 +214,7 @@ describe('actions', () => {
     expect(screen.queryByRole('button', { name: 'Request showing' })).toBeNull();
   });
 
-  test.each(['Request showing', 'Add to tour'])('%j is disabled offline', async (name) => {
+  it.each(['Request showing', 'Add to tour'])('%j is disabled offline', async (name) => {
     await renderLoadedListing();
 
     await goOffline();
@@ -224,7 +224,7 @@ describe('actions', () => {
 });
 
 describe('the screen', () => {
-  test('shows a placeholder while loading', async () => {
+  it('shows a placeholder while loading', async () => {
     hangRoute('get', '/listings/{mls}');
 
     await renderListing();
@@ -232,13 +232,13 @@ describe('the screen', () => {
     expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
-  test('says when the listing does not exist', async () => {
+  it('says when the listing does not exist', async () => {
     await renderListing({}, '/listing/1');
 
     expect(await screen.findByText('Listing not found')).toBeOnTheScreen();
   });
 
-  test('offers a retry after a failure', async () => {
+  it('offers a retry after a failure', async () => {
     failRoute('get', '/listings/{mls}');
 
     await renderListing();
@@ -246,7 +246,7 @@ describe('the screen', () => {
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
-  test('shows a cached listing after a restart while offline', async () => {
+  it('shows a cached listing after a restart while offline', async () => {
     await renderLoadedListing({ showingInstructions: 'Please remove shoes.' });
     await waitUntilStored('Please remove shoes.');
     await goOffline();

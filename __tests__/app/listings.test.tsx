@@ -34,7 +34,7 @@ async function expectLastQuery(expectedQuery: object) {
 }
 
 describe('a card', () => {
-  test('shows the price, status, facts, address and MLS number', async () => {
+  it('shows the price, status, facts, address and MLS number', async () => {
     await renderListings(buildListing());
 
     expect(await screen.findByRole('button', { name: /64 Standish St/ })).toHaveTextContent(
@@ -42,7 +42,7 @@ describe('a card', () => {
     );
   });
 
-  test('omits unknown values', async () => {
+  it('omits unknown values', async () => {
     await renderListings(
       buildListing({
         price: undefined,
@@ -57,7 +57,7 @@ describe('a card', () => {
     );
   });
 
-  test.each<[Partial<Listing>, string]>([
+  it.each<[Partial<Listing>, string]>([
     [{ approvalMode: 'auto' }, 'Instant confirm'],
     [{ approvalMode: 'agent', minNoticeMin: 120 }, '2 hours notice'],
     [{ approvalMode: 'agent', minNoticeMin: 0 }, 'Agent approves'],
@@ -70,7 +70,7 @@ describe('a card', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('opens its listing', async () => {
+  it('opens its listing', async () => {
     await renderListings(buildListing());
 
     await pressButton(/64 Standish St/);
@@ -78,7 +78,7 @@ describe('a card', () => {
     await waitForPathname('/listing/73210458');
   });
 
-  test("links to Manage for the agent's own listing", async () => {
+  it("links to Manage for the agent's own listing", async () => {
     await renderListings(ownListing);
 
     await pressButton('Manage, 42 Lakeview Ave');
@@ -88,7 +88,7 @@ describe('a card', () => {
 });
 
 describe('search', () => {
-  test('sends the typed text', async () => {
+  it('sends the typed text', async () => {
     await renderListings(buildListing());
 
     await fillField('Search listings', ' #73210458 ');
@@ -96,7 +96,7 @@ describe('search', () => {
     await expectLastQuery({ query: '#73210458' });
   });
 
-  test("My listings hides other agents' listings", async () => {
+  it("My listings hides other agents' listings", async () => {
     await renderListings(buildListing(), ownListing);
 
     await selectOption('My listings');
@@ -105,7 +105,7 @@ describe('search', () => {
     expect(screen.queryByText('64 Standish St, Cambridge')).toBeNull();
   });
 
-  test('without a match offers all listings', async () => {
+  it('without a match offers all listings', async () => {
     await renderListings(buildListing());
     await fillField('Search listings', 'nowhere');
 
@@ -114,7 +114,7 @@ describe('search', () => {
     expect(await screen.findByText('64 Standish St, Cambridge')).toBeOnTheScreen();
   });
 
-  test('without a match in My listings offers the same search in all listings', async () => {
+  it('without a match in My listings offers the same search in all listings', async () => {
     await renderListings(buildListing(), ownListing);
     await selectOption('My listings');
     await fillField('Search listings', 'standish');
@@ -124,7 +124,7 @@ describe('search', () => {
     await expectLastQuery({ query: 'standish' });
   });
 
-  test('loads the next page at the end of the list', async () => {
+  it('loads the next page at the end of the list', async () => {
     await renderListings(
       ...Array.from({ length: 26 }, (_, index) => buildListing({ mlsNumber: String(index) })),
     );
@@ -142,7 +142,7 @@ describe('filters', () => {
     await pressButton('Filters');
   });
 
-  test('are sent when applied', async () => {
+  it('are sent when applied', async () => {
     await fillField('Minimum', '750k');
     await fillField('Maximum', '$1.2M');
     await selectOption('3+ beds');
@@ -160,7 +160,7 @@ describe('filters', () => {
     });
   });
 
-  test('are summarized above the list', async () => {
+  it('are summarized above the list', async () => {
     await fillField('Maximum', '900k');
     await selectOption('3+ beds');
 
@@ -169,7 +169,7 @@ describe('filters', () => {
     expect(await screen.findByText('Up to $900,000 · 3+ beds')).toBeOnTheScreen();
   });
 
-  test('are still set when the sheet opens again', async () => {
+  it('are still set when the sheet opens again', async () => {
     await fillField('Minimum', '750k');
     await pressButton('Show listings');
 
@@ -178,7 +178,7 @@ describe('filters', () => {
     expect(await screen.findByLabelText('Minimum')).toHaveDisplayValue('$750,000');
   });
 
-  test('refuse an ambiguous price beside its field', async () => {
+  it('refuse an ambiguous price beside its field', async () => {
     await fillField('Minimum', '750');
 
     await pressButton('Show listings');
@@ -188,7 +188,7 @@ describe('filters', () => {
     );
   });
 
-  test('are removed by Clear', async () => {
+  it('are removed by Clear', async () => {
     await selectOption('Sold');
     await pressButton('Show listings');
     await screen.findByText('No listings match');
@@ -198,7 +198,7 @@ describe('filters', () => {
     expect(await screen.findByText('64 Standish St, Cambridge')).toBeOnTheScreen();
   });
 
-  test('are removed by Reset', async () => {
+  it('are removed by Reset', async () => {
     await selectOption('Sold');
     await pressButton('Show listings');
     await pressButton('Filters');
@@ -209,7 +209,7 @@ describe('filters', () => {
   });
 });
 
-test.each([
+it.each([
   ['2027-06-15T12:55:00Z', false, 'Updated 8:55 AM'],
   ['2027-06-15T12:55:00Z', true, 'MLS data as of 8:55 AM'],
   ['2027-06-14T12:55:00Z', true, 'MLS data as of 8:55 AM, Jun 14'],
@@ -222,7 +222,7 @@ test.each([
 });
 
 describe('the screen', () => {
-  test('shows a placeholder while loading', async () => {
+  it('shows a placeholder while loading', async () => {
     hangRoute('get', '/listings');
 
     await renderListings();
@@ -230,13 +230,13 @@ describe('the screen', () => {
     expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
-  test('says when the MLS has sent no listings', async () => {
+  it('says when the MLS has sent no listings', async () => {
     await renderListings();
 
     expect(await screen.findByText('No listings yet')).toBeOnTheScreen();
   });
 
-  test('says when the agent has no listings', async () => {
+  it('says when the agent has no listings', async () => {
     await renderListings(buildListing());
 
     await selectOption('My listings');
@@ -244,7 +244,7 @@ describe('the screen', () => {
     expect(await screen.findByText('You have no listings')).toBeOnTheScreen();
   });
 
-  test('retries a failed request', async () => {
+  it('retries a failed request', async () => {
     const restoreRoute = failRoute('get', '/listings');
     await renderListings(buildListing());
     await screen.findByText("That didn't load");
@@ -255,7 +255,7 @@ describe('the screen', () => {
     expect(await screen.findByText('64 Standish St, Cambridge')).toBeOnTheScreen();
   });
 
-  test('lists cached listings after a restart while offline', async () => {
+  it('lists cached listings after a restart while offline', async () => {
     await renderListings(buildListing());
     await waitUntilStored('64 Standish St');
     await goOffline();

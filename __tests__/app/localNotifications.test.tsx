@@ -34,7 +34,7 @@ describe('with permission', () => {
     await waitFor(() => expect(getRegisteredTokens()).toHaveLength(1));
   }
 
-  test.each<[Partial<LiveEvent>, string]>([
+  it.each<[Partial<LiveEvent>, string]>([
     [{ kind: 'confirmed', id: 's1' }, '/showing/s1'],
     [{ kind: 'message', id: 's1' }, '/showing/s1/messages'],
     [{ kind: 'feedbackRequested', id: 's1' }, '/showing/s1/feedback'],
@@ -47,7 +47,7 @@ describe('with permission', () => {
     await waitFor(() => expect(device.shownNotifications).toEqual([{ ...CONTENT, href }]));
   });
 
-  test('a message is announced only if its thread is not on screen', async () => {
+  it('a message is announced only if its thread is not on screen', async () => {
     await renderRegisteredApp('/showing/s1/messages');
 
     await emitPush({ kind: 'message', id: 's1' });
@@ -58,7 +58,7 @@ describe('with permission', () => {
     );
   });
 
-  test('a tapped notification opens its screen', async () => {
+  it('a tapped notification opens its screen', async () => {
     await renderRegisteredApp();
 
     act(() => device.notificationTapListeners.forEach((listener) => listener('/showing/s1')));
@@ -66,7 +66,7 @@ describe('with permission', () => {
     await waitForPathname('/showing/s1');
   });
 
-  test('signing out removes the shown notifications', async () => {
+  it('signing out removes the shown notifications', async () => {
     await renderRegisteredApp();
     await emitPush();
     await waitFor(() => expect(device.shownNotifications).toHaveLength(1));
@@ -76,7 +76,7 @@ describe('with permission', () => {
     expect(device.shownNotifications).toEqual([]);
   });
 
-  test('each launch registers the same installation', async () => {
+  it('each launch registers the same installation', async () => {
     await renderRegisteredApp();
     const [token] = getRegisteredTokens();
 
@@ -86,7 +86,7 @@ describe('with permission', () => {
   });
 });
 
-test('a notification that launches the app opens its screen', async () => {
+it('a notification that launches the app opens its screen', async () => {
   device.launchNotificationHref = '/showing/s1/messages';
 
   await renderApp();
@@ -94,7 +94,7 @@ test('a notification that launches the app opens its screen', async () => {
   await waitForPathname('/showing/s1/messages');
 });
 
-test('without permission, a push only updates the badge', async () => {
+it('without permission, a push only updates the badge', async () => {
   device.notificationPermission = 'denied';
   await renderApp({ url: '/profile' });
   await screen.findByRole('button', { name: 'Open settings' });
@@ -118,20 +118,20 @@ describe('permission prompt', () => {
     await waitForPathname(`/showing/${showing.id}`);
   }
 
-  test('is not shown at launch', async () => {
+  it('is not shown at launch', async () => {
     await renderApp({ url: '/inbox' });
     await screen.findByText('Nothing here yet');
 
     expect(device.notificationPermission).toBe('undetermined');
   });
 
-  test('is shown after the first booking', async () => {
+  it('is shown after the first booking', async () => {
     await bookShowing();
 
     await waitFor(() => expect(device.notificationPermission).toBe('granted'));
   });
 
-  test('is not repeated after a refusal', async () => {
+  it('is not repeated after a refusal', async () => {
     device.notificationPermission = 'denied';
 
     await bookShowing();
@@ -139,13 +139,13 @@ describe('permission prompt', () => {
     expect(device.notificationPermission).toBe('denied');
   });
 
-  test('is not shown to an agent who disabled push', async () => {
+  it('is not shown to an agent who disabled push', async () => {
     await bookShowing({ user: buildUser({ notifyPush: false }) });
 
     expect(device.notificationPermission).toBe('undetermined');
   });
 
-  test('is not shown to an operator', async () => {
+  it('is not shown to an operator', async () => {
     await bookShowing({ actingAgent: buildUser() });
 
     expect(device.notificationPermission).toBe('undetermined');

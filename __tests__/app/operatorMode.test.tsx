@@ -49,19 +49,19 @@ async function endActing() {
 describe('agent search', () => {
   beforeEach(renderOperatorHome);
 
-  test('finds an agent by license number', async () => {
+  it('finds an agent by license number', async () => {
     await fillField('Find an agent', '9531204');
 
     expect(await screen.findByRole('button', { name: 'Dana Ortiz' })).toBeOnTheScreen();
   });
 
-  test('says when no agent matches', async () => {
+  it('says when no agent matches', async () => {
     await fillField('Find an agent', '0000000');
 
     expect(await screen.findByText('No agent found')).toBeOnTheScreen();
   });
 
-  test('offers a retry after a failure', async () => {
+  it('offers a retry after a failure', async () => {
     failRoute('get', '/agents');
 
     await fillField('Find an agent', 'Dana');
@@ -69,7 +69,7 @@ describe('agent search', () => {
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
-  test('shows the details that confirm a caller', async () => {
+  it('shows the details that confirm a caller', async () => {
     await selectAgent(dana);
 
     expect(await screen.findByLabelText('License number: 9531204')).toBeOnTheScreen();
@@ -77,7 +77,7 @@ describe('agent search', () => {
     expect(screen.getByLabelText('Email: dana@example.com')).toBeOnTheScreen();
   });
 
-  test('says when a detail is missing', async () => {
+  it('says when a detail is missing', async () => {
     await selectAgent(tom);
 
     expect(await screen.findByLabelText('Phone: Not on file')).toBeOnTheScreen();
@@ -92,18 +92,18 @@ describe('acting for an agent', () => {
     await screen.findByText('64 Standish St');
   });
 
-  test("requests the agent's data on their behalf", () => {
+  it("requests the agent's data on their behalf", () => {
     expect(getRequests('get', '/showings')[0]?.headers['x-on-behalf-of']).toBe(dana.id);
   });
 
-  test('keeps the banner on a screen above the tabs', async () => {
+  it('keeps the banner on a screen above the tabs', async () => {
     await pressButton(/64 Standish St/);
     await waitForPathname(`/showing/${showings[0]?.id}`);
 
     expect(screen.getByText('Acting for Dana Ortiz')).toBeOnTheScreen();
   });
 
-  test('can be ended offline', async () => {
+  it('can be ended offline', async () => {
     await goOffline();
 
     await pressButton('End');
@@ -111,21 +111,21 @@ describe('acting for an agent', () => {
     await waitForPathname('/operator');
   });
 
-  test('ending leaves nothing on any mounted screen', async () => {
+  it('ending leaves nothing on any mounted screen', async () => {
     await endActing();
 
     expect(screen.queryAllByText(DANA_DATA, { includeHiddenElements: true })).toHaveLength(0);
     expect(screen.getByLabelText('Find an agent')).toHaveDisplayValue('');
   });
 
-  test('ending leaves nothing in the query cache', async () => {
+  it('ending leaves nothing in the query cache', async () => {
     await endActing();
 
     const cachedData = useQueryCacheStore.getState().queryClient.getQueriesData({});
     expect(JSON.stringify(cachedData)).not.toMatch(DANA_DATA);
   });
 
-  test('ending leaves nothing in AsyncStorage', async () => {
+  it('ending leaves nothing in AsyncStorage', async () => {
     await waitUntilStored('64 Standish St');
 
     await endActing();
@@ -133,7 +133,7 @@ describe('acting for an agent', () => {
     await waitFor(async () => expect(await dumpAsyncStorage()).not.toMatch(DANA_DATA));
   });
 
-  test('a restart leaves nothing in AsyncStorage', async () => {
+  it('a restart leaves nothing in AsyncStorage', async () => {
     await waitUntilStored('64 Standish St');
 
     await restartApp();
@@ -142,7 +142,7 @@ describe('acting for an agent', () => {
     await waitFor(async () => expect(await dumpAsyncStorage()).not.toMatch(DANA_DATA));
   });
 
-  test("the next agent's screens show nothing of the previous agent while they load", async () => {
+  it("the next agent's screens show nothing of the previous agent while they load", async () => {
     await endActing();
     hangRoute('get', '/showings');
 
@@ -153,7 +153,7 @@ describe('acting for an agent', () => {
   });
 });
 
-test('ending erases a message draft', async () => {
+it('ending erases a message draft', async () => {
   await renderApp({ url: '/showing/s1/messages', actingAgent: dana });
   await fillField('Message', 'Dictated text');
   await waitUntilStored('Dictated text');
@@ -169,7 +169,7 @@ describe('recent actions', () => {
     await selectOption('Recent actions');
   }
 
-  test('say what was done for whom', async () => {
+  it('say what was done for whom', async () => {
     auditEntries.push(buildAuditEntry());
 
     await openRecentActions();
@@ -178,14 +178,14 @@ describe('recent actions', () => {
     expect(screen.getByText(/8:30 AM · For Dana Ortiz/)).toBeOnTheScreen();
   });
 
-  test('say when there are none', async () => {
+  it('say when there are none', async () => {
     await openRecentActions();
 
     expect(await screen.findByText('No actions yet')).toBeOnTheScreen();
   });
 });
 
-test('an operator changes their own password', async () => {
+it('an operator changes their own password', async () => {
   await renderOperatorHome();
   await pressButton('Your account');
   await pressButton('Change password');

@@ -24,13 +24,13 @@ function findSwitch(name: string) {
 }
 
 describe('menu', () => {
-  test.each(['Priya Nair', 'Harbor Realty', 'License 9512345'])('shows %s', async (text) => {
+  it.each(['Priya Nair', 'Harbor Realty', 'License 9512345'])('shows %s', async (text) => {
     await renderProfile();
 
     expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 
-  test.each([
+  it.each([
     ['Edit profile', '/profile/edit'],
     ['Clients', '/clients'],
     ['Calendar link', '/profile/calendar'],
@@ -45,14 +45,14 @@ describe('menu', () => {
     await waitForPathname(expectedPathname);
   });
 
-  test("omits the portal for an agent who is nobody's client", async () => {
+  it("omits the portal for an agent who is nobody's client", async () => {
     await renderProfile({ hasPortal: false });
     await screen.findByText('Clients');
 
     expect(screen.queryByText('Client portal')).not.toBeOnTheScreen();
   });
 
-  test('dials support even while the server fails', async () => {
+  it('dials support even while the server fails', async () => {
     failRoute('get', '/me');
     await renderProfile();
 
@@ -61,7 +61,7 @@ describe('menu', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('tel:+16175550100');
   });
 
-  test('changes the appearance', async () => {
+  it('changes the appearance', async () => {
     await renderProfile();
 
     await pressButton(/^Appearance/);
@@ -70,7 +70,7 @@ describe('menu', () => {
     expect(await screen.findByRole('button', { name: 'Appearance, Dark' })).toBeOnTheScreen();
   });
 
-  test('links a data credit to its source', async () => {
+  it('links a data credit to its source', async () => {
     await renderProfile();
 
     await pressButton('Data credits');
@@ -79,7 +79,7 @@ describe('menu', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('https://www.openstreetmap.org/copyright');
   });
 
-  test('signs out after a confirmation', async () => {
+  it('signs out after a confirmation', async () => {
     await renderProfile();
 
     await pressButton('Sign out');
@@ -91,7 +91,7 @@ describe('menu', () => {
 });
 
 describe('notification preferences', () => {
-  test.each([
+  it.each([
     ['Push notifications', { notifyPush: false }],
     ['Email', { notifyEmail: false }],
     ['Text messages', { notifySms: true }],
@@ -103,7 +103,7 @@ describe('notification preferences', () => {
     await waitFor(() => expect(getRequests('patch', '/me')[0]?.body).toEqual(expectedBody));
   });
 
-  test('a switch changes before the server answers', async () => {
+  it('a switch changes before the server answers', async () => {
     hangRoute('patch', '/me');
     await renderProfile({ notifySms: false });
 
@@ -114,7 +114,7 @@ describe('notification preferences', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a switch reverts when saving fails', async () => {
+  it('a switch reverts when saving fails', async () => {
     failRoute('patch', '/me');
     await renderProfile({ notifySms: false });
 
@@ -126,7 +126,7 @@ describe('notification preferences', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a switch is disabled offline', async () => {
+  it('a switch is disabled offline', async () => {
     await renderProfile();
 
     await goOffline();
@@ -134,7 +134,7 @@ describe('notification preferences', () => {
     expect(await findSwitch('Email')).toBeDisabled();
   });
 
-  test('text messages lead to the form while there is no phone', async () => {
+  it('text messages lead to the form while there is no phone', async () => {
     await renderProfile({ phone: undefined });
 
     await pressButton('Text messages, Add a phone');
@@ -142,13 +142,13 @@ describe('notification preferences', () => {
     await waitForPathname('/profile/edit');
   });
 
-  test('warn when no channel reaches a closed app', async () => {
+  it('warn when no channel reaches a closed app', async () => {
     await renderProfile({ notifyEmail: false, notifySms: false });
 
     expect(await screen.findByText(/while Keyhour is closed/)).toBeOnTheScreen();
   });
 
-  test('enabling push asks for permission', async () => {
+  it('enabling push asks for permission', async () => {
     await renderProfile({ notifyPush: false });
 
     await toggleSwitch('Push notifications');
@@ -156,7 +156,7 @@ describe('notification preferences', () => {
     await waitFor(() => expect(device.notificationPermission).toBe('granted'));
   });
 
-  test('"Allow" registers a phone that was never asked', async () => {
+  it('"Allow" registers a phone that was never asked', async () => {
     await renderProfile();
 
     await pressButton('Allow');
@@ -164,7 +164,7 @@ describe('notification preferences', () => {
     await waitFor(() => expect(getRequests('put', '/me/push-token')).toHaveLength(1));
   });
 
-  test("a denied permission leads to the phone's settings", async () => {
+  it("a denied permission leads to the phone's settings", async () => {
     device.notificationPermission = 'denied';
     await renderProfile();
 
@@ -177,14 +177,14 @@ describe('notification preferences', () => {
 describe('call center activity', () => {
   const url = '/profile/call-center';
 
-  test('names the operator', async () => {
+  it('names the operator', async () => {
     auditEntries.push(buildAuditEntry());
     await renderApp({ url });
 
     expect(await screen.findByText(/8:30 AM · By Sam Rivera/)).toBeOnTheScreen();
   });
 
-  test('opens the showing of an action', async () => {
+  it('opens the showing of an action', async () => {
     auditEntries.push(buildAuditEntry({ entityId: 's1' }));
     await renderApp({ url });
 
@@ -193,7 +193,7 @@ describe('call center activity', () => {
     await waitForPathname('/showing/s1');
   });
 
-  test('offers a call when empty', async () => {
+  it('offers a call when empty', async () => {
     await renderApp({ url });
 
     await pressButton('Call support');
@@ -211,13 +211,13 @@ describe('as an operator', () => {
     await screen.findByText('Only Dana Ortiz can change this profile.');
   });
 
-  test("the agent's private screens are not offered", () => {
+  it("the agent's private screens are not offered", () => {
     const name = /Edit profile|password|Calendar link|Client portal/;
 
     expect(screen.queryAllByRole('button', { name })).toHaveLength(0);
   });
 
-  test('the preferences cannot be changed', () => {
+  it('the preferences cannot be changed', () => {
     expect(screen.queryAllByRole('switch')).toHaveLength(0);
   });
 });

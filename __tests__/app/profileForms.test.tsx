@@ -23,7 +23,7 @@ describe('profile form', () => {
     return getRequests('patch', '/me')[0]?.body;
   }
 
-  test('sends only the changed fields', async () => {
+  it('sends only the changed fields', async () => {
     await openForm('Edit profile');
 
     await fillField('Office', 'Beacon Homes');
@@ -31,7 +31,7 @@ describe('profile form', () => {
     expect(await saveProfile()).toEqual({ officeName: 'Beacon Homes' });
   });
 
-  test('shows a saved name in Profile', async () => {
+  it('shows a saved name in Profile', async () => {
     await openForm('Edit profile');
 
     await fillField('Name', 'Priya Nair-Ortiz');
@@ -40,7 +40,7 @@ describe('profile form', () => {
     expect(await screen.findByText('Priya Nair-Ortiz')).toBeOnTheScreen();
   });
 
-  test('formats a phone number', async () => {
+  it('formats a phone number', async () => {
     await openForm('Edit profile');
 
     await fillField('Mobile phone', '617.555.0188');
@@ -48,25 +48,22 @@ describe('profile form', () => {
     expect(screen.getByLabelText('Mobile phone')).toHaveDisplayValue('(617) 555-0188');
   });
 
-  test.each(['SL3123456', 's.0123456', '225-104 B'])(
-    'accepts the license %s',
-    async (licenseNo) => {
-      await openForm('Edit profile', { licenseNo: undefined, canEditLicenseNo: true });
+  it.each(['SL3123456', 's.0123456', '225-104 B'])('accepts the license %s', async (licenseNo) => {
+    await openForm('Edit profile', { licenseNo: undefined, canEditLicenseNo: true });
 
-      await fillField('License number', licenseNo);
+    await fillField('License number', licenseNo);
 
-      expect(await saveProfile()).toEqual({ licenseNo });
-    },
-  );
+    expect(await saveProfile()).toEqual({ licenseNo });
+  });
 
-  test('shows a license from the roster without a field', async () => {
+  it('shows a license from the roster without a field', async () => {
     await openForm('Edit profile', { canEditLicenseNo: false });
 
     expect(await screen.findByText('9512345')).toBeOnTheScreen();
     expect(screen.queryByLabelText('License number')).not.toBeOnTheScreen();
   });
 
-  test("shows the server's error for a field", async () => {
+  it("shows the server's error for a field", async () => {
     failRoute('patch', '/me', 'invalid_input', { fields: { phone: 'Add the area code.' } });
     await openForm('Edit profile');
 
@@ -76,7 +73,7 @@ describe('profile form', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('Add the area code.');
   });
 
-  test('saves the typed text on retry after a failure', async () => {
+  it('saves the typed text on retry after a failure', async () => {
     const restoreRoute = failRoute('patch', '/me');
     await openForm('Edit profile');
     await fillField('Office', 'Beacon Homes');
@@ -89,7 +86,7 @@ describe('profile form', () => {
     expect(await screen.findByText('Beacon Homes')).toBeOnTheScreen();
   });
 
-  test('has nothing to save after a change is undone', async () => {
+  it('has nothing to save after a change is undone', async () => {
     await openForm('Edit profile');
 
     await fillField('Name', 'Priya');
@@ -98,7 +95,7 @@ describe('profile form', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
-  test('cannot be saved offline', async () => {
+  it('cannot be saved offline', async () => {
     await openForm('Edit profile');
     await fillField('Name', 'Priya');
 
@@ -107,7 +104,7 @@ describe('profile form', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
-  test('asks before discarding a change', async () => {
+  it('asks before discarding a change', async () => {
     await openForm('Edit profile');
     await fillField('Name', 'Priya');
 
@@ -123,7 +120,7 @@ describe('password form', () => {
     await pressButton('Save password');
   }
 
-  test('sends the current and the new password', async () => {
+  it('sends the current and the new password', async () => {
     await openForm('Change password');
 
     await fillField('Current password', 'old password');
@@ -136,7 +133,7 @@ describe('password form', () => {
     });
   });
 
-  test('sets a first password', async () => {
+  it('sets a first password', async () => {
     await openForm('Set a password', { hasPassword: false, requiresCurrentPassword: false });
 
     await submitPassword();
@@ -144,14 +141,14 @@ describe('password form', () => {
     expect(await screen.findByRole('button', { name: 'Change password' })).toBeOnTheScreen();
   });
 
-  test('omits the current password after a sign-in by code', async () => {
+  it('omits the current password after a sign-in by code', async () => {
     await openForm('Change password', { requiresCurrentPassword: false });
     await screen.findByLabelText('New password');
 
     expect(screen.queryByLabelText('Current password')).not.toBeOnTheScreen();
   });
 
-  test.each(['currentPassword', 'password'])("shows the server's error for %s", async (field) => {
+  it.each(['currentPassword', 'password'])("shows the server's error for %s", async (field) => {
     failRoute('put', '/me/password', 'invalid_input', { fields: { [field]: 'Check this one.' } });
     await openForm('Change password');
 

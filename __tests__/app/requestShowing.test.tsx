@@ -63,7 +63,7 @@ function getLastSlotsQuery() {
 }
 
 describe('submitting', () => {
-  test('books the next opening in 3 taps from Listing detail', async () => {
+  it('books the next opening in 3 taps from Listing detail', async () => {
     await renderForm({}, LISTING_URL);
 
     await pressButton('Request showing');
@@ -77,7 +77,7 @@ describe('submitting', () => {
     });
   });
 
-  test('includes the selected buyer', async () => {
+  it('includes the selected buyer', async () => {
     await renderForm();
     const buyer = await selectBuyer();
     await selectOption('10:00 AM');
@@ -87,7 +87,7 @@ describe('submitting', () => {
     expect(await waitForRequestBody()).toMatchObject({ buyerClientId: buyer.clientId });
   });
 
-  test('keeps the selected start when the length changes', async () => {
+  it('keeps the selected start when the length changes', async () => {
     await renderForm();
     await selectOption('10:00 AM');
 
@@ -97,7 +97,7 @@ describe('submitting', () => {
     expect(await waitForRequestBody()).toMatchObject({ start: TOMORROW_10_AM, durationMin: 45 });
   });
 
-  test('is disabled after moving to another day', async () => {
+  it('is disabled after moving to another day', async () => {
     await renderForm();
     await selectOption('10:00 AM');
 
@@ -106,7 +106,7 @@ describe('submitting', () => {
     expect(await screen.findByRole('button', { name: 'Choose a time' })).toBeDisabled();
   });
 
-  test('is disabled offline', async () => {
+  it('is disabled offline', async () => {
     await renderForm();
     await selectOption('10:00 AM');
 
@@ -115,7 +115,7 @@ describe('submitting', () => {
     expect(screen.getByRole('button', { name: SUBMIT_LABEL })).toBeDisabled();
   });
 
-  test('explains a minimum-notice refusal', async () => {
+  it('explains a minimum-notice refusal', async () => {
     failRoute('post', '/showings', 'minimum_notice');
     await renderForm();
     await selectOption('10:00 AM');
@@ -125,7 +125,7 @@ describe('submitting', () => {
     expect(await screen.findByText(/inside this listing's minimum notice/)).toBeOnTheScreen();
   });
 
-  test('refreshes the slots after a refusal', async () => {
+  it('refreshes the slots after a refusal', async () => {
     failRoute('post', '/showings', 'slot_full');
     await renderForm();
     await selectOption('10:00 AM');
@@ -136,7 +136,7 @@ describe('submitting', () => {
     expect(await findOption('12:00 PM')).not.toBeChecked();
   });
 
-  test('can be retried after a timeout', async () => {
+  it('can be retried after a timeout', async () => {
     const resumeRoute = hangRoute('post', '/showings');
     await renderForm();
     await selectOption('10:00 AM');
@@ -151,7 +151,7 @@ describe('submitting', () => {
     expect(await waitForRequestBody()).toMatchObject({ start: TOMORROW_10_AM });
   });
 
-  test('retries with the same key when a failed request has taken its own slot', async () => {
+  it('retries with the same key when a failed request has taken its own slot', async () => {
     const restoreRoute = failRoute('post', '/showings', 'unavailable');
     await renderForm();
     await selectOption('10:00 AM');
@@ -169,13 +169,13 @@ describe('submitting', () => {
 });
 
 describe('the day', () => {
-  test('is today when the next opening has passed', async () => {
+  it('is today when the next opening has passed', async () => {
     await renderForm({ nextOpening: '2027-06-10T14:00:00Z' });
 
     expect(await findOption('Tuesday, June 15')).toBeChecked();
   });
 
-  test('pressed in the calendar is requested unshifted on a phone west of UTC', async () => {
+  it('pressed in the calendar is requested unshifted on a phone west of UTC', async () => {
     await renderForm();
     const calendar = await openCalendar();
 
@@ -184,7 +184,7 @@ describe('the day', () => {
     await waitFor(() => expect(getLastSlotsQuery()?.date).toBe('2027-06-15'));
   });
 
-  test('can be at most 60 days ahead', async () => {
+  it('can be at most 60 days ahead', async () => {
     await renderForm({ nextOpening: '2027-08-02T14:00:00Z' });
 
     const calendar = await openCalendar();
@@ -193,7 +193,7 @@ describe('the day', () => {
     expect(calendar.getByRole('radio', { name: 'Sunday, August 15' })).toBeDisabled();
   });
 
-  test("is the listing's when the phone is already on the next date", async () => {
+  it("is the listing's when the phone is already on the next date", async () => {
     setPhoneTimeZone('Australia/Sydney');
     setCurrentTime('2027-06-30T23:00:00Z');
     const lastStart = '2027-07-01T00:30:00Z';
@@ -205,7 +205,7 @@ describe('the day', () => {
     expect(await findOption('Wednesday, June 30')).toBeChecked();
   });
 
-  test('without slots leads to the next opening', async () => {
+  it('without slots leads to the next opening', async () => {
     await renderForm();
     await selectOption('Tuesday, June 15');
 
@@ -214,7 +214,7 @@ describe('the day', () => {
     expect(await screen.findByRole('button', { name: SUBMIT_LABEL })).toBeEnabled();
   });
 
-  test('without slots says when no later day has any', async () => {
+  it('without slots says when no later day has any', async () => {
     await renderForm();
 
     await selectOption('Thursday, June 17');
@@ -222,7 +222,7 @@ describe('the day', () => {
     expect(await screen.findByText('No later day has an opening either.')).toBeOnTheScreen();
   });
 
-  test('is named by its date on the button when it is a week or more ahead', async () => {
+  it('is named by its date on the button when it is a week or more ahead', async () => {
     const start = '2027-06-22T14:00:00Z';
     openSlots.push({ start });
     await renderForm({ nextOpening: start });
@@ -236,7 +236,7 @@ describe('the day', () => {
 });
 
 describe('slots', () => {
-  test.each<[SlotReason, string]>([
+  it.each<[SlotReason, string]>([
     ['slot_blocked', '12:00 – 2:00 PM is blocked by the listing agent'],
     ['slot_full', '12:00 – 2:00 PM is fully booked'],
     ['minimum_notice', '12:00 – 2:00 PM is inside the minimum notice'],
@@ -249,7 +249,7 @@ describe('slots', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('describe past starts as passed', async () => {
+  it('describe past starts as passed', async () => {
     setCurrentTime('2027-06-16T13:50:00Z');
     unavailableRanges.push({
       start: '2027-06-16T13:00:00Z',
@@ -262,7 +262,7 @@ describe('slots', () => {
     expect(await screen.findByText('9:00 – 10:00 AM has passed')).toBeOnTheScreen();
   });
 
-  test("that overlap the agent's own showing are marked and selectable", async () => {
+  it("that overlap the agent's own showing are marked and selectable", async () => {
     openSlots.push({ start: TOMORROW_NOON, overlapsOwnShowing: true });
 
     await renderForm();
@@ -270,7 +270,7 @@ describe('slots', () => {
     expect(await findOption('12:00 PM, Overlaps another of your showings')).toBeEnabled();
   });
 
-  test('offer a retry after failing to load', async () => {
+  it('offer a retry after failing to load', async () => {
     failRoute('get', '/listings/{mls}/slots');
 
     await renderForm();
@@ -297,13 +297,13 @@ describe('the listing agent', () => {
     await renderForm({ isListingAgent: true });
   });
 
-  test('is offered no blocked slot by default', async () => {
+  it('is offered no blocked slot by default', async () => {
     await findOption('10:00 AM');
 
     expect(screen.queryByText('12:00')).toBeNull();
   });
 
-  test('books over a block after enabling the override', async () => {
+  it('books over a block after enabling the override', async () => {
     await enableBlockOverride();
     await selectOption('12:00 PM, Books over blocked time');
 
@@ -312,7 +312,7 @@ describe('the listing agent', () => {
     expect(await waitForRequestBody()).toMatchObject({ overrideBlock: true });
   });
 
-  test('sends no override for a slot that is not blocked', async () => {
+  it('sends no override for a slot that is not blocked', async () => {
     await enableBlockOverride();
     await findOption(/^12:00 PM/);
     await selectOption('10:00 AM');
@@ -322,7 +322,7 @@ describe('the listing agent', () => {
     expect(await waitForRequestBody()).not.toHaveProperty('overrideBlock');
   });
 
-  test('books for another agent', async () => {
+  it('books for another agent', async () => {
     await searchAgents('tom');
     await pressButton('Tom Becker');
     await selectOption('10:00 AM');
@@ -332,7 +332,7 @@ describe('the listing agent', () => {
     expect(await waitForRequestBody()).toMatchObject({ showingAgentId: otherAgent.id });
   });
 
-  test("sends no buyer with another agent's showing", async () => {
+  it("sends no buyer with another agent's showing", async () => {
     await selectBuyer();
     await searchAgents('tom');
     await pressButton('Tom Becker');
@@ -343,7 +343,7 @@ describe('the listing agent', () => {
     expect(await waitForRequestBody()).not.toHaveProperty('buyerClientId');
   });
 
-  test('can return to booking for themselves', async () => {
+  it('can return to booking for themselves', async () => {
     await searchAgents('tom');
     await pressButton('Tom Becker');
 
@@ -353,7 +353,7 @@ describe('the listing agent', () => {
     expect(await screen.findByRole('button', { name: 'Showing agent, Me' })).toBeOnTheScreen();
   });
 
-  test('is told when no agent matches', async () => {
+  it('is told when no agent matches', async () => {
     await searchAgents('nobody');
 
     expect(await screen.findByText(/No agent matches/)).toBeOnTheScreen();
@@ -361,26 +361,26 @@ describe('the listing agent', () => {
 });
 
 describe('the screen', () => {
-  test("offers another agent none of the listing agent's options", async () => {
+  it("offers another agent none of the listing agent's options", async () => {
     await renderForm();
     await findOption('10:00 AM');
 
     expect(screen.queryByText(/Book over blocked time|Showing agent/)).toBeNull();
   });
 
-  test('says why a listing cannot be booked', async () => {
+  it('says why a listing cannot be booked', async () => {
     await renderForm({ unbookableReason: 'paused' });
 
     expect(await screen.findByText('Showings paused')).toBeOnTheScreen();
   });
 
-  test('says when the listing does not exist', async () => {
+  it('says when the listing does not exist', async () => {
     await renderForm({}, '/listing/1/request');
 
     expect(await screen.findByText('Listing not found')).toBeOnTheScreen();
   });
 
-  test('shows a placeholder while loading', async () => {
+  it('shows a placeholder while loading', async () => {
     hangRoute('get', '/listings/{mls}');
 
     await renderForm();

@@ -42,7 +42,7 @@ async function sendMessage(text: string) {
 }
 
 describe('reading', () => {
-  test('calls the other agent from the header', async () => {
+  it('calls the other agent from the header', async () => {
     await renderThread();
 
     await pressButton('Call Marcus Chen');
@@ -50,7 +50,7 @@ describe('reading', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('tel:+16175550177');
   });
 
-  test('opens its showing', async () => {
+  it('opens its showing', async () => {
     await renderThread();
 
     await pressButton(/^View showing: 64 Standish St/);
@@ -58,26 +58,26 @@ describe('reading', () => {
     await waitForPathname(`/showing/${showing.id}`);
   });
 
-  test("separates days at the phone's midnight", async () => {
+  it("separates days at the phone's midnight", async () => {
     await renderThread({ sentAt: '2027-06-15T03:59:00Z' }, { sentAt: '2027-06-15T04:00:00Z' }, {});
 
     expect(await screen.findAllByRole('heading', { name: 'Yesterday' })).toHaveLength(1);
     expect(screen.getAllByRole('heading', { name: 'Today' })).toHaveLength(1);
   });
 
-  test('shows one time for consecutive messages of a sender', async () => {
+  it('shows one time for consecutive messages of a sender', async () => {
     await renderThread({ sentAt: '2027-06-15T12:30:00Z' }, { sentAt: '2027-06-15T12:31:00Z' });
 
     expect(await screen.findByText(/^Marcus Chen · /)).toHaveTextContent(/8:31 AM/);
   });
 
-  test('names the operator who sent a message', async () => {
+  it('names the operator who sent a message', async () => {
     await renderThread({ operatorName: 'Sam Rivera' });
 
     expect(await screen.findByText(/Sent by Sam Rivera at the call center/)).toBeOnTheScreen();
   });
 
-  test('requests older messages at the top', async () => {
+  it('requests older messages at the top', async () => {
     await renderThread(...Array.from({ length: 26 }, (_, index) => ({ text: `Text ${index}` })));
 
     fireEvent(await screen.findByText('Text 25'), 'endReached');
@@ -85,7 +85,7 @@ describe('reading', () => {
     await waitFor(() => expect(getRequests('get', MESSAGES_PATH).at(-1)?.query.cursor).toBe('25'));
   });
 
-  test('shows a new message without a refresh', async () => {
+  it('shows a new message without a refresh', async () => {
     await renderThread();
     await screen.findByText('No messages yet');
 
@@ -95,21 +95,21 @@ describe('reading', () => {
     expect(await screen.findByText('Door is open.')).toBeOnTheScreen();
   });
 
-  test('shows a placeholder while loading', async () => {
+  it('shows a placeholder while loading', async () => {
     hangRoute('get', MESSAGES_PATH);
     await renderThread();
 
     expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
   });
 
-  test('offers a retry after a failure', async () => {
+  it('offers a retry after a failure', async () => {
     failRoute('get', MESSAGES_PATH);
     await renderThread();
 
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeEnabled();
   });
 
-  test("has no composer for another agent's thread", async () => {
+  it("has no composer for another agent's thread", async () => {
     failRoute('get', MESSAGES_PATH, 'not_found');
     await renderApp({ url });
     await screen.findByText('Conversation not found');
@@ -125,7 +125,7 @@ describe('unread state', () => {
     return entry;
   }
 
-  test('is cleared on opening', async () => {
+  it('is cleared on opening', async () => {
     const entry = addUnreadEntry();
 
     await renderThread({});
@@ -133,7 +133,7 @@ describe('unread state', () => {
     await waitFor(() => expect(entry.isUnread).toBe(false));
   });
 
-  test('is cleared when a message arrives in the open thread', async () => {
+  it('is cleared when a message arrives in the open thread', async () => {
     await renderThread();
     await screen.findByText('No messages yet');
 
@@ -148,20 +148,20 @@ describe('unread state', () => {
 describe('composer', () => {
   beforeEach(() => renderThread());
 
-  test('adds a sent message to the thread once', async () => {
+  it('adds a sent message to the thread once', async () => {
     await sendMessage('On my way');
     await screen.findByText('9:00 AM');
 
     expect(screen.getAllByText('On my way')).toHaveLength(1);
   });
 
-  test('is emptied by sending', async () => {
+  it('is emptied by sending', async () => {
     await sendMessage('On my way');
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
 
-  test('marks a message as sending until the server answers', async () => {
+  it('marks a message as sending until the server answers', async () => {
     hangRoute('post', MESSAGES_PATH);
 
     await sendMessage('On my way');
@@ -169,26 +169,26 @@ describe('composer', () => {
     expect(await screen.findByText('Sending…')).toBeOnTheScreen();
   });
 
-  test('refuses blank text', async () => {
+  it('refuses blank text', async () => {
     await fillField('Message', ' \n ');
 
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
-  test('accepts 2,000 emoji', async () => {
+  it('accepts 2,000 emoji', async () => {
     await fillField('Message', '🏠'.repeat(2000));
 
     expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
   });
 
-  test('refuses 2,001 characters, with the reason', async () => {
+  it('refuses 2,001 characters, with the reason', async () => {
     await fillField('Message', 'a'.repeat(2001));
 
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
     expect(screen.getByRole('alert')).toHaveTextContent(/The limit is 2,000 characters/);
   });
 
-  test('cannot send offline', async () => {
+  it('cannot send offline', async () => {
     await fillField('Message', 'On my way');
 
     await goOffline();
@@ -196,7 +196,7 @@ describe('composer', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
-  test('keeps a draft across a restart', async () => {
+  it('keeps a draft across a restart', async () => {
     await fillField('Message', 'On my');
 
     await restartApp({ url });
@@ -213,7 +213,7 @@ describe('failed send', () => {
     restoreRoute();
   }
 
-  test('is retried with the same idempotency key', async () => {
+  it('is retried with the same idempotency key', async () => {
     await renderThread();
     await sendFailingMessage();
 
@@ -226,7 +226,7 @@ describe('failed send', () => {
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 
-  test('can be moved back to the composer', async () => {
+  it('can be moved back to the composer', async () => {
     await renderThread();
     await sendFailingMessage();
 
@@ -236,7 +236,7 @@ describe('failed send', () => {
     expect(screen.queryByText('Not sent')).not.toBeOnTheScreen();
   });
 
-  test('stays unsent after a restart', async () => {
+  it('stays unsent after a restart', async () => {
     await renderThread();
     await sendFailingMessage();
 
@@ -246,7 +246,7 @@ describe('failed send', () => {
     expect(messages).toEqual([]);
   });
 
-  test('is not mistaken for an earlier message with the same text', async () => {
+  it('is not mistaken for an earlier message with the same text', async () => {
     await renderThread({ isOwn: true, text: 'On my way' });
 
     await sendFailingMessage();
@@ -254,7 +254,7 @@ describe('failed send', () => {
     expect(screen.getAllByText('On my way')).toHaveLength(2);
   });
 
-  test('is shown once, as sent, if only the response was lost', async () => {
+  it('is shown once, as sent, if only the response was lost', async () => {
     overrideRoute('post', MESSAGES_PATH, ({ body }) => {
       addMessage({ isOwn: true, text: body.text, sentAt: '2027-06-15T13:00:00Z' });
       throw new ErrorResponse('unavailable');

@@ -1,6 +1,6 @@
 import { formatFullAddress } from '@/lib/format/address';
 
-test.each([
+it.each([
   [{ city: 'Cambridge', state: 'MA', postalCode: '02138' }, '9 Larch Rd, Cambridge, MA 02138'],
   [{ city: 'Cambridge' }, '9 Larch Rd, Cambridge'],
   [{ postalCode: '02138' }, '9 Larch Rd, 02138'],

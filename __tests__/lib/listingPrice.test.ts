@@ -1,6 +1,6 @@
 import { parsePrice, parsePriceRange } from '@/lib/listing/price';
 
-test.each([
+it.each([
   ['750000', 750_000],
   ['$750,000', 750_000],
   [' 750 000 ', 750_000],
@@ -16,11 +16,11 @@ test.each([
   expect(parsePrice(text)).toEqual({ amount: expectedAmount });
 });
 
-test.each(['', '  ', '$'])('parses %j as no price', (text) => {
+it.each(['', '  ', '$'])('parses %j as no price', (text) => {
   expect(parsePrice(text)).toEqual({});
 });
 
-test.each([
+it.each([
   ['cheap', 'malformed'],
   ['-500k', 'malformed'],
   ['1,2m', 'malformed'],
@@ -35,10 +35,10 @@ test.each([
   expect(parsePrice(text)).toEqual({ error: expectedError });
 });
 
-test('rejects a maximum below the minimum', () => {
+it('rejects a maximum below the minimum', () => {
   expect(parsePriceRange('1m', '900k').max).toEqual({ error: 'belowMinimum' });
 });
 
-test('accepts a maximum equal to the minimum', () => {
+it('accepts a maximum equal to the minimum', () => {
   expect(parsePriceRange('1m', '1,000,000').max).toEqual({ amount: 1_000_000 });
 });

@@ -20,7 +20,7 @@ function buildDayTimeline(slotTimes: string[], unavailable: UnavailableRange[] =
 
 const block: UnavailableRange = { ...buildInterval('10:00'), reason: 'slot_blocked' };
 
-test("splits slots at noon and 5 PM in the listing's time zone", () => {
+it("splits slots at noon and 5 PM in the listing's time zone", () => {
   expect(buildDayTimeline(['11:45', '12:00', '16:45', '17:00'])).toMatchObject([
     { partOfDay: 'morning', slots: [buildInterval('11:45')] },
     { partOfDay: 'afternoon', slots: [buildInterval('12:00'), buildInterval('16:45')] },
@@ -28,7 +28,7 @@ test("splits slots at noon and 5 PM in the listing's time zone", () => {
   ]);
 });
 
-test('places an unavailable range between the slots around it', () => {
+it('places an unavailable range between the slots around it', () => {
   expect(buildDayTimeline(['09:30', '10:30'], [block])).toMatchObject([
     { slots: [buildInterval('09:30')] },
     block,
@@ -36,7 +36,7 @@ test('places an unavailable range between the slots around it', () => {
   ]);
 });
 
-test('starts a part of the day once when a range interrupts it', () => {
+it('starts a part of the day once when a range interrupts it', () => {
   expect(buildDayTimeline(['09:30', '10:30'], [block])).toMatchObject([
     { isFirstInPartOfDay: true },
     block,

@@ -21,7 +21,7 @@ interface AgentContactCardProps {
 
 /** An agent's name and office, with a call button if the phone number is known. */
 export function AgentContactCard({ agent, caption, variant }: AgentContactCardProps): ReactElement {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const { name, officeName, phone } = agent;
 
@@ -40,7 +40,7 @@ export function AgentContactCard({ agent, caption, variant }: AgentContactCardPr
         {phone ? (
           <IconButton
             icon={Phone}
-            label={t('agent.call', { name })}
+            label={t('callNamed', { name })}
             onPress={() => dialPhone(phone)}
           />
         ) : null}

@@ -13,13 +13,17 @@ interface ThreadHeaderProps {
 }
 
 export function ThreadHeader({ showing }: ThreadHeaderProps): ReactElement {
-  const { t } = useTranslation('inbox');
+  const { t } = useTranslation(['inbox', 'common']);
   const agent = showing && getOtherAgent(showing);
   if (!agent) return <StackHeader title={t('thread.title')} />;
 
   const { name, officeName, phone } = agent;
   const callButton = phone ? (
-    <IconButton icon={Phone} label={t('thread.call', { name })} onPress={() => dialPhone(phone)} />
+    <IconButton
+      icon={Phone}
+      label={t('common:callNamed', { name })}
+      onPress={() => dialPhone(phone)}
+    />
   ) : null;
   return <StackHeader title={name} subtitle={officeName} trailing={callButton} />;
 }

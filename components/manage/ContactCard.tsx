@@ -26,7 +26,7 @@ interface ContactCardProps {
 }
 
 export function ContactCard({ contact, isEditable }: ContactCardProps): ReactElement {
-  const { t } = useTranslation('manage');
+  const { t } = useTranslation(['manage', 'common']);
   const { id, mlsNumber, kind, name, phone, email } = contact;
 
   return (
@@ -53,7 +53,7 @@ export function ContactCard({ contact, isEditable }: ContactCardProps): ReactEle
             variant="outlined"
             icon={Phone}
             label={t('contacts.call')}
-            aria-label={t('contacts.callNamed', { name })}
+            aria-label={t('common:callNamed', { name })}
             onPress={() => dialPhone(phone)}
           />
         ) : null}

@@ -29,7 +29,7 @@ interface CallCardProps {
 }
 
 export function CallCard({ call, onRecord }: CallCardProps): ReactElement {
-  const { t } = useTranslation('operator');
+  const { t } = useTranslation(['operator', 'common']);
   const { name, phone, reason, contactKind, confirmationId, listing, showingAgent } = call;
   const recordKey = confirmationId ? 'recordAnswer' : 'recordCall';
   const captionLines = [
@@ -69,7 +69,7 @@ export function CallCard({ call, onRecord }: CallCardProps): ReactElement {
             isCompact
             icon={Phone}
             label={t('queue.call')}
-            aria-label={t('queue.callLabel', { name })}
+            aria-label={t('common:callNamed', { name })}
             onPress={() => dialPhone(phone)}
             style={styles.button}
           />

@@ -11,7 +11,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Touchable } from '@/components/ui/Touchable';
 import type { BuyerTour } from '@/lib/api/schema';
 import { joinDetails } from '@/lib/format/text';
-import { formatTourDate, formatTourSummary } from '@/lib/portal/labels';
+import { formatTourDate, formatTourSummary } from '@/lib/portal/text';
 
 import { BuyerStopList } from './BuyerStopList';
 

@@ -9,7 +9,7 @@ import { Photo } from '@/components/ui/Photo';
 import { useScreenInsets } from '@/components/ui/ScreenInsets';
 import { BRAND_GRADIENT, MIN_TOUCH_TARGET, SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { joinDetails } from '@/lib/format/text';
-import { formatDaysListed } from '@/lib/portal/labels';
+import { formatDaysListed } from '@/lib/portal/text';
 import { isSellerView, type PortalView } from '@/lib/portal/views';
 
 /** Below the status bar. Large text can make the hero taller. */

@@ -34,7 +34,7 @@ async function requestPermission(): Promise<PermissionState> {
   return toPermissionState(await Notifications.requestPermissionsAsync());
 }
 
-async function show({ title, body, href }: LocalNotification): Promise<void> {
+async function showNotification({ title, body, href }: LocalNotification): Promise<void> {
   // Without a handler, a notification that arrives in the foreground is not displayed.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -68,7 +68,7 @@ export const nativeNotifications: LocalNotifications = {
   getPermission,
   requestPermission,
   openSettings: () => Linking.openSettings(),
-  show,
+  show: showNotification,
   dismissAll: Notifications.dismissAllNotificationsAsync,
   addTapListener,
 };

@@ -2,7 +2,7 @@
 export type Instant = string | number;
 
 /** What a clock and a calendar show in some time zone. */
-export interface LocalTime {
+interface LocalTime {
   /** `YYYY-MM-DD` */
   date: string;
   minuteOfDay: number;

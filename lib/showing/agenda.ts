@@ -6,7 +6,7 @@ import { isActionAllowed, isAwaitingOwnAnswer } from './state';
 /** More rows of feedback due would push the coming days off the screen. */
 const COLLAPSED_FEEDBACK_COUNT = 2;
 
-export interface AgendaSections {
+interface AgendaSections {
   needsAnswer: Showing[];
   feedbackDue: Showing[];
   upcoming: Showing[];

@@ -14,7 +14,7 @@ import { useListingActivityQuery } from '@/hooks/useListingActivity';
 import type { ListingActivity } from '@/lib/api/schema';
 import { joinDetails } from '@/lib/format/text';
 import { getListingHref } from '@/lib/listing/routes';
-import { formatDaysListed } from '@/lib/portal/labels';
+import { formatDaysListed } from '@/lib/portal/text';
 
 export default function ListingActivityScreen(): ReactElement {
   const { t } = useTranslation('portal');

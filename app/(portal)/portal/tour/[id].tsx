@@ -15,7 +15,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { usePortalQuery } from '@/hooks/usePortal';
 import type { Portal } from '@/lib/api/schema';
-import { formatTourDate, formatTourSummary } from '@/lib/portal/labels';
+import { formatTourDate, formatTourSummary } from '@/lib/portal/text';
 
 export default function BuyerTourScreen(): ReactElement {
   const { t } = useTranslation('portal');
