@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"github.com/keyhour/keyhour/server/internal/apperror"
+	"github.com/keyhour/keyhour/server/internal/audit"
 	"github.com/keyhour/keyhour/server/internal/event"
 	"github.com/keyhour/keyhour/server/internal/identity"
 	"github.com/keyhour/keyhour/server/internal/showing"
@@ -49,6 +50,9 @@ func (s *Service) RequestStops(ctx context.Context, actor identity.Actor, tourID
 		if err != nil {
 			return err
 		}
+		if planned, err = s.linkExistingShowings(ctx, tx, actor, planned); err != nil {
+			return err
+		}
 		for _, stop := range planned.Stops {
 			result, err := s.requestStop(ctx, tx, actor, planned, stop)
 			if refusal, ok := errors.AsType[*apperror.Error](err); ok {
@@ -62,6 +66,30 @@ func (s *Service) RequestStops(ctx context.Context, actor identity.Actor, tourID
 		return err
 	})
 	return tour, results, err
+}
+
+// linkExistingShowings returns tour with the showings that the agent booked outside it for its
+// unrequested stops, so that those listings are not booked a second time. The showings keep their times.
+func (s *Service) linkExistingShowings(ctx context.Context, tx pgx.Tx, actor identity.Actor, tour *Tour) (*Tour, error) {
+	queries := store.New(tx)
+	linkedCount, err := queries.LinkExistingShowingsToTour(ctx, store.LinkExistingShowingsToTourParams{
+		TourID: tour.ID, AgentID: tour.AgentID, BuyerClientID: tour.BuyerClientID,
+		DayStart: tour.day.Start, DayEnd: tour.day.End, Now: tour.now,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("link existing showings to tour %s: %w", tour.ID, err)
+	}
+	if linkedCount == 0 {
+		return tour, nil
+	}
+	if err := queries.AssignTourBuyerToShowings(ctx, tour.ID); err != nil {
+		return nil, fmt.Errorf("assign buyer to showings of tour %s: %w", tour.ID, err)
+	}
+	linkedTour, err := s.loadTour(ctx, tx, actor, tour.ID)
+	if err != nil {
+		return nil, err
+	}
+	return linkedTour, s.recordChange(ctx, tx, actor, audit.TourUpdate, linkedTour)
 }
 
 func (s *Service) requestStop(ctx context.Context, tx pgx.Tx, actor identity.Actor, tour *Tour, stop Stop) (StopResult, error) {

@@ -14,6 +14,21 @@ FROM showings
 WHERE showings.id = @showing_id AND tour_stops.tour_id = @tour_id AND tour_stops.mls_number = showings.mls_number
 RETURNING showings.status;
 
+-- name: LinkExistingShowingsToTour :execrows
+-- Gives each stop without a showing the agent's earliest active showing of its listing on the tour's
+-- day, unless that showing is for another buyer or in another tour.
+UPDATE tour_stops SET showing_id = candidates.id
+FROM (
+    SELECT DISTINCT ON (showings.mls_number) showings.mls_number, showings.id
+    FROM showings
+    WHERE showings.showing_agent_id = @agent_id AND showings.start_at >= @day_start AND showings.start_at < @day_end
+        AND (showings.buyer_client_id IS NULL OR showings.buyer_client_id = @buyer_client_id::uuid)
+        AND get_showing_status(showings.status, showings.start_at, showings.end_at, @now::timestamptz) IN ('requested', 'confirmed')
+        AND NOT EXISTS (SELECT FROM tour_stops AS linked_stops WHERE linked_stops.showing_id = showings.id)
+    ORDER BY showings.mls_number, showings.start_at
+) AS candidates
+WHERE tour_stops.tour_id = @tour_id AND tour_stops.showing_id IS NULL AND tour_stops.mls_number = candidates.mls_number;
+
 -- name: SetTourStopPlannedStart :exec
 UPDATE tour_stops SET planned_start_at = @planned_start_at WHERE tour_id = @tour_id AND mls_number = @mls_number;
 
