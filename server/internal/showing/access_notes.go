@@ -21,7 +21,7 @@ type AccessNotes struct {
 }
 
 // GetAccessNotes returns the notes to the listing agent, and to the showing agent from confirmation
-// until overrunAllowance after the end. Otherwise, and to operators, it returns Forbidden. Each
+// until accessGracePeriod after the end. Otherwise, and to operators, it returns Forbidden. Each
 // agent's first view per showing is audited.
 func (s *Service) GetAccessNotes(ctx context.Context, actor identity.Actor, showingID uuid.UUID) (notes AccessNotes, err error) {
 	err = s.Database.RunTransaction(ctx, func(tx pgx.Tx) error {
@@ -47,7 +47,7 @@ func (r Record) getNotesExpiry() time.Time {
 	if r.now.Before(r.getAccessEnd()) {
 		return r.getAccessEnd()
 	}
-	return r.now.Add(overrunAllowance)
+	return r.now.Add(accessGracePeriod)
 }
 
 func (r Record) auditFirstView(ctx context.Context, tx pgx.Tx) error {

@@ -13,7 +13,7 @@ import (
 )
 
 // FinishShowing lets the showing agent, but no operator, tell the contacts once that the visit is
-// over. Before the start, and from overrunAllowance after the end, it returns InvalidStatus.
+// over. Before the start, and from accessGracePeriod after the end, it returns InvalidStatus.
 func (s *Service) FinishShowing(ctx context.Context, actor identity.Actor, showingID uuid.UUID) (Details, error) {
 	return s.runChange(ctx, actor, showingID, func(change showingChange) error {
 		if err := change.RequireAction(ActionFinish); err != nil {

@@ -164,7 +164,7 @@ func TestMLSListingIsRecognizedUnderANewKey(t *testing.T) {
 	assert.Equal(t, new(int64(390000)), scenario.getListing(0).Price)
 }
 
-func TestMLSNumberOfAnotherHomeIsSkipped(t *testing.T) {
+func TestMLSNumberOfAnotherListingIsSkipped(t *testing.T) {
 	scenario := startMLSScenario(t, "standard")
 
 	report := scenario.syncProperty(1, fakemls.Record{"ListingId": scenario.mlsNumber})

@@ -83,7 +83,7 @@ func TestPortalIsUnchangedByAnotherBuyerOfTheSameAgent(t *testing.T) {
 	assert.Equal(t, expected, buyer.GetPortal())
 }
 
-func TestPortalSeparatesTheHomesAndAgentsOfOnePerson(t *testing.T) {
+func TestPortalSeparatesTheListingsAndAgentsOfOnePerson(t *testing.T) {
 	scenario, client := startBuyerScenario(t)
 	scenario.ListingAgent.InviteBuyer(client.Name)
 	scenario.ListingAgent.InviteSeller(client.Name, scenario.MLSNumber)

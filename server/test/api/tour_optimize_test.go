@@ -88,13 +88,13 @@ func TestTourOptimizeKeepsAConfirmedSlot(t *testing.T) {
 
 func TestTourOptimizeOffersALongerOrderInPlaceOfALateStop(t *testing.T) {
 	scenario := startTourScenario(t)
-	nearHome, farHome := scenario.createStopListing("auto", 1), scenario.createStopListing("auto", 11)
+	nearListing, farListing := scenario.createStopListing("auto", 1), scenario.createStopListing("auto", 11)
 
-	plan := scenario.optimizeTour(buildTourStop(nearHome), bookTourStop(scenario.agent, farHome, testserver.Tomorrow(10, 45)))
+	plan := scenario.optimizeTour(buildTourStop(nearListing), bookTourStop(scenario.agent, farListing, testserver.Tomorrow(10, 45)))
 
 	assert.Equal(t, &openapi.TourConflict{Reason: "late", LateMin: new(7)}, plan.Stops[1].Conflict)
 	require.NotNil(t, plan.Alternative)
-	assert.Equal(t, []string{farHome, nearHome}, listTourMLSNumbers(plan.Alternative.Stops))
+	assert.Equal(t, []string{farListing, nearListing}, listTourMLSNumbers(plan.Alternative.Stops))
 	assert.Equal(t, []string{"", ""}, listTourConflicts(plan.Alternative.Stops))
 }
 
@@ -172,11 +172,11 @@ func TestTourOptimizeGivesTheReasonOfEachConflict(t *testing.T) {
 			scenario.listingAgent.BookShowing(mlsNumber, testserver.Tomorrow(16, 0))
 		},
 	}
-	for reason, prepareHome := range preparationByReason {
+	for reason, prepareListing := range preparationByReason {
 		t.Run(reason, func(t *testing.T) {
 			scenario := startTourScenario(t)
 			mlsNumbers := scenario.createStopListings("auto", 2)
-			prepareHome(scenario, mlsNumbers[1])
+			prepareListing(scenario, mlsNumbers[1])
 
 			plan := scenario.optimizeTour(buildTourStops(mlsNumbers...)...)
 
