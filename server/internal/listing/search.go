@@ -113,7 +113,7 @@ func (r SearchRequest) getSortKeyRange() (minSortKey, maxSortKey int64) {
 // searchKeys needs custom plans: a rare word is fastest through the text index, and a common one
 // through the sort index.
 func (s *Service) searchKeys(ctx context.Context, parameters store.SearchListingKeysParams, terms []address.Term) (keys []searchKey, err error) {
-	err = s.Database.RunCustomPlanTransaction(ctx, func(tx pgx.Tx) error {
+	err = s.Database.RunTransactionInPlanMode(ctx, store.PlanModeCustom, func(tx pgx.Tx) error {
 		keys, err = findKeysByTerms(ctx, store.New(tx), parameters, terms)
 		return err
 	})
