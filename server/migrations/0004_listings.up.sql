@@ -70,9 +70,16 @@ CREATE INDEX listings_price_ascending_index ON listings (get_listing_sort_key('p
 CREATE INDEX listings_price_descending_index ON listings (get_listing_sort_key('priceDescending', listed_at, price), mls_number);
 CREATE INDEX listings_filter_index ON listings (price, beds, status);
 
+-- The cost keeps the planner from testing thousands of listings in sort order for a word that a few
+-- hundred have. An SQL function would be inlined and lose it.
+CREATE FUNCTION build_search_vector(search_text text) RETURNS tsvector LANGUAGE plpgsql IMMUTABLE COST 1000 AS $$
+BEGIN
+    RETURN array_to_tsvector(string_to_array(search_text, ' '));
+END
+$$;
+
 -- Every search reads the whole pending list, so it is kept far below the default of 4 MB.
-CREATE INDEX listings_search_index ON listings USING gin (array_to_tsvector(string_to_array(search_text, ' ')))
-    WITH (gin_pending_list_limit = 256);
+CREATE INDEX listings_search_index ON listings USING gin (build_search_vector(search_text)) WITH (gin_pending_list_limit = 256);
 
 -- The alphabetic words that have appeared in a search_text. A typo is corrected to one of these.
 CREATE TABLE search_words (

@@ -56,10 +56,20 @@ func buildCorrectedQuery(ctx context.Context, queries *store.Queries, terms []ad
 func formatQuery(terms []address.Term) string {
 	conditions := make([]string, len(terms))
 	for index, term := range terms {
-		conditions[index] = "'" + strings.Join(term.Spellings, "' | '") + "'"
-		if term.IsPartial {
-			conditions[index] += " | '" + term.Word + "':*"
-		}
+		conditions[index] = strings.Join(listAlternatives(term), " | ")
 	}
 	return "(" + strings.Join(conditions, ") & (") + ")"
+}
+
+// listAlternatives omits the spelling that the prefix covers, whose matches the planner would count twice.
+func listAlternatives(term address.Term) (alternatives []string) {
+	if term.IsPartial {
+		alternatives = append(alternatives, "'"+term.Word+"':*")
+	}
+	for _, spelling := range term.Spellings {
+		if !term.IsPartial || spelling != term.Word {
+			alternatives = append(alternatives, "'"+spelling+"'")
+		}
+	}
+	return alternatives
 }

@@ -4,7 +4,7 @@ SELECT get_listing_sort_key(sqlc.arg(sort)::text, listed_at, price)::bigint AS s
 FROM listings
 WHERE NOT is_hidden
     AND (sqlc.narg(text_query)::text IS NULL
-        OR array_to_tsvector(string_to_array(search_text, ' ')) @@ sqlc.narg(text_query)::text::tsquery)
+        OR build_search_vector(search_text) @@ sqlc.narg(text_query)::text::tsquery)
     AND (sqlc.narg(min_price)::bigint IS NULL OR price >= sqlc.narg(min_price))
     AND (sqlc.narg(max_price)::bigint IS NULL OR price <= sqlc.narg(max_price))
     AND (sqlc.narg(min_beds)::integer IS NULL OR beds >= sqlc.narg(min_beds))
