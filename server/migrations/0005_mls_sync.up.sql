@@ -12,5 +12,7 @@ CREATE TABLE sync_cursors (
     resource text PRIMARY KEY,
     -- The greatest feed timestamp up to which every record is stored.
     watermark timestamptz,
+    -- The watermark at which a read of several pages started, until a later run has repeated that read.
+    repeat_from timestamptz,
     keys_compared_at timestamptz NOT NULL
 );

@@ -33,16 +33,22 @@ func (r replicator[Record]) replicateResource(ctx context.Context) error {
 	if err := r.replicateChanges(ctx, *cmp.Or(cursor.Watermark, &time.Time{})); err != nil {
 		return err
 	}
+	if cursor.RepeatFrom != nil {
+		if err := r.repeatRead(ctx, *cursor.RepeatFrom); err != nil {
+			return fmt.Errorf("repeat the previous read: %w", err)
+		}
+	}
 	if !r.IsFull && r.startedAt.Sub(cursor.KeysComparedAt) < keyComparisonInterval {
 		return nil
 	}
 	return r.compareKeys(ctx)
 }
 
-func (r replicator[Record]) replicateChanges(ctx context.Context, watermark time.Time) error {
+func (r replicator[Record]) replicateChanges(ctx context.Context, initialWatermark time.Time) error {
 	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
-	for page, err := range prefetchPages(r.readPages(ctx, watermark)) {
+	watermark := initialWatermark
+	for page, err := range prefetchPages(r.readPages(ctx, initialWatermark)) {
 		if err != nil {
 			return err
 		}
@@ -50,6 +56,11 @@ func (r replicator[Record]) replicateChanges(ctx context.Context, watermark time
 			return err
 		}
 		r.countPage(page)
+		if !page.IsLast {
+			if err := r.scheduleRepeatedRead(ctx, initialWatermark); err != nil {
+				return fmt.Errorf("schedule a repeated read: %w", err)
+			}
+		}
 		watermark = r.raiseWatermark(watermark, page)
 		if watermark.IsZero() || (!page.IsOrdered && !page.IsLast) {
 			continue

@@ -18,6 +18,12 @@ RETURNING *;
 -- name: AdvanceSyncWatermark :exec
 UPDATE sync_cursors SET watermark = greatest(watermark, @watermark::timestamptz) WHERE resource = @resource;
 
+-- name: ScheduleRepeatedRead :exec
+UPDATE sync_cursors SET repeat_from = least(repeat_from, @repeat_from::timestamptz) WHERE resource = @resource;
+
+-- name: ClearRepeatedRead :exec
+UPDATE sync_cursors SET repeat_from = NULL WHERE resource = @resource;
+
 -- name: ClearSyncWatermarks :exec
 UPDATE sync_cursors SET watermark = NULL;
 
