@@ -2556,11 +2556,14 @@ components:
         count: { type: integer }
 
     InboxReadInput:
-      description: Names one entry or one thread. Without either, every entry is marked.
+      description: >-
+        Names one entry, the thread of a showing, or the notifications about a showing. Without
+        any of them, every entry is marked.
       type: object
       properties:
         entryId: { $ref: "#/components/schemas/InputId" }
         threadShowingId: { $ref: "#/components/schemas/InputId" }
+        noticeShowingId: { $ref: "#/components/schemas/InputId" }
 
     Message:
       type: object

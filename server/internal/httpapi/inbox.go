@@ -30,7 +30,9 @@ func (h *Handlers) GetUnreadCount(ctx context.Context, _ openapi.GetUnreadCountR
 
 func (h *Handlers) MarkInboxRead(ctx context.Context, request openapi.MarkInboxReadRequestObject) (openapi.MarkInboxReadResponseObject, error) {
 	unreadCount, err := h.Inbox.MarkRead(ctx, getActor(ctx), inbox.Selection{
-		EntryID: (*uuid.UUID)(request.Body.EntryID), ThreadShowingID: (*uuid.UUID)(request.Body.ThreadShowingID),
+		EntryID:         (*uuid.UUID)(request.Body.EntryID),
+		ThreadShowingID: (*uuid.UUID)(request.Body.ThreadShowingID),
+		NoticeShowingID: (*uuid.UUID)(request.Body.NoticeShowingID),
 	})
 	return openapi.MarkInboxRead200JSONResponse{Count: unreadCount}, err
 }

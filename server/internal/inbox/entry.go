@@ -26,10 +26,12 @@ const (
 	FilterNotifications Filter = "notifications"
 )
 
-// Selection names one entry or one thread. Its zero value names every entry.
+// Selection names one entry, the thread of a showing, or the notices about a showing. Its zero value
+// names every entry.
 type Selection struct {
 	EntryID         *uuid.UUID
 	ThreadShowingID *uuid.UUID
+	NoticeShowingID *uuid.UUID
 }
 
 // ListEntries returns an agent's inbox, newest first. Any other caller is Forbidden.
@@ -77,7 +79,8 @@ func (s *Service) MarkRead(ctx context.Context, actor identity.Actor, selection 
 	}
 	err := s.Database.RunTransaction(ctx, func(tx pgx.Tx) error {
 		markedCount, err := store.New(tx).MarkInboxEntriesRead(ctx, store.MarkInboxEntriesReadParams{
-			UserID: actor.AgentID, EntryID: selection.EntryID, ThreadShowingID: selection.ThreadShowingID,
+			UserID: actor.AgentID, EntryID: selection.EntryID,
+			ThreadShowingID: selection.ThreadShowingID, NoticeShowingID: selection.NoticeShowingID,
 		})
 		if err != nil || markedCount == 0 {
 			return err

@@ -65,6 +65,15 @@ func TestInboxMarksOneEntryRead(t *testing.T) {
 	assert.False(t, agent.ListNotices("requested")[0].IsUnread)
 }
 
+func TestInboxMarksNoticesOfShowingReadWithoutItsThread(t *testing.T) {
+	scenario := startInboxScenario(t)
+
+	scenario.ListingAgent.Post("/inbox/read", testserver.JSON{"noticeShowingId": scenario.showing.ID}).RequireSuccess()
+
+	assert.False(t, scenario.ListingAgent.ListNotices("requested")[0].IsUnread)
+	assert.True(t, scenario.ListingAgent.ListNotices("message")[0].IsUnread)
+}
+
 func TestInboxMarksOneThreadRead(t *testing.T) {
 	scenario := startInboxScenario(t)
 

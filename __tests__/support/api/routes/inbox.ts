@@ -50,12 +50,16 @@ defineRoute('get', '/inbox', ({ query }) => {
 
 defineRoute('get', '/inbox/unread-count', countUnread);
 
-defineRoute('post', '/inbox/read', ({ body: { entryId, threadShowingId } }) => {
+defineRoute('post', '/inbox/read', ({ body: { entryId, threadShowingId, noticeShowingId } }) => {
   const matches = inboxEntries
     .filter(({ id }) => !entryId || id === entryId)
     .filter(
       ({ kind, showingId }) =>
         !threadShowingId || (kind === 'message' && showingId === threadShowingId),
+    )
+    .filter(
+      ({ kind, showingId }) =>
+        !noticeShowingId || (kind !== 'message' && showingId === noticeShowingId),
     );
   for (const entry of matches) entry.isUnread = false;
   return countUnread();

@@ -15,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useFeedbackForm } from '@/hooks/useFeedbackForm';
+import { useNoticeReadMarker } from '@/hooks/useReadMarker';
 import { useShowingQuery } from '@/hooks/useShowings';
 import { hasErrorCode } from '@/lib/api/errors';
 import type { Showing } from '@/lib/api/schema';
@@ -25,6 +26,7 @@ export default function ShowingFeedbackScreen(): ReactElement {
   const { t } = useTranslation('feedback');
   const { id } = useLocalSearchParams<{ id: string }>();
   const showingQuery = useShowingQuery(id);
+  useNoticeReadMarker(showingQuery.data);
   const form = useFeedbackForm(id, openShowing);
   const { formError, isPending } = form.mutation;
   const isEditable =

@@ -11,6 +11,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { useNoticeReadMarker } from '@/hooks/useReadMarker';
 import { useShowingQuery } from '@/hooks/useShowings';
 import { isNotFound } from '@/lib/api/errors';
 import { hasPrimaryAction } from '@/lib/showing/nextStep';
@@ -22,6 +23,7 @@ export default function ShowingScreen(): ReactElement {
   const query = useShowingQuery(id);
   const { openSheet, sheet } = useShowingSheets();
   const showing = isNotFound(query.error) ? undefined : query.data;
+  useNoticeReadMarker(showing);
 
   const messagesButton = showing && isActionAllowed(showing, 'message') && (
     <IconButton

@@ -32,7 +32,8 @@ SELECT count(*)::integer FROM inbox_entries WHERE user_id = @user_id AND is_unre
 UPDATE inbox_entries SET is_unread = false
 WHERE user_id = @user_id AND is_unread
     AND (sqlc.narg(entry_id)::uuid IS NULL OR id = sqlc.narg(entry_id))
-    AND (sqlc.narg(thread_showing_id)::uuid IS NULL OR (kind = 'message' AND showing_id = sqlc.narg(thread_showing_id)));
+    AND (sqlc.narg(thread_showing_id)::uuid IS NULL OR (kind = 'message' AND showing_id = sqlc.narg(thread_showing_id)))
+    AND (sqlc.narg(notice_showing_id)::uuid IS NULL OR (kind <> 'message' AND showing_id = sqlc.narg(notice_showing_id)));
 
 -- name: InsertMessage :exec
 INSERT INTO messages (id, showing_id, sender_id, operator_id, text, sent_at)
