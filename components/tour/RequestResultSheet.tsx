@@ -64,22 +64,25 @@ export function RequestResultSheet({
 
 function StopResults({ tour, results }: TourRequestResult): ReactElement {
   const { t } = useTranslation('tour');
+  // Unchanged stops would push the one new request of a long tour out of view.
+  const changedResults = results.filter(({ outcome }) => outcome !== 'unchanged');
+  const listedResults = changedResults.length > 0 ? changedResults : results;
   return (
     <Column>
-      {results.map(({ mlsNumber, outcome, error }, index) => {
+      {listedResults.map(({ mlsNumber, outcome, error }, index) => {
         const stop = findStop(tour.stops, mlsNumber);
         if (!stop) return null;
         return (
           <StopRow
             key={mlsNumber}
-            number={index + 1}
+            number={tour.stops.indexOf(stop) + 1}
             tone={error ? 'error' : 'brand'}
             listing={stop.listing}
             range={stop}
             chip={
               <StatusChip label={t(`request.outcome.${outcome}`)} tone={OUTCOME_TONES[outcome]} />
             }
-            hasConnector={index < results.length - 1}
+            hasConnector={index < listedResults.length - 1}
           >
             {error && (
               <AppText variant="detail" color="error">

@@ -3,6 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import House from 'lucide-react-native/icons/house';
 import Lock from 'lucide-react-native/icons/lock';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +18,7 @@ import type { TourEditor } from '@/hooks/useTourEditor';
 import { DURATIONS_MIN } from '@/lib/api/limits';
 import { openDirections } from '@/lib/directions';
 import { getListingHref } from '@/lib/listing/routes';
+import { isActionAllowed } from '@/lib/showing/state';
 import { showToast } from '@/lib/toast';
 import { type DraftStop, findStop, removeStop, setStopDuration } from '@/lib/tour/draft';
 import { hasFixedTime } from '@/lib/tour/stop';
@@ -31,13 +33,14 @@ interface StopSheetProps {
 }
 
 export function StopSheet({ editor, mlsNumber, onClose }: StopSheetProps): ReactElement | null {
-  const { t } = useTranslation('tour');
+  const { t } = useTranslation(['tour', 'showing']);
   const { stops } = editor.draft;
   const stop = findStop(stops, mlsNumber);
   if (!stop) return null;
   const scheduledStop = findStop(editor.schedule?.stops, mlsNumber);
   const { listing, showingId } = scheduledStop ?? stop;
   const title = t('stop.position', { number: stops.indexOf(stop) + 1, total: stops.length });
+  const showing = editor.showingsQuery.data?.items.find(({ id }) => id === showingId);
 
   function openRoute(href: string): void {
     onClose();
@@ -66,7 +69,14 @@ export function StopSheet({ editor, mlsNumber, onClose }: StopSheetProps): React
           onPress={() => openRoute(getListingHref(listing.mlsNumber))}
         />
       </Grid>
-      {editor.isEditable && (
+      {showing && isActionAllowed(showing, 'giveFeedback') && (
+        <ActionButton
+          icon={Star}
+          label={t('showing:nextStep.giveFeedback')}
+          onPress={() => openRoute(`/showing/${showing.id}/feedback`)}
+        />
+      )}
+      {editor.isEditable && scheduledStop?.showingStatus !== 'completed' && (
         <StopControls
           editor={editor}
           stop={stop}

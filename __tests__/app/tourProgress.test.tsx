@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import { overrideRoute } from '@/__tests__/support/api/router';
+import { pressButton, waitForPathname } from '@/__tests__/support/renderApp';
+import { addShowing } from '@/__tests__/support/showings';
+import { buildStops, HURON, LARCH, openTour } from '@/__tests__/support/tourFixtures';
+
+describe('a completed stop', () => {
+  async function openCompletedStop() {
+    const { id } = addShowing({
+      listing: LARCH,
+      status: 'completed',
+      allowedActions: ['giveFeedback'],
+    });
+    await openTour({ stops: buildStops({ showingId: id, showingStatus: 'completed' }) });
+    await pressButton('9 Larch Rd');
+    await screen.findByRole('heading', { name: 'Stop 1 of 2' });
+    return id;
+  }
+
+  it('opens its feedback form', async () => {
+    const showingId = await openCompletedStop();
+
+    await pressButton('Give feedback');
+
+    await waitForPathname(`/showing/${showingId}/feedback`);
+  });
+
+  it('does not suggest changing its time', async () => {
+    await openCompletedStop();
+
+    expect(screen.queryByText(/Open the showing to change it/)).not.toBeOnTheScreen();
+  });
+});
+
+it('omits unchanged stops from the result of Request all', async () => {
+  const tour = await openTour();
+  overrideRoute('post', '/tours/{id}/request', () => ({
+    tour,
+    results: [
+      { mlsNumber: LARCH.mlsNumber, outcome: 'unchanged' as const },
+      { mlsNumber: HURON.mlsNumber, outcome: 'requested' as const },
+    ],
+  }));
+
+  await pressButton('Request all');
+
+  await screen.findByText('Requests sent');
+  expect(screen.getByText('Requested')).toBeOnTheScreen();
+  expect(screen.queryByText('No change')).not.toBeOnTheScreen();
+});
