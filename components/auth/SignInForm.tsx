@@ -7,6 +7,7 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Column } from '@/components/ui/Flex';
 import { EmailField, PasswordField } from '@/components/ui/TextField';
 import { useCodeRequestMutation, usePasswordSignInMutation } from '@/hooks/useSession';
+import { omitEditedFields } from '@/lib/api/errors';
 
 interface SignInFormProps {
   onCodeSent: (email: string) => void;
@@ -22,11 +23,13 @@ export function SignInForm({ onCodeSent }: SignInFormProps): ReactElement {
   const codeRequest = useCodeRequestMutation();
 
   const email = emailText.trim();
-  const { fieldErrors, formError } = method === 'code' ? codeRequest : signIn;
+  const mutation = method === 'code' ? codeRequest : signIn;
+  const credentials = { email, password };
+  const fieldErrors = omitEditedFields(mutation.fieldErrors, mutation.variables, credentials);
 
   function submitPassword(): void {
     setMethod('password');
-    if (email && password) signIn.mutate({ email, password });
+    if (email && password) signIn.mutate(credentials);
   }
 
   function requestCode(): void {
@@ -56,7 +59,10 @@ export function SignInForm({ onCodeSent }: SignInFormProps): ReactElement {
         returnKeyType="go"
         onSubmitEditing={submitPassword}
       />
-      <ErrorNotice error={formError} onRetry={method === 'code' ? requestCode : submitPassword} />
+      <ErrorNotice
+        error={mutation.formError}
+        onRetry={method === 'code' ? requestCode : submitPassword}
+      />
       <ActionButton
         isWrite
         label={t('signIn')}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { useUpdateSettingsMutation } from '@/hooks/useListingSettings';
+import { omitEditedFields } from '@/lib/api/errors';
 
 import { FormBody } from './FormBody';
 import type { SettingsProps } from './settingsProps';
@@ -29,11 +30,13 @@ export function TextSettingForm({ settings, name }: TextSettingFormProps): React
   const [editedText, setEditedText] = useState<string>();
   const savedText = settings[name] ?? '';
   const text = editedText ?? savedText;
+  const input = { [name]: text };
+  const fieldErrors = omitEditedFields(mutation.fieldErrors, mutation.variables, input);
 
   return (
     <FormBody
       submitLabel={t('common:save')}
-      onSubmit={() => mutation.mutate({ [name]: text })}
+      onSubmit={() => mutation.mutate(input)}
       isPending={mutation.isPending}
       error={mutation.formError}
       hasChanges={text !== savedText}
@@ -48,7 +51,7 @@ export function TextSettingForm({ settings, name }: TextSettingFormProps): React
         placeholder={t(`${name}.placeholder`)}
         value={text}
         onChangeText={setEditedText}
-        error={mutation.fieldErrors[name]}
+        error={fieldErrors[name]}
       />
       <Notice tone="brand" icon={AUDIENCE_ICONS[name]} message={t(`${name}.audience`)} />
     </FormBody>

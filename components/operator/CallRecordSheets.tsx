@@ -5,7 +5,7 @@ import { CallbackSheet } from '@/components/showing/CallbackSheet';
 import { ReasonField } from '@/components/showing/ReasonField';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useRecordCallMutation, useRecordDecisionMutation } from '@/hooks/useCallQueue';
-import { hasErrorCode } from '@/lib/api/errors';
+import { hasErrorCode, omitEditedFields } from '@/lib/api/errors';
 import type { CallQueueItem } from '@/lib/api/schema';
 import { summarizeShowing } from '@/lib/showing/text';
 
@@ -55,7 +55,9 @@ export function RecordYesSheet({
 export function RecordNoSheet({ call, confirmationId, onClose }: DecisionSheetProps): ReactElement {
   const { t } = useTranslation('operator');
   const [reason, setReason] = useState('');
-  const { mutate, isPending, fieldErrors } = useRecordDecisionMutation(confirmationId);
+  const mutation = useRecordDecisionMutation(confirmationId);
+  const input = { decision: 'no', reason: reason.trim(), expectedStart: call.start } as const;
+  const fieldErrors = omitEditedFields(mutation.fieldErrors, mutation.variables, input);
   return (
     <ConfirmSheet
       isOpen
@@ -64,13 +66,8 @@ export function RecordNoSheet({ call, confirmationId, onClose }: DecisionSheetPr
       title={t('answer.declineTitle', { name: call.name })}
       message={summarizeShowing(call)}
       confirmLabel={t('answer.declineConfirm')}
-      isLoading={isPending}
-      onConfirm={() =>
-        mutate(
-          { decision: 'no', reason: reason.trim(), expectedStart: call.start },
-          getCloseCallbacks(onClose),
-        )
-      }
+      isLoading={mutation.isPending}
+      onConfirm={() => mutation.mutate(input, getCloseCallbacks(onClose))}
     >
       <ReasonField value={reason} error={fieldErrors.reason} onChangeText={setReason} />
     </ConfirmSheet>

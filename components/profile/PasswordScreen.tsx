@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { PasswordField } from '@/components/ui/TextField';
 import { useSetPasswordMutation } from '@/hooks/useProfile';
+import { omitEditedFields } from '@/lib/api/errors';
 import { useSessionUser } from '@/lib/stores/session';
 
 import { ProfileFormScreen } from './ProfileFormScreen';
@@ -15,6 +16,8 @@ export function PasswordScreen(): ReactElement {
   const [currentPassword, setCurrentPassword] = useState('');
   const [password, setPassword] = useState('');
   const mutation = useSetPasswordMutation();
+  const input = { password, currentPassword };
+  const fieldErrors = omitEditedFields(mutation.fieldErrors, mutation.variables, input);
 
   return (
     <ProfileFormScreen
@@ -22,7 +25,7 @@ export function PasswordScreen(): ReactElement {
       submitLabel={t('password.save')}
       hasChanges={password !== ''}
       mutation={mutation}
-      onSubmit={() => mutation.mutate({ password, currentPassword })}
+      onSubmit={() => mutation.mutate(input)}
     >
       {({ requiresCurrentPassword }) => (
         <>
@@ -31,7 +34,7 @@ export function PasswordScreen(): ReactElement {
               label={t('password.current')}
               hint={t('password.currentHint')}
               value={currentPassword}
-              error={mutation.fieldErrors.currentPassword}
+              error={fieldErrors.currentPassword}
               onChangeText={setCurrentPassword}
             />
           )}
@@ -40,7 +43,7 @@ export function PasswordScreen(): ReactElement {
             label={t('password.new')}
             hint={t('password.newHint')}
             value={password}
-            error={mutation.fieldErrors.password}
+            error={fieldErrors.password}
             onChangeText={setPassword}
           />
           <Notice icon={MonitorSmartphone} message={t('password.otherDevices')} />

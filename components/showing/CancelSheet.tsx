@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { useCancelShowingMutation } from '@/hooks/useShowingActions';
+import { omitEditedFields } from '@/lib/api/errors';
 import { summarizeShowing } from '@/lib/showing/text';
 
 import { ReasonField } from './ReasonField';
@@ -13,9 +14,11 @@ export function CancelSheet({ showing, onClose }: ShowingSheetProps): ReactEleme
   const { t } = useTranslation('showing');
   const [reason, setReason] = useState('');
   const mutation = useCancelShowingMutation(showing.id);
+  const input = { reason: reason.trim() };
+  const fieldErrors = omitEditedFields(mutation.fieldErrors, mutation.variables, input);
 
   function submitCancellation(): void {
-    mutation.mutate({ reason: reason.trim() }, { onSuccess: onClose });
+    mutation.mutate(input, { onSuccess: onClose });
   }
 
   return (
@@ -30,7 +33,7 @@ export function CancelSheet({ showing, onClose }: ShowingSheetProps): ReactEleme
       isLoading={mutation.isPending}
       onConfirm={submitCancellation}
     >
-      <ReasonField value={reason} error={mutation.fieldErrors.reason} onChangeText={setReason} />
+      <ReasonField value={reason} error={fieldErrors.reason} onChangeText={setReason} />
       <ErrorNotice error={mutation.formError} onRetry={submitCancellation} />
     </ConfirmSheet>
   );

@@ -5,6 +5,7 @@ import { ChoiceChipRow } from '@/components/ui/ChoiceChip';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { useDeclineShowingMutation } from '@/hooks/useShowingActions';
+import { omitEditedFields } from '@/lib/api/errors';
 import { summarizeShowing } from '@/lib/showing/text';
 
 import { ReasonField } from './ReasonField';
@@ -16,13 +17,12 @@ export function DeclineSheet({ showing, onClose }: ShowingSheetProps): ReactElem
   const { t } = useTranslation('showing');
   const [reason, setReason] = useState('');
   const mutation = useDeclineShowingMutation(showing.id);
+  const input = { reason: reason.trim(), expectedStart: showing.start };
+  const fieldErrors = omitEditedFields(mutation.fieldErrors, mutation.variables, input);
   const suggestions = SUGGESTED_REASONS.map((key) => t(`decline.suggestions.${key}`));
 
   function submitDecline(): void {
-    mutation.mutate(
-      { reason: reason.trim(), expectedStart: showing.start },
-      { onSuccess: onClose },
-    );
+    mutation.mutate(input, { onSuccess: onClose });
   }
 
   return (
@@ -42,7 +42,7 @@ export function DeclineSheet({ showing, onClose }: ShowingSheetProps): ReactElem
         value={reason}
         onChange={setReason}
       />
-      <ReasonField value={reason} error={mutation.fieldErrors.reason} onChangeText={setReason} />
+      <ReasonField value={reason} error={fieldErrors.reason} onChangeText={setReason} />
       <ErrorNotice error={mutation.formError} onRetry={submitDecline} />
     </ConfirmSheet>
   );

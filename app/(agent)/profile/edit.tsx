@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type ProfileChanges, ProfileFields } from '@/components/profile/ProfileFields';
 import { ProfileFormScreen } from '@/components/profile/ProfileFormScreen';
 import { useUpdateProfileMutation } from '@/hooks/useProfile';
+import { omitEditedFields } from '@/lib/api/errors';
 
 export default function ProfileDetailsScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
@@ -24,7 +25,7 @@ export default function ProfileDetailsScreen(): ReactElement {
         <ProfileFields
           user={user}
           changes={changes}
-          fieldErrors={mutation.fieldErrors}
+          fieldErrors={omitEditedFields(mutation.fieldErrors, mutation.variables, changes)}
           onChange={setChanges}
         />
       )}
