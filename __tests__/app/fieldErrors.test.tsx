@@ -74,4 +74,39 @@ describe("editing a field clears the server's error", () => {
 
     await expectEditToClearError('Access notes');
   });
+
+  it('in a contact', async () => {
+    failRoute(
+      'post',
+      '/listings/{mls}/contacts',
+      'invalid_input',
+      buildFieldError('name', MESSAGE),
+    );
+    await renderManage({}, { url: `${MANAGE_URL}/contact` });
+    await submitInvalidText('Name', 'Save');
+
+    await expectEditToClearError('Name');
+  });
+
+  it('in a block', async () => {
+    const details = buildFieldError('reason', MESSAGE);
+    failRoute('post', '/listings/{mls}/block-preview', 'invalid_input', details);
+    await renderManage({}, { url: `${MANAGE_URL}/add-block` });
+    await submitInvalidText('Reason (optional)', 'Block this time');
+
+    await expectEditToClearError('Reason (optional)');
+  });
+});
+
+it("clears the closing time's error when the opening time changes", async () => {
+  const details = buildFieldError('closeHour', MESSAGE);
+  failRoute('patch', '/listings/{mls}/settings', 'invalid_input', details);
+  await renderManage();
+  await pressButton(/^Showing hours/);
+  await pressButton('Save');
+  await screen.findByText(MESSAGE);
+
+  await pressButton('Decrease Opening time');
+
+  expect(screen.queryByText(MESSAGE)).not.toBeOnTheScreen();
 });

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useCreateBlockMutation, usePreviewBlockMutation } from '@/hooks/useBlocks';
 import { useFormDraft } from '@/hooks/useFormDraft';
+import { getFieldErrors } from '@/lib/api/errors';
+import { getCurrentError } from '@/lib/api/formErrors';
 import type { BlockedTimeInput, Showing } from '@/lib/api/schema';
 import { playErrorHaptic } from '@/lib/haptics';
 import { createBlockDraft, toBlockInput } from '@/lib/manage/blockDraft';
@@ -20,9 +22,10 @@ export function BlockForm({ settings: { mlsNumber, timeZone } }: SettingsProps):
   const previewMutation = usePreviewBlockMutation(mlsNumber);
   const createMutation = useCreateBlockMutation(mlsNumber);
   const currentMutation = previewMutation.isSuccess ? createMutation : previewMutation;
+  const block = toBlockInput(draft, timeZone);
+  const error = getCurrentError(currentMutation, block);
 
   function submitBlock(): void {
-    const block = toBlockInput(draft, timeZone);
     createMutation.reset();
     previewMutation.mutate(block, {
       onSuccess: ({ items: showings }) => {
@@ -38,14 +41,14 @@ export function BlockForm({ settings: { mlsNumber, timeZone } }: SettingsProps):
       submitLabel={t('blocks.submit')}
       onSubmit={submitBlock}
       isPending={currentMutation.isPending}
-      error={currentMutation.error}
+      error={error}
       hasChanges={hasChanges}
       isSaved={createMutation.isSuccess}
     >
       <BlockFields
         draft={draft}
         timeZone={timeZone}
-        errors={currentMutation.fieldErrors}
+        errors={getFieldErrors(error)}
         onChange={updateDraft}
       />
       {overlap && (

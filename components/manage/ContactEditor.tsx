@@ -12,6 +12,8 @@ import type { ApiMutation } from '@/hooks/useApiMutation';
 import { useDeleteContactMutation, useSaveContactMutation } from '@/hooks/useContacts';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { useSheet } from '@/hooks/useSheet';
+import { omitEditedFields } from '@/lib/api/errors';
+import { getCurrentError } from '@/lib/api/formErrors';
 import type { ListingContact } from '@/lib/api/schema';
 import { createContactDraft, toContactInput } from '@/lib/manage/contactDraft';
 
@@ -31,13 +33,14 @@ export function ContactEditor({ settings, contact }: ContactEditorProps): ReactE
   const saveMutation = useSaveContactMutation(settings.mlsNumber, contact?.id);
   const deleteMutation = useDeleteContactMutation(settings.mlsNumber);
   const input = toContactInput(draft);
+  const fieldErrors = omitEditedFields(saveMutation.fieldErrors, saveMutation.variables, input);
 
   return (
     <FormBody
       submitLabel={t('common:save')}
       onSubmit={() => saveMutation.mutate(input)}
       isPending={saveMutation.isPending}
-      error={saveMutation.error}
+      error={getCurrentError(saveMutation, input)}
       hasChanges={hasChanges}
       isSaved={saveMutation.isSuccess || deleteMutation.isSuccess}
     >
@@ -49,7 +52,7 @@ export function ContactEditor({ settings, contact }: ContactEditorProps): ReactE
           message={t('contacts.unreachableHint')}
         />
       )}
-      <ContactFields values={input} errors={saveMutation.fieldErrors} onChange={updateDraft}>
+      <ContactFields values={input} errors={fieldErrors} onChange={updateDraft}>
         <SwitchRow
           icon={UserCheck}
           label={t('contacts.mustConfirm')}
@@ -61,7 +64,7 @@ export function ContactEditor({ settings, contact }: ContactEditorProps): ReactE
           value={input.mustConfirm}
           onChange={(mustConfirm) => updateDraft({ mustConfirm })}
         />
-        <RowError message={saveMutation.fieldErrors.mustConfirm} />
+        <RowError message={fieldErrors.mustConfirm} />
       </ContactFields>
       {contact && <RemoveContactButton contact={contact} mutation={deleteMutation} />}
     </FormBody>

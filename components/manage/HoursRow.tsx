@@ -12,6 +12,8 @@ import { Stepper } from '@/components/ui/Stepper';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { useUpdateSettingsMutation } from '@/hooks/useListingSettings';
 import { useSheet } from '@/hooks/useSheet';
+import { getFieldErrors } from '@/lib/api/errors';
+import { getCurrentError } from '@/lib/api/formErrors';
 import { formatHour } from '@/lib/format/time';
 import { formatZoneName } from '@/lib/format/zone';
 import { formatShowingHours } from '@/lib/listing/hours';
@@ -51,6 +53,7 @@ function HoursForm({ settings, onSaved }: HoursFormProps): ReactElement {
   const { mlsNumber, openHour, closeHour, timeZone } = settings;
   const { draft, updateDraft } = useFormDraft({ openHour, closeHour });
   const mutation = useUpdateSettingsMutation(mlsNumber, 'inline');
+  const fieldErrors = getFieldErrors(getCurrentError(mutation, draft));
 
   function saveHours(): void {
     mutation.mutate(draft, { onSuccess: onSaved });
@@ -74,7 +77,7 @@ function HoursForm({ settings, onSaved }: HoursFormProps): ReactElement {
               onChange={(hour) => updateDraft({ [name]: hour })}
             />
           </Row>
-          <FieldError message={mutation.fieldErrors[name]} />
+          <FieldError message={fieldErrors[name]} />
         </Column>
       ))}
       <ErrorNotice error={mutation.formError} onRetry={saveHours} />

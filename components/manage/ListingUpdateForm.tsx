@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { useSendListingUpdateMutation } from '@/hooks/useListingUpdates';
+import { omitEditedFields } from '@/lib/api/errors';
 import { MAX_MESSAGE_LENGTH } from '@/lib/api/limits';
 
 import { FormBody } from './FormBody';
@@ -34,7 +35,7 @@ export function ListingUpdateForm({ settings }: SettingsProps): ReactElement {
         characterLimit={MAX_MESSAGE_LENGTH}
         value={text}
         onChangeText={setText}
-        error={mutation.fieldErrors.text}
+        error={omitEditedFields(mutation.fieldErrors, mutation.variables, { text }).text}
       />
       {hasNoRecipients ? (
         <Notice tone="warning" icon={TriangleAlert} message={t('update.noRecipients')} />

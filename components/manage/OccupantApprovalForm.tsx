@@ -10,6 +10,8 @@ import { OptionCard } from '@/components/ui/OptionCard';
 import { useSaveContactMutation } from '@/hooks/useContacts';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { useUpdateSettingsMutation } from '@/hooks/useListingSettings';
+import { omitEditedFields } from '@/lib/api/errors';
+import { getCurrentError } from '@/lib/api/formErrors';
 import type { ListingContact } from '@/lib/api/schema';
 import { createContactDraft, toContactInput } from '@/lib/manage/contactDraft';
 import { goBack } from '@/lib/navigation';
@@ -49,7 +51,7 @@ export function OccupantApprovalForm({
       submitLabel={t('occupantApproval.submit')}
       onSubmit={() => contactMutation.mutate(input)}
       isPending={contactMutation.isPending}
-      error={contactMutation.error}
+      error={getCurrentError(contactMutation, input)}
       hasChanges={hasChanges}
       isSaved={contactMutation.isSuccess}
       onSaved={enableOccupantApproval}
@@ -76,7 +78,11 @@ export function OccupantApprovalForm({
         </Column>
       )}
       {!contact && (
-        <ContactFields values={input} errors={contactMutation.fieldErrors} onChange={updateDraft} />
+        <ContactFields
+          values={input}
+          errors={omitEditedFields(contactMutation.fieldErrors, contactMutation.variables, input)}
+          onChange={updateDraft}
+        />
       )}
     </FormBody>
   );
