@@ -1,12 +1,8 @@
-import { focusManager } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
-
 import { apiClient } from '@/lib/api/client';
 import type { Message, MessagePage } from '@/lib/api/schema';
 
-import { useCanMarkRead, useMarkReadMutation } from './useInbox';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { useReadMarker } from './useReadMarker';
 
 export const threadKeys = {
   messages: (showingId: string) => ['messages', showingId] as const,
@@ -27,14 +23,6 @@ export function useThreadQuery(showingId: string): PagedQuery<MessagePage> {
 
 /** Marks the thread read whenever its newest received message is on screen. */
 export function useThreadReadMarker(showingId: string, messages: Message[]): void {
-  const { mutate } = useMarkReadMutation('silent');
-  const canMarkRead = useCanMarkRead();
-  const isScreenFocused = useIsFocused();
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const receivedMessageId = messages.find((message) => !message.isOwn)?.id;
-  const markThreadRead = useEffectEvent(() => mutate({ threadShowingId: showingId }));
-
-  useEffect(() => {
-    if (receivedMessageId && canMarkRead && isScreenFocused && isAppActive) markThreadRead();
-  }, [receivedMessageId, canMarkRead, isScreenFocused, isAppActive]);
+  useReadMarker(receivedMessageId ? { threadShowingId: showingId } : undefined, receivedMessageId);
 }
