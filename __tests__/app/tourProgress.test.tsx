@@ -1,9 +1,25 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { overrideRoute } from '@/__tests__/support/api/router';
+import { getRequests, overrideRoute } from '@/__tests__/support/api/router';
+import { setCurrentTime } from '@/__tests__/support/clock';
 import { pressButton, waitForPathname } from '@/__tests__/support/renderApp';
 import { addShowing } from '@/__tests__/support/showings';
 import { buildStops, HURON, LARCH, openTour } from '@/__tests__/support/tourFixtures';
+
+it('finishes the current stop from the tour', async () => {
+  setCurrentTime('2027-06-16T14:20:00Z');
+  const { id } = addShowing({ listing: LARCH, allowedActions: ['finish'] });
+  await openTour({
+    allowedActions: ['reportLate'],
+    stops: buildStops({ showingId: id, showingStatus: 'confirmed' }),
+  });
+
+  await pressButton('Finished');
+
+  await waitFor(() =>
+    expect(getRequests('post', '/showings/{id}/finish')).toMatchObject([{ path: { id } }]),
+  );
+});
 
 describe('a completed stop', () => {
   async function openCompletedStop() {

@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { useFinishShowingMutation } from '@/hooks/useShowingActions';
 import { getNextStep } from '@/lib/showing/nextStep';
 import { isActionAllowed } from '@/lib/showing/state';
 
+import { FinishButton } from './FinishButton';
 import { RequestButtons } from './RequestButtons';
 import type { ShowingActionProps } from './useShowingSheets';
 
 export function ShowingActionBar({ showing, onOpenSheet }: ShowingActionProps): ReactElement {
   const { t } = useTranslation('showing');
-  const finishMutation = useFinishShowingMutation(showing.id);
   const nextStep = getNextStep(showing);
 
   if (isActionAllowed(showing, 'approve')) {
@@ -34,13 +33,7 @@ export function ShowingActionBar({ showing, onOpenSheet }: ShowingActionProps): 
         />
       )}
       {isActionAllowed(showing, 'finish') && (
-        <ActionButton
-          isWrite
-          variant={nextStep ? 'outlined' : 'solid'}
-          label={t('actions.finish')}
-          isLoading={finishMutation.isPending}
-          onPress={finishMutation.mutate}
-        />
+        <FinishButton showingId={showing.id} variant={nextStep ? 'outlined' : 'solid'} />
       )}
       {nextStep && (
         <ActionButton

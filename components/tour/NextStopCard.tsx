@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FinishButton } from '@/components/showing/FinishButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
@@ -19,6 +21,7 @@ import type { Tour } from '@/lib/api/schema';
 import { openDirections } from '@/lib/directions';
 import { joinDetails } from '@/lib/format/text';
 import { formatTimeRange } from '@/lib/format/time';
+import { isActionAllowed } from '@/lib/showing/state';
 import { createThemedStyles } from '@/lib/theme';
 import { findNextStop } from '@/lib/tour/stop';
 
@@ -35,9 +38,12 @@ export function NextStopCard({ tour }: NextStopCardProps): ReactElement | null {
   const nowMs = useNow();
   const delaySheet = useSheet();
   const showingsQuery = useShowingsQuery({ role: 'showingAgent', date: tour.date });
-  const stop = findNextStop(tour.stops, showingsQuery.data?.items ?? [], nowMs);
+  const showings = showingsQuery.data?.items ?? [];
+  const stop = findNextStop(tour.stops, showings, nowMs);
   if (!stop) return null;
   const { listing } = stop;
+  const showing = showings.find(({ id }) => id === stop.showingId);
+  const canFinish = showing !== undefined && isActionAllowed(showing, 'finish');
 
   return (
     <Card variant="sunken" gap="md" style={styles.card}>
@@ -68,12 +74,14 @@ export function NextStopCard({ tour }: NextStopCardProps): ReactElement | null {
         />
         <ActionButton
           isCompact
+          variant={canFinish ? 'outlined' : 'solid'}
           icon={Navigation}
           label={t('directions')}
           onPress={() => openDirections(listing)}
           style={styles.button}
         />
       </Row>
+      {canFinish && <FinishButton isCompact icon={Check} showingId={showing.id} />}
       <TourDelaySheet {...delaySheet.props} tourId={tour.id} />
     </Card>
   );
