@@ -81,6 +81,12 @@ export function useShowingQuery(id: string): UseQueryResult<Showing> {
   });
 }
 
+/** Returns a showing that an earlier screen has loaded, without a request or a subscription. */
+export function useCachedShowing(id: string | undefined): Showing | undefined {
+  const queryClient = useQueryClient();
+  return id ? queryClient.getQueryData<Showing>(showingKeys.detail(id)) : undefined;
+}
+
 export function useRequestShowingMutation(
   options?: Omit<ShowingMutationOptions<ShowingInput>, 'mutationFn'>,
 ): ApiMutation<Showing, ShowingInput> {

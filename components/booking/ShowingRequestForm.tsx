@@ -16,7 +16,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useShowingRequest } from '@/hooks/useShowingRequest';
 import { useSlotSelection } from '@/hooks/useSlotSelection';
-import type { Agent, Listing, Slot } from '@/lib/api/schema';
+import type { Agent, Listing, Showing, Slot } from '@/lib/api/schema';
 import { joinDetails } from '@/lib/format/text';
 import { formatZoneName } from '@/lib/format/zone';
 import { createThemedStyles } from '@/lib/theme';
@@ -28,18 +28,25 @@ import { SlotSubmitButton } from './SlotSubmitButton';
 interface ShowingRequestFormProps {
   title: string;
   listing: Listing;
+  /** The declined or cancelled showing whose buyer, length and day the form starts with. */
+  previousShowing?: Showing;
 }
 
-export function ShowingRequestForm({ title, listing }: ShowingRequestFormProps): ReactElement {
+export function ShowingRequestForm({
+  title,
+  listing,
+  previousShowing,
+}: ShowingRequestFormProps): ReactElement {
   const { t } = useTranslation(['booking', 'listing']);
   const styles = useStyles();
   const { mlsNumber, timeZone, approvalMode, nextOpening, isListingAgent } = listing;
-  const [buyer, setBuyer] = useState<Buyer>();
+  const [buyer, setBuyer] = useState(getBuyer(previousShowing));
   const [showingAgent, setShowingAgent] = useState<Agent>();
   const [isOverrideOn, setIsOverrideOn] = useState(false);
   const selection = useSlotSelection({
     listing,
-    defaultInstant: nextOpening,
+    defaultInstant: previousShowing?.start ?? nextOpening,
+    defaultDurationMin: previousShowing?.durationMin,
     overrideBlock: isOverrideOn || undefined,
   });
   const request = useShowingRequest();
@@ -111,6 +118,11 @@ export function ShowingRequestForm({ title, listing }: ShowingRequestFormProps):
       </ScrollContent>
     </Screen>
   );
+}
+
+function getBuyer(showing: Showing | undefined): Buyer | undefined {
+  if (!showing?.buyerClientId || !showing.buyerName) return undefined;
+  return { clientId: showing.buyerClientId, name: showing.buyerName };
 }
 
 const useStyles = createThemedStyles((colors) => ({

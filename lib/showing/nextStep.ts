@@ -24,8 +24,9 @@ export function getNextStep(showing: Showing): NextStep | undefined {
   if (isActionAllowed(showing, 'approve')) return undefined;
 
   if (isShowingAgent && (status === 'declined' || status === 'cancelled')) {
+    const requestHref = `${getListingHref(listing.mlsNumber, 'request')}?previousShowingId=${id}`;
     return listing.status === 'active'
-      ? { name: 'requestAgain', href: getListingHref(listing.mlsNumber, 'request'), isWrite: true }
+      ? { name: 'requestAgain', href: requestHref, isWrite: true }
       : { name: 'findListing', href: '/listings', isWrite: false };
   }
   const action = LINKED_ACTIONS.find(({ name }) => isActionAllowed(showing, name));

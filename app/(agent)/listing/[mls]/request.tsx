@@ -10,19 +10,26 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useListingQuery } from '@/hooks/useListings';
+import { useCachedShowing } from '@/hooks/useShowings';
 import { isNotFound } from '@/lib/api/errors';
 import { describeUnbookableReason } from '@/lib/listing/unbookable';
 import { goBack } from '@/lib/navigation';
 
 export default function RequestShowingScreen(): ReactElement {
   const { t } = useTranslation(['listing', 'common']);
-  const { mls } = useLocalSearchParams<{ mls: string }>();
+  const { mls, previousShowingId } = useLocalSearchParams<{
+    mls: string;
+    previousShowingId?: string;
+  }>();
+  const previousShowing = useCachedShowing(previousShowingId);
   const query = useListingQuery(mls);
   const listing = isNotFound(query.error) ? undefined : query.data;
   const title = t(listing?.isListingAgent ? 'actions.book' : 'actions.request');
   const refusal = listing && describeUnbookableReason(listing);
 
-  if (listing && !refusal) return <ShowingRequestForm title={title} listing={listing} />;
+  if (listing && !refusal) {
+    return <ShowingRequestForm title={title} listing={listing} previousShowing={previousShowing} />;
+  }
 
   return (
     <Screen background="surface" header={<StackHeader title={title} />}>
