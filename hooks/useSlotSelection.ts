@@ -39,7 +39,10 @@ export interface SlotSelection {
   selectStart: (start: string) => void;
 }
 
-function useSlotsQuery(mlsNumber: string, parameters: SlotParameters): UseQueryResult<SlotList> {
+export function useSlotsQuery(
+  mlsNumber: string,
+  parameters: SlotParameters,
+): UseQueryResult<SlotList> {
   return useQuery({
     queryKey: ['listings', 'slots', mlsNumber, parameters],
     queryFn: ({ signal }) =>

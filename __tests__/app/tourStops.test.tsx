@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getRequests } from '@/__tests__/support/api/router';
 import { listings } from '@/__tests__/support/api/routes/listings';
+import { openSlots } from '@/__tests__/support/api/routes/slots';
 import { buildTourStop } from '@/__tests__/support/api/routes/tours';
 import { buildListing } from '@/__tests__/support/builders';
 import {
@@ -175,9 +176,31 @@ describe('dropped stops', () => {
     await openTour({ droppedStops: [addDroppedStop('declined')] });
 
     await pressButton('Find another time for 24 Clark St');
+    await pressButton('Make it the last stop');
 
     const expectedStops = [...KEPT_STOPS, { mlsNumber: CLARK.mlsNumber, durationMin: 30 }];
     expect((await waitForTourUpdate())?.stops).toEqual(expectedStops);
+  });
+
+  it('inserts a stop at the position of the selected slot', async () => {
+    const start = '2027-06-16T13:15:00Z';
+    openSlots.push({ start });
+    await openTour({ droppedStops: [addDroppedStop('declined')] });
+
+    await pressButton('Find another time for 24 Clark St');
+    await selectOption('9:15 AM');
+
+    const expectedStops = [{ mlsNumber: CLARK.mlsNumber, durationMin: 30, start }, ...KEPT_STOPS];
+    expect((await waitForTourUpdate())?.stops).toEqual(expectedStops);
+  });
+
+  it('offers no slot that overlaps another showing', async () => {
+    openSlots.push({ start: FIRST_START, overlapsOwnShowing: true });
+    await openTour({ droppedStops: [addDroppedStop('declined')] });
+
+    await pressButton('Find another time for 24 Clark St');
+
+    expect(await screen.findByText(/^No other open time/)).toBeOnTheScreen();
   });
 
   it('removes one and keeps the other times', async () => {

@@ -9,12 +9,15 @@ import { DisclosureIcon } from '@/components/ui/DisclosureIcon';
 import { Column, Row } from '@/components/ui/Flex';
 import { Photo } from '@/components/ui/Photo';
 import { Touchable } from '@/components/ui/Touchable';
+import { useSheet } from '@/hooks/useSheet';
 import { useSaveTourMutation } from '@/hooks/useTours';
 import type { Tour, TourStop } from '@/lib/api/schema';
 import { showToast } from '@/lib/toast';
 import { MIN_STOP_COUNT } from '@/lib/tour/draft';
 import { buildInputWithoutStop, buildInputWithStop } from '@/lib/tour/input';
 import { describeDroppedStop } from '@/lib/tour/stop';
+
+import { StopSlotSheet } from './StopSlotSheet';
 
 interface DroppedStopProps {
   tour: Tour;
@@ -52,13 +55,15 @@ function DroppedStopActions({ tour, stop }: DroppedStopProps): ReactElement {
   const { t } = useTranslation(['tour', 'common']);
   const { listing, durationMin } = stop;
   const { address, mlsNumber } = listing;
+  const slotSheet = useSheet();
   const replanMutation = useSaveTourMutation({
     successMessage: t('dropped.replanned', { address }),
   });
   const removeMutation = useSaveTourMutation({ successMessage: t('dropped.removed', { address }) });
 
-  function replanStop(): void {
-    const body = buildInputWithStop(tour, { listing, durationMin });
+  function replanStop(start?: string): void {
+    const body = buildInputWithStop(tour, { listing, durationMin, start });
+    slotSheet.close();
     replanMutation.mutate({ tourId: tour.id, body });
   }
 
@@ -78,8 +83,9 @@ function DroppedStopActions({ tour, stop }: DroppedStopProps): ReactElement {
           label={t('dropped.replan')}
           aria-label={t('dropped.replanLabel', { address })}
           isLoading={replanMutation.isPending}
-          onPress={replanStop}
+          onPress={slotSheet.open}
         />
+        <StopSlotSheet {...slotSheet.props} stop={stop} date={tour.date} onSelect={replanStop} />
       </Column>
       <ActionButton
         isWrite

@@ -67,9 +67,13 @@ export function buildTourInput(
   };
 }
 
-/** Returns `tour` with `stop` last. Every other stop keeps its time. */
-export function buildInputWithStop(tour: Tour, stop: DraftStop): TourInput {
-  return replaceStops(tour, buildStopInputs([...tour.stops, stop], tour.droppedStops));
+/** Returns `tour` with `stop` in order of `start`, or last without one. Other stops keep their times. */
+export function buildInputWithStop(tour: Tour, stop: SavedStop): TourInput {
+  const startMs = stop.start ? Date.parse(stop.start) : Infinity;
+  const earlierStops = tour.stops.filter(({ start }) => Date.parse(start) <= startMs);
+  const laterStops = tour.stops.filter(({ start }) => Date.parse(start) > startMs);
+  const stops = [...earlierStops, stop, ...laterStops];
+  return replaceStops(tour, buildStopInputs(stops, tour.droppedStops));
 }
 
 /** Returns `tour` without one listing. Every other stop keeps its time. */
