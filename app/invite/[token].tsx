@@ -39,7 +39,7 @@ function InviteFlow({ token }: InviteFlowProps): ReactElement {
     <QueryView
       query={inviteQuery}
       loading={
-        <LoadingPlaceholder repeatCount={4}>
+        <LoadingPlaceholder repeatCount={4} isFlush>
           <PlaceholderBlock height={52} />
         </LoadingPlaceholder>
       }

@@ -1,11 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
+import { BrandMark } from '@/components/ui/BrandMark';
 import { useScreenInsets } from '@/components/ui/ScreenInsets';
 import { BRAND_GRADIENT, RADII, SPACING } from '@/constants/theme';
 
@@ -19,7 +18,7 @@ export function BrandHero(): ReactElement {
       style={[styles.hero, { paddingTop: insets.top + SPACING.lg }]}
     >
       <View style={styles.mark}>
-        <AppIcon icon={KeyRound} size={42} color="onFill" />
+        <BrandMark size={46} color="onFill" />
       </View>
       <AppText variant="display" color="onFill" maxFontSizeMultiplier={1.3}>
         {t('common:appName')}

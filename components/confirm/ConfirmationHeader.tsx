@@ -1,11 +1,10 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
+import { BrandMark } from '@/components/ui/BrandMark';
 import { Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { useScreenInsets } from '@/components/ui/ScreenInsets';
@@ -22,7 +21,7 @@ export function ConfirmationHeader(): ReactElement {
     <Row style={[styles.header, { paddingTop: insets.top }]}>
       <View style={styles.side} />
       <Row fill justify="center">
-        <AppIcon icon={KeyRound} color="brand" />
+        <BrandMark size={22} color="brand" />
         <AppText variant="lead" weight="extrabold" color="brand" maxFontSizeMultiplier={1.5}>
           {t('appName')}
         </AppText>

@@ -120,7 +120,13 @@ function ProgressStep({ icon, tone, label, details = [], time }: ProgressStepPro
         ))}
       </Column>
       {time !== undefined && (
-        <AppText variant="caption" color="textTertiary" align="right" style={styles.time}>
+        <AppText
+          variant="caption"
+          color="textTertiary"
+          align="right"
+          maxFontSizeMultiplier={1.4}
+          style={styles.time}
+        >
           {time}
         </AppText>
       )}

@@ -13,6 +13,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Photo } from '@/components/ui/Photo';
 import { Touchable } from '@/components/ui/Touchable';
 import { BRAND_GRADIENT, SPACING } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNow } from '@/hooks/useNow';
 import type { Showing } from '@/lib/api/schema';
 import { joinDetails } from '@/lib/format/text';
@@ -35,6 +36,7 @@ interface ShowingSummaryCardProps {
 
 export function ShowingSummaryCard({ showing }: ShowingSummaryCardProps): ReactElement {
   const { t } = useTranslation('showing');
+  const isNarrow = useIsNarrow();
   const nowMs = useNow();
   const { address, photo, timeZone } = showing.listing;
   return (
@@ -59,7 +61,7 @@ export function ShowingSummaryCard({ showing }: ShowingSummaryCardProps): ReactE
       </Touchable>
       <Row accessible wrap justify="space-between" style={styles.schedule}>
         <Column style={styles.time}>
-          <AppText variant="subtitle" weight="extrabold">
+          <AppText variant={isNarrow ? 'heading' : 'subtitle'} weight="extrabold">
             {formatTimeRange(showing, timeZone)}
           </AppText>
           <AppText variant="detail" color="textTertiary">

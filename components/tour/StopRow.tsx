@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
@@ -8,6 +8,9 @@ import { formatTimeRange } from '@/lib/format/time';
 
 import { StopNumber, type StopNumberProps } from './StopNumber';
 import { TimelineRow, type TimelineRowProps } from './TimelineRow';
+
+/** The chip wraps below the labels when it would leave them less, at the default text size. */
+const MIN_LABELS_WIDTH = 132;
 
 interface StopRowProps extends StopNumberProps, Omit<TimelineRowProps, 'marker' | 'children'> {
   listing: ListingReference;
@@ -26,11 +29,12 @@ export function StopRow({
   children,
   ...rowProps
 }: StopRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <TimelineRow {...rowProps} marker={<StopNumber number={number} tone={tone} />}>
       <Column gap="xs">
         <Row wrap gap="xs" justify="space-between">
-          <Column style={styles.labels}>
+          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABELS_WIDTH * fontScale }}>
             <AppText variant="bodyStrong">{listing.address}</AppText>
             <AppText variant="detail" color="textSecondary">
               {range ? formatTimeRange(range, listing.timeZone) : listing.city}
@@ -43,8 +47,3 @@ export function StopRow({
     </TimelineRow>
   );
 }
-
-const styles = StyleSheet.create({
-  // The chip wraps below the labels when it would leave them less than this width.
-  labels: { flexGrow: 1, flexBasis: 132 },
-});

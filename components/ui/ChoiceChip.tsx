@@ -67,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
     borderWidth: 1.5,
     borderColor: colors.divider,

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     padding: SPACING.xxl,
   },
   text: { width: '100%', maxWidth: 320 },
-  action: { paddingHorizontal: SPACING.xxl },
+  action: { minWidth: 160, paddingHorizontal: SPACING.xxl },
 });

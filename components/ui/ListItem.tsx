@@ -42,7 +42,9 @@ export function ListItem({
       {leading}
       {icon && <AppIcon icon={icon} color={isDestructive ? 'error' : 'textSecondary'} />}
       <Column fill style={styles.labels}>
-        <AppText color={isDestructive ? 'error' : 'text'}>{label}</AppText>
+        <AppText variant={leading ? 'bodyStrong' : 'body'} color={isDestructive ? 'error' : 'text'}>
+          {label}
+        </AppText>
         {Boolean(description) && (
           <AppText variant="detail" color="textTertiary">
             {description}

@@ -67,6 +67,7 @@ export function FloatingBackButton(): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   header: {
     paddingHorizontal: SPACING.xs,
+    paddingBottom: SPACING.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
     backgroundColor: colors.surface,

@@ -10,8 +10,8 @@ import { ChoiceChipRow } from '@/components/ui/ChoiceChip';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { FilterBar } from '@/components/ui/FilterBar';
 import { IconButton } from '@/components/ui/IconButton';
-import { LoadingPlaceholder, PlaceholderBlock } from '@/components/ui/LoadingPlaceholder';
 import { PagedList } from '@/components/ui/PagedList';
+import { RowsPlaceholder } from '@/components/ui/RowsPlaceholder';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -62,11 +62,7 @@ export default function ClientsScreen(): ReactElement {
         renderItem={(link) => (
           <ClientRow link={link} description={joinDetails(t(`kind.${link.kind}`), link.address)} />
         )}
-        loading={
-          <LoadingPlaceholder repeatCount={6}>
-            <PlaceholderBlock height={56} />
-          </LoadingPlaceholder>
-        }
+        loading={<RowsPlaceholder />}
         empty={
           <EmptyPlaceholder
             icon={query ? SearchX : Users}

@@ -72,8 +72,9 @@ export default function ShowingFeedbackScreen(): ReactElement {
         query={showingQuery}
         notFoundTitle={t('notFound')}
         loading={
-          <LoadingPlaceholder repeatCount={5}>
-            <PlaceholderBlock height={76} />
+          <LoadingPlaceholder repeatCount={4}>
+            <PlaceholderBlock width="55%" />
+            <PlaceholderBlock height={52} />
           </LoadingPlaceholder>
         }
       >
