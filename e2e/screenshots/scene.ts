@@ -64,6 +64,11 @@ export const failRequests: Step = (page) =>
 /** For `setUp`: unlike `goOffline`, it lets the app's bundle load. */
 export const abortRequests: Step = (page) => page.route(getApiPattern(), (route) => route.abort());
 
+export const abortImages: Step = (page) =>
+  page.route(getApiPattern(), (route) =>
+    route.request().resourceType() === 'image' ? route.abort() : route.continue(),
+  );
+
 export const goOffline: Step = async (page) => {
   await page.context().setOffline(true);
   await page.getByText("You're offline").last().waitFor();

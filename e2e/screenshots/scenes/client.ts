@@ -1,4 +1,4 @@
-import { pressControl, type Scene, selectOption } from '../scene';
+import { abortImages, pressControl, type Scene, selectOption } from '../scene';
 
 const PORTAL = { path: '/portal', username: 'jordan' } as const;
 const openHomeSearch = selectOption('Home search');
@@ -16,6 +16,7 @@ export const CLIENT_SCENES: Scene[] = [
   },
   { name: 'portal-seller', ...PORTAL },
   { name: 'portal-seller-full', ...PORTAL, isTall: true },
+  { name: 'portal-broken-photo', ...PORTAL, setUp: abortImages },
   { name: 'portal-buyer', ...PORTAL, steps: [openHomeSearch] },
   { name: 'portal-tour', ...PORTAL, steps: [openHomeSearch, openTour] },
   { name: 'portal-visit-sheet', ...PORTAL, steps: [openHomeSearch, pressControl('Westwood')] },

@@ -1,4 +1,11 @@
-import { goOffline, pressControl, type Scene, searchFor, selectOption } from '../scene';
+import {
+  abortImages,
+  goOffline,
+  pressControl,
+  type Scene,
+  searchFor,
+  selectOption,
+} from '../scene';
 
 const LISTING = '/listing/73210458';
 const OWN_LISTING = '/listing/73210745';
@@ -16,6 +23,7 @@ export const LISTING_SCENES: Scene[] = [
   { name: 'detail-own', path: OWN_LISTING, isTall: true },
   { name: 'detail-long-address', path: LONG_ADDRESS },
   { name: 'detail-no-photo', path: '/listing/73212320' },
+  { name: 'detail-broken-photo', path: LISTING, setUp: abortImages },
   { name: 'detail-no-price', path: '/listing/73212366' },
   { name: 'detail-sold', path: '/listing/73212680' },
   { name: 'add-to-tour-sheet', path: LISTING, steps: [pressControl('Add to tour')] },

@@ -31,6 +31,11 @@ export const MANAGE_SCENES: Scene[] = [
   { name: 'contacts', path: CONTACTS },
   { name: 'edit-contact', path: CONTACTS, steps: [pressControl('Edit Olivia')] },
   { name: 'add-contact-invalid', path: `${MANAGE}/contact`, steps: [pressControl('Save')] },
+  {
+    name: 'remove-contact-sheet',
+    path: CONTACTS,
+    steps: [pressControl('Edit Olivia'), pressControl('Remove from this listing')],
+  },
   { name: 'managers', path: `${MANAGE}/managers` },
   { name: 'remove-manager-sheet', path: `${MANAGE}/managers`, steps: [pressControl('Remove')] },
   { name: 'sellers', path: `${MANAGE}/sellers` },

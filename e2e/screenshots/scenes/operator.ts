@@ -3,7 +3,7 @@ import { pressControl, type Scene, searchFor, selectOption, type Step } from '..
 const HOME = { path: '/operator', username: 'sam' } as const;
 const findAgent = searchFor('Find an agent', '9531204');
 const selectAgent = pressControl(/^Dana Ortiz/);
-const ACTING_STEPS = [findAgent, selectAgent, pressControl('Act for')];
+export const ACTING_STEPS = [findAgent, selectAgent, pressControl('Act for')];
 const openProfileTab: Step = (page) => page.getByRole('tab', { name: 'Profile' }).click();
 
 export const OPERATOR_SCENES: Scene[] = [

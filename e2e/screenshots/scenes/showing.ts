@@ -1,4 +1,11 @@
-import { fillField, goOffline, pressControl, type Scene, selectOption } from '../scene';
+import {
+  abortImages,
+  fillField,
+  goOffline,
+  pressControl,
+  type Scene,
+  selectOption,
+} from '../scene';
 
 const CONFIRMED = '/showing/{confirmed 18 Fayerweather St}';
 const UNANSWERED = '/showing/{requested 42 Lakeview Ave}';
@@ -15,6 +22,7 @@ export const SHOWING_SCENES: Scene[] = [
   { name: 'list-offline', path: '/showings', steps: [goOffline] },
   { name: 'confirmed', path: CONFIRMED },
   { name: 'confirmed-offline', path: CONFIRMED, steps: [goOffline] },
+  { name: 'broken-photo', path: CONFIRMED, setUp: abortImages },
   { name: 'unanswered', path: UNANSWERED, isTall: true },
   { name: 'proposal', path: '/showing/{requested 140 Lincoln St}' },
   { name: 'waiting', path: '/showing/{requested 31 Appleton St #2}' },
@@ -24,7 +32,12 @@ export const SHOWING_SCENES: Scene[] = [
   { name: 'completed', path: FEEDBACK_DUE, isTall: true },
   { name: 'decline-sheet', path: UNANSWERED, steps: [pressControl('Decline')] },
   { name: 'cancel-sheet', path: TOMORROW, steps: [pressControl('Cancel showing')] },
-  { name: 'late-sheet', path: CONFIRMED, steps: [pressControl('Running late')] },
+  {
+    name: 'late-sheet',
+    path: '/showing/{requested 140 Lincoln St}',
+    steps: [pressControl('Running late')],
+  },
+  { name: 'tour-late-sheet', path: CONFIRMED, steps: [pressControl('Running late')] },
   { name: 'no-show-sheet', path: FEEDBACK_DUE, steps: [pressControl("Didn't happen")] },
   { name: 'propose', path: `${UNANSWERED}/propose` },
   { name: 'reschedule', path: `${TOMORROW}/reschedule`, steps: [selectFirstSlot] },

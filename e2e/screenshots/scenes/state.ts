@@ -18,7 +18,6 @@ const QUERY_SCENES: Scene[] = [
   { name: 'tours', path: '/tours' },
   { name: 'tour', path: '/tour/{upcoming tour for Maya}' },
   { name: 'inbox', path: '/inbox' },
-  { name: 'profile', path: '/profile' },
   { name: 'clients', path: '/clients' },
   { name: 'portal', path: '/portal', username: 'jordan' },
   { name: 'operator', path: '/operator', username: 'sam' },

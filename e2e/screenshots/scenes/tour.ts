@@ -20,6 +20,11 @@ export const TOUR_SCENES: Scene[] = [
   { name: 'booked-offline', path: BOOKED, steps: [goOffline] },
   { name: 'unbooked', path: UNBOOKED },
   { name: 'optimized', path: UNBOOKED, steps: [pressControl('Optimize')] },
+  {
+    name: 'discard-sheet',
+    path: UNBOOKED,
+    steps: [pressControl('Optimize'), pressControl('Discard')],
+  },
   { name: 'reorder', path: UNBOOKED, steps: [pressControl('Reorder')] },
   { name: 'stop-sheet', path: UNBOOKED, steps: [pressControl(/160 Warren St.+/)] },
   { name: 'delete-sheet', path: UNBOOKED, steps: [pressControl('Delete tour')] },

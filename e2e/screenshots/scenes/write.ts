@@ -1,4 +1,6 @@
-import { pressControl, type Scene } from '../scene';
+import { pressControl, type Scene, selectOption } from '../scene';
+
+import { ACTING_STEPS } from './operator';
 
 /** Scenes that change the seeded data. Opening a thread marks it read. */
 export const WRITE_SCENES: Scene[] = [
@@ -9,5 +11,16 @@ export const WRITE_SCENES: Scene[] = [
     name: 'tour-requested',
     path: '/tour/{upcoming tour for Maya}',
     steps: [pressControl('Request all')],
+  },
+  {
+    name: 'operator-actions',
+    path: '/operator',
+    username: 'sam',
+    steps: [
+      ...ACTING_STEPS,
+      pressControl('Decline new time'),
+      pressControl(/^End$/),
+      selectOption('Recent actions'),
+    ],
   },
 ];
