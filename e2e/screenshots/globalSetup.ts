@@ -53,18 +53,16 @@ export default async function startSeededServer(): Promise<() => Promise<void>> 
     flags: photoDirectory ? ['--reset', '--photos', photoDirectory] : ['--reset'],
     startTime: SEED_TIME,
   });
-  try {
-    const pathParameters = { server: server.url, ...(await getLinkTokens(server)) };
-    const sessions: Seed['sessions'] = {};
-    for (const username of USERNAMES) {
-      const account = await signIn(server, `${username}@example.com`);
-      sessions[username] = account.session;
-      if (username === 'dana') Object.assign(pathParameters, await getRecordIds(account));
-    }
-    saveSeed({ serverUrl: server.url, sessions, pathParameters });
-  } catch (error) {
-    await server.stop();
-    throw error;
+  // Playwright skips the teardown after an error in this function or a global timeout.
+  process.once('exit', () => void server.stop());
+
+  const pathParameters = { server: server.url, ...(await getLinkTokens(server)) };
+  const sessions: Seed['sessions'] = {};
+  for (const username of USERNAMES) {
+    const account = await signIn(server, `${username}@example.com`);
+    sessions[username] = account.session;
+    if (username === 'dana') Object.assign(pathParameters, await getRecordIds(account));
   }
+  saveSeed({ serverUrl: server.url, sessions, pathParameters });
   return () => server.stop();
 }
