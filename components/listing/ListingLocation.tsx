@@ -19,7 +19,7 @@ interface ListingLocationProps {
 }
 
 export function ListingLocation({ listing }: ListingLocationProps): ReactElement {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation(['listing', 'common']);
   const { StreetMap } = useAdapters();
   const { mlsNumber, address, lat, lng, isLocationApproximate } = listing;
   const hasCoordinates = lat !== undefined && lng !== undefined;
@@ -45,7 +45,7 @@ export function ListingLocation({ listing }: ListingLocationProps): ReactElement
             variant="text"
             isCompact
             icon={Navigation}
-            label={t('location.directions')}
+            label={t('common:directions')}
             onPress={() => openDirections(listing)}
           />
         </Row>

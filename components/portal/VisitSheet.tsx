@@ -24,7 +24,7 @@ interface VisitSheetProps extends SheetProps {
 }
 
 export function VisitSheet({ visit, ...sheetProps }: VisitSheetProps): ReactElement {
-  const { t } = useTranslation('portal');
+  const { t } = useTranslation(['portal', 'common']);
   const { listing } = visit;
 
   return (
@@ -48,7 +48,7 @@ export function VisitSheet({ visit, ...sheetProps }: VisitSheetProps): ReactElem
       </Card>
       <ActionButton
         icon={Navigation}
-        label={t('directions')}
+        label={t('common:directions')}
         onPress={() => openDirections(listing)}
       />
     </ModalSheet>

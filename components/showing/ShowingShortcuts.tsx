@@ -16,7 +16,7 @@ import { getOtherAgent, isActionAllowed, isOnLaterDay } from '@/lib/showing/stat
 import type { ShowingActionProps } from './useShowingSheets';
 
 export function ShowingShortcuts({ showing, onOpenSheet }: ShowingActionProps): ReactElement {
-  const { t } = useTranslation('showing');
+  const { t } = useTranslation(['showing', 'common']);
   const nowMs = useNow();
   const phone = getOtherAgent(showing)?.phone;
   const canReportLate = isActionAllowed(showing, 'reportLate') && !isOnLaterDay(showing, nowMs);
@@ -24,7 +24,7 @@ export function ShowingShortcuts({ showing, onOpenSheet }: ShowingActionProps): 
     <Grid>
       <ActionTile
         icon={Navigation}
-        label={t('actions.directions')}
+        label={t('common:directions')}
         onPress={() => openDirections(showing.listing)}
       />
       {canReportLate && (

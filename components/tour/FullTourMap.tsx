@@ -28,7 +28,7 @@ interface FullTourMapProps {
 
 /** A map that pans and zooms, under a card for the selected stop. */
 export function FullTourMap({ editor }: FullTourMapProps): ReactElement {
-  const { t } = useTranslation('tour');
+  const { t } = useTranslation(['tour', 'common']);
   const cardOffset = useScreenInsets().bottom + SPACING.md;
   const [cardHeight, setCardHeight] = useState(0);
   const [stopIndex, setStopIndex] = useState(0);
@@ -79,7 +79,7 @@ export function FullTourMap({ editor }: FullTourMapProps): ReactElement {
               <ActionButton
                 isCompact
                 icon={Navigation}
-                label={t('directions')}
+                label={t('common:directions')}
                 onPress={() => openDirections(listing)}
               />
             </Column>

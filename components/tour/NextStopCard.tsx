@@ -33,7 +33,7 @@ interface NextStopCardProps {
 
 /** The current or next stop, on the day of the tour. */
 export function NextStopCard({ tour }: NextStopCardProps): ReactElement | null {
-  const { t } = useTranslation('tour');
+  const { t } = useTranslation(['tour', 'common']);
   const styles = useStyles();
   const nowMs = useNow();
   const delaySheet = useSheet();
@@ -76,7 +76,7 @@ export function NextStopCard({ tour }: NextStopCardProps): ReactElement | null {
           isCompact
           variant={canFinish ? 'outlined' : 'solid'}
           icon={Navigation}
-          label={t('directions')}
+          label={t('common:directions')}
           onPress={() => openDirections(listing)}
           style={styles.button}
         />

@@ -33,7 +33,7 @@ interface StopSheetProps {
 }
 
 export function StopSheet({ editor, mlsNumber, onClose }: StopSheetProps): ReactElement | null {
-  const { t } = useTranslation(['tour', 'showing']);
+  const { t } = useTranslation(['tour', 'showing', 'common']);
   const { stops } = editor.draft;
   const stop = findStop(stops, mlsNumber);
   if (!stop) return null;
@@ -53,7 +53,7 @@ export function StopSheet({ editor, mlsNumber, onClose }: StopSheetProps): React
       <Grid>
         <ActionTile
           icon={Navigation}
-          label={t('directions')}
+          label={t('common:directions')}
           onPress={() => openDirections(listing)}
         />
         {showingId !== undefined && (
