@@ -25,7 +25,8 @@ export function ShowingMenu({ showing, onOpenSheet }: ShowingActionProps): React
     items.push({
       icon: Route,
       label: t('detail.viewTour'),
-      onPress: () => router.navigate(`/tour/${tourId}`),
+      // The tour can already be in the stack, below this showing.
+      onPress: () => router.navigate(`/tour/${tourId}`, { dangerouslySingular: true }),
     });
   }
   if (isActionAllowed(showing, 'propose') && getNextStep(showing)?.name !== 'propose') {

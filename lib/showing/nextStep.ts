@@ -13,17 +13,19 @@ const LINKED_ACTIONS = [
 ] as const;
 
 interface NextStep {
-  name: (typeof LINKED_ACTIONS)[number]['name'] | 'requestAgain' | 'findListing';
+  name: (typeof LINKED_ACTIONS)[number]['name'] | 'requestAgain' | 'findListing' | 'updateTour';
   href: string;
   isWrite: boolean;
 }
 
 /** The screen that the main button of Showing detail opens, unless that button is Approve. */
 export function getNextStep(showing: Showing): NextStep | undefined {
-  const { id, status, listing, isShowingAgent } = showing;
+  const { id, status, listing, isShowingAgent, tourId } = showing;
   if (isActionAllowed(showing, 'approve')) return undefined;
 
   if (isShowingAgent && (status === 'declined' || status === 'cancelled')) {
+    // A request from the listing would leave the stop off its tour's route.
+    if (tourId) return { name: 'updateTour', href: `/tour/${tourId}`, isWrite: false };
     const requestHref = `${getListingHref(listing.mlsNumber, 'request')}?previousShowingId=${id}`;
     return listing.status === 'active'
       ? { name: 'requestAgain', href: requestHref, isWrite: true }

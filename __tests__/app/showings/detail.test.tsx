@@ -109,6 +109,7 @@ describe('links', () => {
     ['View feedback', '/showing/1/feedback', { allowedActions: ['viewFeedback'] }],
     ['View tour', '/tour/2', { tourId: '2' }],
     ['View listing, 64 Standish St', '/listing/73210458', {}],
+    ['Update the tour', '/tour/2', { status: 'declined', tourId: '2' }],
     ['Request another time', '/listing/73210458/request', { status: 'declined' }],
     [
       'Find another listing',
