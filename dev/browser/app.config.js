@@ -1,1 +1,1 @@
-module.exports = { ...require('../shared.config').getAppConfig(), platforms: ['web'] };
+module.exports = { ...require('../base.config').getAppConfig(), platforms: ['web'] };

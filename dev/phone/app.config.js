@@ -1,1 +1,1 @@
-module.exports = require('../shared.config').getAppConfig();
+module.exports = require('../base.config').getAppConfig();

@@ -1,1 +1,1 @@
-module.exports = require('../shared.config').getMetroConfig(__dirname);
+module.exports = require('../base.config').getMetroConfig(__dirname);
