@@ -38,8 +38,12 @@ const test = baseTest.extend<object, { recorder: SceneRecorder }>({
 });
 
 for (const [groupName, scenes] of Object.entries(SCENES_BY_GROUP)) {
-  for (const scene of scenes) {
-    const baseName = `${groupName}-${scene.name}`;
-    test(baseName, ({ recorder }) => recorder.captureScene(scene, baseName));
-  }
+  test.describe(() => {
+    // A write scene can show the result of the previous one, so that group runs in order.
+    test.describe.configure({ mode: scenes === WRITE_SCENES ? 'default' : 'parallel' });
+    for (const scene of scenes) {
+      const baseName = `${groupName}-${scene.name}`;
+      test(baseName, ({ recorder }) => recorder.captureScene(scene, baseName));
+    }
+  });
 }

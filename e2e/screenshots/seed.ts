@@ -4,7 +4,7 @@ import type { Session } from '@/lib/api/schema';
 export const SEED_TIME = '2027-06-12T09:41:00-04:00';
 
 /** Seeded accounts: a busy agent, an agent without data, an operator and a buyer who also sells. */
-export const USERNAMES = ['dana', 'noah', 'sam', 'jordan'] as const;
+export const USERNAMES = ['dana', 'priya', 'noah', 'sam', 'jordan'] as const;
 
 export type Username = (typeof USERNAMES)[number];
 

@@ -8,6 +8,16 @@ export const CLIENT_SCENES: Scene[] = [
   { name: 'list', path: '/clients' },
   { name: 'list-empty', path: '/clients', username: 'noah' },
   { name: 'actions-sheet', path: '/clients', steps: [pressControl('Chloe')] },
+  {
+    name: 'revoke-sheet',
+    path: '/clients',
+    steps: [pressControl('Chloe'), pressControl('Revoke invite')],
+  },
+  {
+    name: 'remove-sheet',
+    path: '/clients',
+    steps: [pressControl('Chloe'), pressControl('Remove client')],
+  },
   { name: 'add', path: '/clients/new' },
   {
     name: 'home-sheet',

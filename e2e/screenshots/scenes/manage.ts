@@ -38,7 +38,13 @@ export const MANAGE_SCENES: Scene[] = [
   },
   { name: 'managers', path: `${MANAGE}/managers` },
   { name: 'remove-manager-sheet', path: `${MANAGE}/managers`, steps: [pressControl('Remove')] },
+  {
+    name: 'add-manager-sheet',
+    path: `${MANAGE}/managers`,
+    steps: [pressControl('Add a co-manager')],
+  },
   { name: 'sellers', path: `${MANAGE}/sellers` },
+  { name: 'add-seller-sheet', path: `${MANAGE}/sellers`, steps: [pressControl('Add a seller')] },
   { name: 'copy', path: `${MANAGE}/copy` },
   { name: 'copy-sheet', path: `${MANAGE}/copy`, steps: [pressControl('Appleton')] },
   { name: 'update', path: `${MANAGE}/update` },

@@ -25,6 +25,16 @@ export const TOUR_SCENES: Scene[] = [
     path: UNBOOKED,
     steps: [pressControl('Optimize'), pressControl('Discard')],
   },
+  {
+    name: 'conflict',
+    path: BOOKED,
+    steps: [
+      pressControl('Reorder'),
+      pressControl('Move 18 Fayerweather St later'),
+      pressControl('Done'),
+    ],
+    isTall: true,
+  },
   { name: 'reorder', path: UNBOOKED, steps: [pressControl('Reorder')] },
   { name: 'stop-sheet', path: UNBOOKED, steps: [pressControl(/160 Warren St.+/)] },
   { name: 'delete-sheet', path: UNBOOKED, steps: [pressControl('Delete tour')] },

@@ -8,6 +8,32 @@ export const WRITE_SCENES: Scene[] = [
   { name: 'approved', path: '/showing/{requested 27 Goden St}', steps: [pressControl('Approve')] },
   { name: 'calendar-link', path: '/profile/calendar', steps: [pressControl('Create my link')] },
   {
+    name: 'calendar-replace-sheet',
+    path: '/profile/calendar',
+    steps: [pressControl('Replace link')],
+  },
+  {
+    name: 'calendar-revoke-sheet',
+    path: '/profile/calendar',
+    steps: [pressControl('Turn off link')],
+  },
+  {
+    name: 'declined',
+    path: '/showing/{requested 207 Huron Ave}',
+    username: 'priya',
+    steps: [
+      pressControl(/^Decline/),
+      (page) => page.getByRole('dialog').waitFor(),
+      pressControl(/^Decline/),
+    ],
+  },
+  { name: 'tour-dropped-stop', path: '/tour/{upcoming tour for Jordan}' },
+  {
+    name: 'tour-slot-sheet',
+    path: '/tour/{upcoming tour for Jordan}',
+    steps: [pressControl('Find another time')],
+  },
+  {
     name: 'tour-requested',
     path: '/tour/{upcoming tour for Maya}',
     steps: [pressControl('Request all')],
