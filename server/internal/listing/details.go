@@ -2,6 +2,7 @@ package listing
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"github.com/keyhour/keyhour/server/internal/availability"
@@ -20,6 +21,7 @@ type Summary struct {
 // Details is a listing as one agent sees it on its own screen.
 type Details struct {
 	Summary
+	store.GetListingContentRow
 	// ListingAgent is the first active manager, or nil if there is none.
 	ListingAgent *store.Agent
 	NextOpening  *time.Time
@@ -35,11 +37,15 @@ func (s *Service) GetListing(ctx context.Context, actor identity.Actor, mlsNumbe
 	if err != nil {
 		return Details{}, err
 	}
+	content, err := s.Database.GetListingContent(ctx, mlsNumber)
+	if err != nil {
+		return Details{}, fmt.Errorf("get content of listing %s: %w", mlsNumber, err)
+	}
 	managers, err := listManagers(ctx, s.Database.Pool, actor, mlsNumber)
 	if err != nil {
 		return Details{}, err
 	}
-	details := Details{Summary: buildSummary(actor, record)}
+	details := Details{Summary: buildSummary(actor, record), GetListingContentRow: content}
 	for _, manager := range managers {
 		if record.IsManagedBy(manager.Agent.ID) {
 			details.ListingAgent = &manager.Agent

@@ -15,7 +15,7 @@ import (
 
 // Record is a listing with its settings and managers. It never holds the access notes.
 type Record struct {
-	store.Listing
+	store.ListingRecord
 	// ManagerIDs are the active users with the rights of the listing agent, the listing agent first.
 	ManagerIDs []uuid.UUID
 }
@@ -41,7 +41,7 @@ func LoadRecords(ctx context.Context, db store.DBTX, mlsNumbers []string) (map[s
 	}
 	records := make(map[string]Record, len(rows))
 	for _, row := range rows {
-		records[row.Listing.MLSNumber] = Record{Listing: row.Listing, ManagerIDs: row.ManagerIds}
+		records[row.ListingRecord.MLSNumber] = Record{ListingRecord: row.ListingRecord, ManagerIDs: row.ManagerIds}
 	}
 	return records, nil
 }

@@ -18,7 +18,7 @@ import (
 // Sort is an order of search results.
 type Sort string
 
-// The orders of search results. Their values are part of the API and of get_listing_sort_key.
+// The orders of search results. Their values are part of the API and of SearchListingKeys.
 const (
 	SortNewest          Sort = "newest"
 	SortPriceAscending  Sort = "priceAscending"
@@ -111,9 +111,10 @@ func (r SearchRequest) getSortKeyRange() (minSortKey, maxSortKey int64) {
 }
 
 // searchKeys needs custom plans: a rare word is fastest through the text index, and a common one
-// through the sort index.
+// through the sort index. With the page costs of a disk, the planner takes the sort index for words
+// that are ten times too rare for it.
 func (s *Service) searchKeys(ctx context.Context, parameters store.SearchListingKeysParams, terms []address.Term) (keys []searchKey, err error) {
-	err = s.Database.RunTransactionInPlanMode(ctx, store.PlanModeCustom, func(tx pgx.Tx) error {
+	err = s.Database.RunTransactionInPlanMode(ctx, store.PlanModeInMemory, func(tx pgx.Tx) error {
 		keys, err = findKeysByTerms(ctx, store.New(tx), parameters, terms)
 		return err
 	})

@@ -81,7 +81,7 @@ func (s *Service) saveSettings(ctx context.Context, tx pgx.Tx, actor identity.Ac
 		}
 	}
 	var err error
-	if record.Listing, err = store.New(tx).UpdateListingSettings(ctx, row); err != nil {
+	if record.ListingRecord, err = store.New(tx).UpdateListingSettings(ctx, row); err != nil {
 		return Settings{}, fmt.Errorf("update settings of listing %s: %w", row.MLSNumber, err)
 	}
 	if input.AccessNotes != nil {

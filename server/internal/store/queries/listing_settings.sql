@@ -1,5 +1,5 @@
 -- name: UpdateListingSettings :one
-UPDATE listings SET
+UPDATE listing_records SET
     approval_mode = @approval_mode, open_hour = @open_hour, close_hour = @close_hour,
     min_notice_min = @min_notice_min, max_concurrent = @max_concurrent, buffer_min = @buffer_min,
     max_per_day = @max_per_day, paused = @paused, feedback_share = @feedback_share,

@@ -2,15 +2,19 @@
 SELECT FROM listings WHERE mls_number = ANY(@mls_numbers::text[]) ORDER BY mls_number FOR NO KEY UPDATE;
 
 -- name: ListListingRecords :many
-SELECT sqlc.embed(listings), ARRAY(
+SELECT sqlc.embed(listing_records), ARRAY(
     SELECT listing_managers.user_id
     FROM listing_managers
     JOIN users ON users.id = listing_managers.user_id
-    WHERE listing_managers.mls_number = listings.mls_number AND users.is_active
+    WHERE listing_managers.mls_number = listing_records.mls_number AND users.is_active
     ORDER BY listing_managers.role, listing_managers.user_id
 )::uuid[] AS manager_ids
-FROM listings
-WHERE listings.mls_number = ANY(@mls_numbers::text[]);
+FROM listing_records
+WHERE listing_records.mls_number = ANY(@mls_numbers::text[]);
+
+-- name: GetListingContent :one
+SELECT area, is_location_approximate, year_built, description, photos, listing_agent_mls_id, modified_at
+FROM listings WHERE mls_number = @mls_number;
 
 -- name: ListScheduleEntries :many
 -- A completed showing still counts toward the buffer and the daily maximum.

@@ -98,4 +98,4 @@ WHERE mls_number = $1 AND listing_key = $2;
 SELECT mls_number, user_id FROM listing_managers WHERE mls_number = ANY(@mls_numbers::text[]);
 
 -- name: AnalyzeFeedTables :exec
-ANALYZE listings, listing_managers, users;
+ANALYZE listings, listing_search_entries, listing_managers, users;
