@@ -37,7 +37,7 @@ func (s *Service) PreviewBlock(ctx context.Context, actor identity.Actor, mlsNum
 	if err != nil {
 		return nil, err
 	}
-	return queryDetails(ctx, db, overlapping)
+	return s.listDetails(ctx, db, actor, listRecordIDs(overlapping))
 }
 
 // CreateBlock lets the listing agent add a block and cancel the showings in cancelShowingIDs. One

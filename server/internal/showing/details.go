@@ -34,55 +34,66 @@ func (s *Service) GetShowing(ctx context.Context, actor identity.Actor, showingI
 }
 
 func (s *Service) loadDetails(ctx context.Context, db store.DBTX, actor identity.Actor, showingID uuid.UUID) (Details, error) {
-	record, err := s.LoadRecord(ctx, db, actor, showingID)
+	if err := actor.RequireAgent(); err != nil {
+		return Details{}, err
+	}
+	showings, err := s.listDetails(ctx, db, actor, []uuid.UUID{showingID})
 	if err != nil {
 		return Details{}, err
 	}
-	showings, err := queryDetails(ctx, db, []Record{record})
-	if err != nil {
-		return Details{}, err
+	if len(showings) == 0 {
+		return Details{}, errShowingNotFound
 	}
 	return showings[0], nil
 }
 
 // listDetails keeps the order of showingIDs and omits the showings that actor may not see.
-func (s *Service) listDetails(ctx context.Context, actor identity.Actor, showingIDs []uuid.UUID) ([]Details, error) {
+func (s *Service) listDetails(ctx context.Context, db store.DBTX, actor identity.Actor, showingIDs []uuid.UUID) ([]Details, error) {
 	if len(showingIDs) == 0 {
 		return nil, nil
 	}
-	records, err := s.queryRecords(ctx, s.Database.Pool, actor, showingIDs)
+	var records []Record
+	var confirmations []Confirmation
+	var entries []store.ListHistoryEntriesRow
+	err := store.RunReads(db,
+		func() (err error) {
+			records, err = s.queryRecords(ctx, db, actor, showingIDs)
+			return err
+		},
+		func() (err error) {
+			entries, err = store.New(db).ListHistoryEntries(ctx, showingIDs)
+			return err
+		},
+		func() (err error) {
+			confirmations, err = store.New(db).ListCurrentConfirmations(ctx, showingIDs)
+			return err
+		},
+	)
 	if err != nil {
-		return nil, err
+		return nil, fmt.Errorf("load details of %d showings: %w", len(showingIDs), err)
 	}
-	records = slices.DeleteFunc(records, func(record Record) bool { return !record.isParticipant() })
-	return queryDetails(ctx, s.Database.Pool, records)
+	showings := buildDetails(records, confirmations, entries)
+	return slices.DeleteFunc(showings, func(details Details) bool { return !details.isParticipant() }), nil
 }
 
-func queryDetails(ctx context.Context, db store.DBTX, records []Record) ([]Details, error) {
+func buildDetails(records []Record, confirmations []Confirmation, entries []store.ListHistoryEntriesRow) []Details {
 	showings := make([]Details, len(records))
-	showingIDs := listRecordIDs(records)
 	showingsByID := make(map[uuid.UUID]*Details, len(records))
 	for index, record := range records {
 		showings[index].Record = record
 		showingsByID[record.ID] = &showings[index]
 	}
-
-	confirmations, err := store.New(db).ListCurrentConfirmations(ctx, showingIDs)
-	if err != nil {
-		return nil, fmt.Errorf("list confirmations of %d showings: %w", len(showingIDs), err)
-	}
 	for _, confirmation := range confirmations {
-		showingsByID[confirmation.ShowingID].addConfirmation(confirmation)
+		if details, ok := showingsByID[confirmation.ShowingID]; ok {
+			details.addConfirmation(confirmation)
+		}
 	}
-
-	entries, err := store.New(db).ListHistoryEntries(ctx, showingIDs)
-	if err != nil {
-		return nil, fmt.Errorf("list history of %d showings: %w", len(showingIDs), err)
+	for _, entry := range append(entries, buildExpiryEntries(records)...) {
+		if details, ok := showingsByID[entry.ShowingID]; ok {
+			details.addHistoryEntry(entry)
+		}
 	}
-	for _, entry := range slices.Concat(entries, buildExpiryEntries(records)) {
-		showingsByID[entry.ShowingID].addHistoryEntry(entry)
-	}
-	return showings, nil
+	return showings
 }
 
 // buildExpiryEntries derives the entries from the status, so that they do not wait for the expiry job.

@@ -67,7 +67,7 @@ func (s *Service) ListShowings(ctx context.Context, actor identity.Actor, filter
 	for index, key := range keyPage.Items {
 		showingIDs[index] = key.ID
 	}
-	showings, err := s.listDetails(ctx, actor, showingIDs)
+	showings, err := s.listDetails(ctx, s.Database.Pool, actor, showingIDs)
 	return pagination.Page[Details]{Items: showings, NextCursor: keyPage.NextCursor}, err
 }
 

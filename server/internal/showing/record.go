@@ -70,35 +70,36 @@ func (s *Service) queryRecord(ctx context.Context, db store.DBTX, actor identity
 // queryRecords keeps the order of showingIDs and does not authorize actor.
 func (s *Service) queryRecords(ctx context.Context, db store.DBTX, actor identity.Actor, showingIDs []uuid.UUID) ([]Record, error) {
 	now := s.Clock()
-	rows, err := store.New(db).ListShowingRecords(ctx, store.ListShowingRecordsParams{ShowingIds: showingIDs, Now: now})
+	var rows []store.ListShowingRecordsRow
+	var managers []store.ListShowingManagersRow
+	err := store.RunReads(db,
+		func() (err error) {
+			rows, err = store.New(db).ListShowingRecords(ctx, store.ListShowingRecordsParams{ShowingIds: showingIDs, Now: now})
+			return err
+		},
+		func() (err error) {
+			managers, err = store.New(db).ListShowingManagers(ctx, showingIDs)
+			return err
+		},
+	)
 	if err != nil {
-		return nil, fmt.Errorf("list %d showings: %w", len(showingIDs), err)
+		return nil, fmt.Errorf("list %d showings and their managers: %w", len(showingIDs), err)
 	}
-	managersByListing, err := queryManagers(ctx, db, rows)
-	if err != nil {
-		return nil, err
-	}
+	managersByShowing := groupManagers(managers)
 	records := make([]Record, len(rows))
 	for index, row := range rows {
-		records[index] = buildRecord(row, managersByListing[row.Showing.MLSNumber], actor, now)
+		records[index] = buildRecord(row, managersByShowing[row.Showing.ID], actor, now)
 	}
 	return records, nil
 }
 
-func queryManagers(ctx context.Context, db store.DBTX, showings []store.ListShowingRecordsRow) (map[string][]store.Agent, error) {
-	mlsNumbers := make([]string, len(showings))
-	for index, row := range showings {
-		mlsNumbers[index] = row.Showing.MLSNumber
-	}
-	rows, err := store.New(db).ListShowingManagers(ctx, mlsNumbers)
-	if err != nil {
-		return nil, fmt.Errorf("list managers of %d listings: %w", len(mlsNumbers), err)
-	}
-	managersByListing := map[string][]store.Agent{}
+func groupManagers(rows []store.ListShowingManagersRow) map[uuid.UUID][]store.Agent {
+	managersByShowing := make(map[uuid.UUID][]store.Agent, len(rows))
 	for _, row := range rows {
-		managersByListing[row.MLSNumber] = append(managersByListing[row.MLSNumber], row.Agent)
+		manager := store.Agent{ID: row.ID, Name: row.Name, OfficeName: row.OfficeName, Phone: row.Phone, Email: row.Email, LicenseNo: row.LicenseNo}
+		managersByShowing[row.ShowingID] = append(managersByShowing[row.ShowingID], manager)
 	}
-	return managersByListing, nil
+	return managersByShowing
 }
 
 func buildRecord(row store.ListShowingRecordsRow, managers []store.Agent, actor identity.Actor, now time.Time) Record {

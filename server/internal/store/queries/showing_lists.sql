@@ -1,36 +1,40 @@
 -- name: ListUpcomingShowingKeys :many
 -- The day in each listing's zone selects the rows; min_start and max_start only bound the index scan.
--- Optional filters use coalesce, so that a generic plan expects many rows and reads the index in order.
+-- Optional filters use coalesce or CASE, so that a generic plan expects many rows and reads the index in order.
 (
     SELECT showings.start_at, showings.id
     FROM showings
-    JOIN listings ON listings.mls_number = showings.mls_number
     WHERE @is_showing_agent::boolean AND showings.showing_agent_id = @agent_id
         AND coalesce(showings.mls_number = nullif(@mls_number::text, ''), true)
         AND (showings.start_at, showings.id) > (@min_start::timestamptz, @cursor_id::uuid) AND showings.start_at < @max_start
-        AND coalesce(
-            get_local_date(showings.start_at, listings.time_zone) = sqlc.narg(date)::date,
-            get_local_date(showings.start_at, listings.time_zone) >= get_local_date(@now, listings.time_zone))
+        AND CASE
+            WHEN sqlc.narg(date)::date IS NULL THEN NOT is_on_earlier_day(showings.mls_number, showings.start_at, @now)
+            ELSE get_listing_date(showings.mls_number, showings.start_at) = sqlc.narg(date)
+        END
     ORDER BY showings.start_at, showings.id
     LIMIT @row_limit::integer
 )
 UNION
-SELECT page.start_at, page.id
-FROM listing_managers
-JOIN listings ON listings.mls_number = listing_managers.mls_number
-CROSS JOIN LATERAL (
-    SELECT showings.start_at, showings.id
-    FROM showings
-    WHERE showings.mls_number = listings.mls_number
-        AND (showings.start_at, showings.id) > (@min_start::timestamptz, @cursor_id::uuid) AND showings.start_at < @max_start
-        AND coalesce(
-            get_local_date(showings.start_at, listings.time_zone) = sqlc.narg(date)::date,
-            get_local_date(showings.start_at, listings.time_zone) >= get_local_date(@now, listings.time_zone))
-    ORDER BY showings.start_at, showings.id
+(
+    SELECT page.start_at, page.id
+    FROM listing_managers
+    CROSS JOIN LATERAL (
+        SELECT showings.start_at, showings.id
+        FROM showings
+        WHERE showings.mls_number = listing_managers.mls_number
+            AND (showings.start_at, showings.id) > (@min_start::timestamptz, @cursor_id::uuid) AND showings.start_at < @max_start
+            AND CASE
+                WHEN sqlc.narg(date)::date IS NULL THEN NOT is_on_earlier_day(showings.mls_number, showings.start_at, @now)
+                ELSE get_listing_date(showings.mls_number, showings.start_at) = sqlc.narg(date)
+            END
+        ORDER BY showings.start_at, showings.id
+        LIMIT @row_limit::integer
+    ) page
+    WHERE @is_listing_agent::boolean AND listing_managers.user_id = @agent_id
+        AND coalesce(listing_managers.mls_number = nullif(@mls_number::text, ''), true)
+    ORDER BY 1, 2
     LIMIT @row_limit::integer
-) page
-WHERE @is_listing_agent::boolean AND listing_managers.user_id = @agent_id
-    AND coalesce(listing_managers.mls_number = nullif(@mls_number::text, ''), true)
+)
 ORDER BY 1, 2
 LIMIT @row_limit::integer;
 
@@ -38,33 +42,37 @@ LIMIT @row_limit::integer;
 (
     SELECT showings.start_at, showings.id
     FROM showings
-    JOIN listings ON listings.mls_number = showings.mls_number
     WHERE @is_showing_agent::boolean AND showings.showing_agent_id = @agent_id
         AND coalesce(showings.mls_number = nullif(@mls_number::text, ''), true)
         AND showings.start_at >= @min_start AND (showings.start_at, showings.id) < (@max_start::timestamptz, @cursor_id::uuid)
-        AND coalesce(
-            get_local_date(showings.start_at, listings.time_zone) = sqlc.narg(date)::date,
-            get_local_date(showings.start_at, listings.time_zone) < get_local_date(@now, listings.time_zone))
+        AND CASE
+            WHEN sqlc.narg(date)::date IS NULL THEN is_on_earlier_day(showings.mls_number, showings.start_at, @now)
+            ELSE get_listing_date(showings.mls_number, showings.start_at) = sqlc.narg(date)
+        END
     ORDER BY showings.start_at DESC, showings.id DESC
     LIMIT @row_limit::integer
 )
 UNION
-SELECT page.start_at, page.id
-FROM listing_managers
-JOIN listings ON listings.mls_number = listing_managers.mls_number
-CROSS JOIN LATERAL (
-    SELECT showings.start_at, showings.id
-    FROM showings
-    WHERE showings.mls_number = listings.mls_number
-        AND showings.start_at >= @min_start AND (showings.start_at, showings.id) < (@max_start::timestamptz, @cursor_id::uuid)
-        AND coalesce(
-            get_local_date(showings.start_at, listings.time_zone) = sqlc.narg(date)::date,
-            get_local_date(showings.start_at, listings.time_zone) < get_local_date(@now, listings.time_zone))
-    ORDER BY showings.start_at DESC, showings.id DESC
+(
+    SELECT page.start_at, page.id
+    FROM listing_managers
+    CROSS JOIN LATERAL (
+        SELECT showings.start_at, showings.id
+        FROM showings
+        WHERE showings.mls_number = listing_managers.mls_number
+            AND showings.start_at >= @min_start AND (showings.start_at, showings.id) < (@max_start::timestamptz, @cursor_id::uuid)
+            AND CASE
+                WHEN sqlc.narg(date)::date IS NULL THEN is_on_earlier_day(showings.mls_number, showings.start_at, @now)
+                ELSE get_listing_date(showings.mls_number, showings.start_at) = sqlc.narg(date)
+            END
+        ORDER BY showings.start_at DESC, showings.id DESC
+        LIMIT @row_limit::integer
+    ) page
+    WHERE @is_listing_agent::boolean AND listing_managers.user_id = @agent_id
+        AND coalesce(listing_managers.mls_number = nullif(@mls_number::text, ''), true)
+    ORDER BY 1 DESC, 2 DESC
     LIMIT @row_limit::integer
-) page
-WHERE @is_listing_agent::boolean AND listing_managers.user_id = @agent_id
-    AND coalesce(listing_managers.mls_number = nullif(@mls_number::text, ''), true)
+)
 ORDER BY 1 DESC, 2 DESC
 LIMIT @row_limit::integer;
 
@@ -72,11 +80,10 @@ LIMIT @row_limit::integer;
 SELECT showings.start_at, showings.id
 FROM listing_managers
 JOIN showings ON showings.mls_number = listing_managers.mls_number
-JOIN listings ON listings.mls_number = showings.mls_number
 WHERE @is_listing_agent::boolean AND listing_managers.user_id = @agent_id
     AND coalesce(listing_managers.mls_number = nullif(@mls_number::text, ''), true)
     AND (showings.start_at, showings.id) > (@min_start::timestamptz, @cursor_id::uuid) AND showings.start_at > @now
-    AND coalesce(get_local_date(showings.start_at, listings.time_zone) = sqlc.narg(date)::date, true)
+    AND CASE WHEN sqlc.narg(date)::date IS NULL THEN true ELSE get_listing_date(showings.mls_number, showings.start_at) = sqlc.narg(date) END
     AND showings.status = 'requested' AND is_awaiting_listing_agent(showings.id)
 ORDER BY showings.start_at, showings.id
 LIMIT @row_limit::integer;
@@ -84,11 +91,10 @@ LIMIT @row_limit::integer;
 -- name: ListFeedbackDueShowingKeys :many
 SELECT showings.start_at, showings.id
 FROM showings
-JOIN listings ON listings.mls_number = showings.mls_number
 WHERE @is_showing_agent::boolean AND showings.showing_agent_id = @agent_id
     AND coalesce(showings.mls_number = nullif(@mls_number::text, ''), true)
     AND (showings.start_at, showings.id) < (@max_start::timestamptz, @cursor_id::uuid)
-    AND coalesce(get_local_date(showings.start_at, listings.time_zone) = sqlc.narg(date)::date, true)
+    AND CASE WHEN sqlc.narg(date)::date IS NULL THEN true ELSE get_listing_date(showings.mls_number, showings.start_at) = sqlc.narg(date) END
     AND showings.status = 'confirmed' AND showings.end_at <= @now AND NOT showings.is_no_show
     AND NOT EXISTS (SELECT FROM feedback WHERE feedback.showing_id = showings.id)
 ORDER BY showings.start_at DESC, showings.id DESC

@@ -78,9 +78,9 @@ INSERT INTO access_note_views (showing_id, user_id) VALUES (@showing_id, @user_i
 
 -- name: ListShowingManagers :many
 -- Each listing's own agent comes before its other managers.
-SELECT listing_managers.mls_number, sqlc.embed(agents)
-FROM listing_managers
-JOIN agents ON agents.id = listing_managers.user_id
-JOIN users ON users.id = agents.id
-WHERE listing_managers.mls_number = ANY(@mls_numbers::text[]) AND users.is_active
-ORDER BY listing_managers.role, agents.id;
+SELECT showings.id AS showing_id, users.id, users.name, users.office_name, users.phone, users.email, users.license_no
+FROM showings
+JOIN listing_managers ON listing_managers.mls_number = showings.mls_number
+JOIN users ON users.id = listing_managers.user_id
+WHERE showings.id = ANY(@showing_ids::uuid[]) AND users.is_active
+ORDER BY listing_managers.role, users.id;
