@@ -61,6 +61,8 @@ UPDATE notifications SET status = 'dropped'
 WHERE showing_id = @showing_id::uuid AND status = 'queued' AND kind = ANY(@kinds::text[]);
 
 -- name: GetQueuedNotification :one
+-- The cast of status keeps the planner off notifications_queued_index. It expects that index to be
+-- empty, and would read the whole backlog for every delivery.
 SELECT sqlc.embed(notifications),
     (users.id IS NOT NULL OR contacts.id IS NOT NULL)::boolean AS has_recipient,
     coalesce(users.name, contacts.name, '')::text AS name,
@@ -70,13 +72,14 @@ SELECT sqlc.embed(notifications),
 FROM notifications
 LEFT JOIN users ON users.id = notifications.user_id AND users.is_active
 LEFT JOIN listing_contacts AS contacts ON contacts.id = notifications.contact_id
-WHERE notifications.id = @id AND notifications.status = 'queued';
+WHERE notifications.id = @id AND notifications.status::text = 'queued';
 
 -- name: SetNotificationStatus :exec
 UPDATE notifications SET status = @status, sent_at = @sent_at WHERE id = @id;
 
 -- name: FailQueuedNotification :execrows
-UPDATE notifications SET status = 'failed' WHERE id = @id AND status = 'queued';
+-- status is cast for the same reason as in GetQueuedNotification.
+UPDATE notifications SET status = 'failed' WHERE id = @id AND status::text = 'queued';
 
 -- name: LockNotice :exec
 SELECT pg_advisory_xact_lock(uuid_hash_extended(@notice_id::uuid, 0));
