@@ -49,6 +49,8 @@ func (e EventStream) waitUntilReady(user User) EventStream {
 	e.server.t.Helper()
 	require.Equal(e.server.t, event.TopicReady, e.readEvent().Topic)
 	e.userID = user.ID
+	// An event that was committed before the stream opened can still be on its way to the hub.
+	e.ReadEvents()
 	return e
 }
 
