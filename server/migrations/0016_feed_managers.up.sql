@@ -21,3 +21,10 @@ FROM (
 ) AS feed_agents;
 
 DROP FUNCTION find_feed_agent_id;
+
+-- The one of an agent's two identifiers that feed_managers uses.
+CREATE FUNCTION get_feed_agent_identifier(agent_key text, agent_mls_id text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN coalesce(nullif(agent_key, ''), nullif(agent_mls_id, ''));
+
+CREATE INDEX listings_agent_index ON listings (get_feed_agent_identifier(listing_agent_key, listing_agent_mls_id));
+CREATE INDEX listings_co_agent_index ON listings (get_feed_agent_identifier(co_listing_agent_key, co_listing_agent_mls_id));

@@ -85,8 +85,7 @@ func (r replicator[Record]) raiseWatermark(watermark time.Time, page reso.Page[R
 
 func (r replicator[Record]) commitChanges(ctx context.Context, changes []reso.Change[Record]) error {
 	var changedCount int
-	// No single plan suits pages of any size, or the tables of a first sync as they grow from empty.
-	err := r.Database.RunTransactionInPlanMode(ctx, store.PlanModeAuto, func(tx pgx.Tx) (err error) {
+	err := r.Database.RunTransactionInPlanMode(ctx, store.PlanModeGrowingTables, func(tx pgx.Tx) (err error) {
 		if changedCount, err = r.storeChanges(ctx, tx, changes); err != nil || changedCount == 0 {
 			return err
 		}

@@ -62,3 +62,13 @@ func TestMLSMemberWhoArrivesAfterTheirListingsGetsThem(t *testing.T) {
 	assert.Equal(t, "Agent 2", scenario.getListing(1).ListingAgent.Name)
 	assert.Equal(t, "Agent 2", scenario.getListing(2).ListingAgent.Name)
 }
+
+func TestMLSCoListingAgentWhoArrivesAfterTheListingSharesControl(t *testing.T) {
+	scenario := startMLSScenario(t, "standard")
+	lateMember := fakemls.BuildMember(2, scenario.Clock.Now())
+	scenario.syncProperty(0, fakemls.Record{"CoListAgentKey": lateMember["MemberKey"]})
+
+	scenario.syncMember(2, nil)
+
+	assert.Equal(t, http.StatusOK, scenario.getSettings(scenario.SignInMember(lateMember)).Status)
+}

@@ -45,19 +45,26 @@ WHERE member_key = ANY(@member_keys::text[]);
 -- name: LockListingsOfMembers :many
 -- The listings that name one of the users, those that the users manage now, and those where an
 -- inactive one has a showing to cancel. One statement takes all these locks, to keep their order.
-WITH members AS (SELECT id, member_key, mls_agent_id, is_active FROM users WHERE id = ANY(@user_ids::uuid[]))
-SELECT mls_number
+WITH members AS (
+    SELECT id, member_key, mls_agent_id, is_active FROM users WHERE id = ANY(@user_ids::uuid[])
+), identifiers AS (
+    SELECT unnest(ARRAY[member_key, mls_agent_id]) AS identifier FROM members
+)
+SELECT listings.mls_number
 FROM listings
-WHERE listing_agent_key IN (SELECT member_key FROM members)
-    OR co_listing_agent_key IN (SELECT member_key FROM members)
-    OR nullif(listing_agent_mls_id, '') IN (SELECT mls_agent_id FROM members)
-    OR nullif(co_listing_agent_mls_id, '') IN (SELECT mls_agent_id FROM members)
-    OR mls_number IN (SELECT managers.mls_number FROM listing_managers AS managers JOIN members ON members.id = managers.user_id)
-    OR mls_number IN (
-        SELECT showings.mls_number FROM showings JOIN members ON members.id = showings.showing_agent_id
-        WHERE NOT members.is_active AND showings.start_at > @now
-    )
-ORDER BY mls_number
+WHERE listings.mls_number IN (
+    SELECT named.mls_number FROM listings AS named
+    JOIN identifiers ON identifier = get_feed_agent_identifier(named.listing_agent_key, named.listing_agent_mls_id)
+    UNION
+    SELECT named.mls_number FROM listings AS named
+    JOIN identifiers ON identifier = get_feed_agent_identifier(named.co_listing_agent_key, named.co_listing_agent_mls_id)
+    UNION
+    SELECT managers.mls_number FROM listing_managers AS managers JOIN members ON members.id = managers.user_id
+    UNION
+    SELECT showings.mls_number FROM showings JOIN members ON members.id = showings.showing_agent_id
+    WHERE NOT members.is_active AND showings.start_at > @now
+)
+ORDER BY listings.mls_number
 FOR NO KEY UPDATE;
 
 -- name: LockFeedListings :many
