@@ -20,8 +20,8 @@ CREATE INDEX listing_search_newest_index ON listing_search_entries (newest_key, 
 CREATE INDEX listing_search_price_ascending_index ON listing_search_entries (price_ascending_key, mls_number);
 CREATE INDEX listing_search_price_descending_index ON listing_search_entries (price_descending_key, mls_number);
 CREATE INDEX listing_search_filter_index ON listing_search_entries (price, beds, status);
--- Every search reads the whole pending list, so it is kept far below the default of 4 MB.
-CREATE INDEX listing_search_vector_index ON listing_search_entries USING gin (search_vector) WITH (gin_pending_list_limit = 256);
+-- Every search reads the whole pending list, so it is kept at its minimum of 64 kB.
+CREATE INDEX listing_search_vector_index ON listing_search_entries USING gin (search_vector) WITH (gin_pending_list_limit = 64);
 ANALYZE listing_search_entries;
 
 DROP INDEX listings_newest_index, listings_price_ascending_index, listings_price_descending_index, listings_filter_index, listings_search_index;

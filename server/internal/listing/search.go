@@ -127,8 +127,8 @@ func findKeysByTerms(ctx context.Context, queries *store.Queries, parameters sto
 	if len(terms) == 0 {
 		return findKeys(ctx, queries, parameters)
 	}
-	for _, textQuery := range listTypedQueries(terms) {
-		parameters.TextQuery = &textQuery
+	for _, typedQuery := range listTypedQueries(terms) {
+		parameters.TextQuery, parameters.UnindexedQuery = &typedQuery.indexed, typedQuery.unindexed
 		if keys, err := findKeys(ctx, queries, parameters); err != nil || len(keys) > 0 {
 			return keys, err
 		}
@@ -140,14 +140,14 @@ func findKeysByTerms(ctx context.Context, queries *store.Queries, parameters sto
 	if err != nil {
 		return nil, err
 	}
-	parameters.TextQuery = &correctedQuery
+	parameters.TextQuery, parameters.UnindexedQuery = &correctedQuery.indexed, correctedQuery.unindexed
 	return findKeys(ctx, queries, parameters)
 }
 
 // hasFilteredOutMatch reports whether a search without results has some without its filters and cursor.
 func hasFilteredOutMatch(ctx context.Context, queries *store.Queries, parameters store.SearchListingKeysParams) (bool, error) {
 	unfilteredParameters := store.SearchListingKeysParams{
-		TextQuery: parameters.TextQuery, Sort: parameters.Sort,
+		TextQuery: parameters.TextQuery, UnindexedQuery: parameters.UnindexedQuery, Sort: parameters.Sort,
 		AfterSortKey: math.MinInt64, MaxSortKey: math.MaxInt64, RowLimit: parameters.RowLimit,
 	}
 	if unfilteredParameters == parameters {

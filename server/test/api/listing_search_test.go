@@ -94,6 +94,19 @@ func TestListingSearchNeverCorrectsANumber(t *testing.T) {
 	assert.Empty(t, searchListingNumbers(agent, "query=19+fayerweather"))
 }
 
+func TestListingSearchRequiresThePrefixAfterAHouseNumber(t *testing.T) {
+	_, agent := startListingSearch(t)
+
+	assert.Equal(t, []string{fayerweatherMLSNumber}, searchListingNumbers(agent, "query=18+f"))
+	assert.Empty(t, searchListingNumbers(agent, "query=18+w"))
+}
+
+func TestListingSearchCorrectsAWordAfterAHouseNumberWhenFiltered(t *testing.T) {
+	_, agent := startListingSearch(t)
+
+	assert.Equal(t, []string{fayerweatherMLSNumber}, searchListingNumbers(agent, "query=18+fayerwether&minBeds=3"))
+}
+
 func TestListingSearchDoesNotCorrectAWordWhoseMatchesAreFilteredOut(t *testing.T) {
 	_, agent := startListingSearch(t)
 

@@ -11,6 +11,8 @@ FROM (
 ) AS entries
 WHERE NOT is_hidden
     AND (sqlc.narg(text_query)::text IS NULL OR search_vector @@ sqlc.narg(text_query)::text::tsquery)
+    -- IS TRUE keeps this condition out of the index scan.
+    AND (sqlc.narg(unindexed_query)::text IS NULL OR (search_vector @@ sqlc.narg(unindexed_query)::text::tsquery) IS TRUE)
     AND (sqlc.narg(min_price)::bigint IS NULL OR price >= sqlc.narg(min_price))
     AND (sqlc.narg(max_price)::bigint IS NULL OR price <= sqlc.narg(max_price))
     AND (sqlc.narg(min_beds)::integer IS NULL OR beds >= sqlc.narg(min_beds))
