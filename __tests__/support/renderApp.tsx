@@ -68,10 +68,16 @@ function resetMemoryState() {
   setOffline(false);
 }
 
+/** expo-router queues navigation in a module, where a redirect can outlive the app that made it. */
+function discardQueuedNavigation() {
+  renderRouter({ index: () => null, '+not-found': () => null }).unmount();
+}
+
 async function launchApp({ url = '/', routes = {}, beforeLaunch }: LaunchOptions) {
   const adapters = createTestAdapters(apiUrl);
   resetMemoryState();
   await beforeLaunch?.();
+  discardQueuedNavigation();
   jest.mocked(hideSplashScreen).mockClear();
   app = renderRouter(
     { appDir: 'app', overrides: routes },
