@@ -68,7 +68,7 @@ function resetMemoryState() {
   setOffline(false);
 }
 
-/** expo-router queues navigation in a module, where a redirect can outlive the app that made it. */
+/** expo-router's queue is module state, and keeps the actions of an unmounted app until a mount. */
 function discardQueuedNavigation() {
   renderRouter({ index: () => null, '+not-found': () => null }).unmount();
 }

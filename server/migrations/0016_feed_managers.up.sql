@@ -22,7 +22,7 @@ FROM (
 
 DROP FUNCTION find_feed_agent_id;
 
--- The one of an agent's two identifiers that feed_managers uses.
+-- The identifier that feed_managers resolves: agent_key, or agent_mls_id if agent_key is empty.
 CREATE FUNCTION get_feed_agent_identifier(agent_key text, agent_mls_id text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN coalesce(nullif(agent_key, ''), nullif(agent_mls_id, ''));
 

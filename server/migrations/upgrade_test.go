@@ -43,7 +43,7 @@ func TestListingsOfVersion13StaySearchable(t *testing.T) {
 			('3', '3', '4 Main St', '4 main st', 300000, false, 'active', 'UTC', now(), now())`)
 
 	keys, err := database.SearchListingKeys(t.Context(), store.SearchListingKeysParams{
-		TextQuery: new("walden"), Sort: "priceAscending", MaxSortKey: 1_000_000, RowLimit: 10,
+		IndexedQuery: new("walden"), Sort: "priceAscending", MaxSortKey: 1_000_000, RowLimit: 10,
 	})
 
 	require.NoError(t, err)

@@ -111,8 +111,8 @@ func (r SearchRequest) getSortKeyRange() (minSortKey, maxSortKey int64) {
 }
 
 // searchKeys needs custom plans: a rare word is fastest through the text index, and a common one
-// through the sort index. With the page costs of a disk, the planner takes the sort index for words
-// that are ten times too rare for it.
+// through the sort index. With the default page costs, the planner also selects the sort index for a
+// word with a few hundred matches, where the text index is ten times faster.
 func (s *Service) searchKeys(ctx context.Context, parameters store.SearchListingKeysParams, terms []address.Term) (keys []searchKey, err error) {
 	err = s.Database.RunTransactionInPlanMode(ctx, store.PlanModeInMemory, func(tx pgx.Tx) error {
 		keys, err = findKeysByTerms(ctx, store.New(tx), parameters, terms)
@@ -128,7 +128,7 @@ func findKeysByTerms(ctx context.Context, queries *store.Queries, parameters sto
 		return findKeys(ctx, queries, parameters)
 	}
 	for _, typedQuery := range listTypedQueries(terms) {
-		parameters.TextQuery, parameters.UnindexedQuery = &typedQuery.indexed, typedQuery.unindexed
+		parameters.IndexedQuery, parameters.UnindexedQuery = &typedQuery.indexed, typedQuery.unindexed
 		if keys, err := findKeys(ctx, queries, parameters); err != nil || len(keys) > 0 {
 			return keys, err
 		}
@@ -140,14 +140,14 @@ func findKeysByTerms(ctx context.Context, queries *store.Queries, parameters sto
 	if err != nil {
 		return nil, err
 	}
-	parameters.TextQuery, parameters.UnindexedQuery = &correctedQuery.indexed, correctedQuery.unindexed
+	parameters.IndexedQuery, parameters.UnindexedQuery = &correctedQuery.indexed, correctedQuery.unindexed
 	return findKeys(ctx, queries, parameters)
 }
 
 // hasFilteredOutMatch reports whether a search without results has some without its filters and cursor.
 func hasFilteredOutMatch(ctx context.Context, queries *store.Queries, parameters store.SearchListingKeysParams) (bool, error) {
 	unfilteredParameters := store.SearchListingKeysParams{
-		TextQuery: parameters.TextQuery, UnindexedQuery: parameters.UnindexedQuery, Sort: parameters.Sort,
+		IndexedQuery: parameters.IndexedQuery, UnindexedQuery: parameters.UnindexedQuery, Sort: parameters.Sort,
 		AfterSortKey: math.MinInt64, MaxSortKey: math.MaxInt64, RowLimit: parameters.RowLimit,
 	}
 	if unfilteredParameters == parameters {

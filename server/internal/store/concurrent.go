@@ -8,7 +8,7 @@ import (
 )
 
 // RunReads runs independent reads of db: concurrently on a pool, and in order on a transaction, which
-// has one connection. firstRead runs on the calling goroutine.
+// has one connection. firstRead runs on the calling goroutine, where the caller's recovery handles a panic.
 func RunReads(db DBTX, firstRead func() error, otherReads ...func() error) error {
 	if _, isPool := db.(*pgxpool.Pool); isPool {
 		var group errgroup.Group

@@ -49,7 +49,7 @@ func (e EventStream) waitUntilReady(user User) EventStream {
 	e.server.t.Helper()
 	require.Equal(e.server.t, event.TopicReady, e.readEvent().Topic)
 	e.userID = user.ID
-	// An event that was committed before the stream opened can still be on its way to the hub.
+	// An event that was committed before the stream opened can reach the hub afterwards.
 	e.ReadEvents()
 	return e
 }

@@ -10,7 +10,7 @@ FROM (
     FROM listing_search_entries
 ) AS entries
 WHERE NOT is_hidden
-    AND (sqlc.narg(text_query)::text IS NULL OR search_vector @@ sqlc.narg(text_query)::text::tsquery)
+    AND (sqlc.narg(indexed_query)::text IS NULL OR search_vector @@ sqlc.narg(indexed_query)::text::tsquery)
     -- IS TRUE keeps this condition out of the index scan.
     AND (sqlc.narg(unindexed_query)::text IS NULL OR (search_vector @@ sqlc.narg(unindexed_query)::text::tsquery) IS TRUE)
     AND (sqlc.narg(min_price)::bigint IS NULL OR price >= sqlc.narg(min_price))

@@ -61,8 +61,8 @@ UPDATE notifications SET status = 'dropped'
 WHERE showing_id = @showing_id::uuid AND status = 'queued' AND kind = ANY(@kinds::text[]);
 
 -- name: GetQueuedNotification :one
--- The cast of status keeps the planner off notifications_queued_index. It expects that index to be
--- empty, and would read the whole backlog for every delivery.
+-- The cast of status makes notifications_queued_index inapplicable. The planner estimates that index
+-- as empty, and would scan every queued row instead of using the primary key.
 SELECT sqlc.embed(notifications),
     (users.id IS NOT NULL OR contacts.id IS NOT NULL)::boolean AS has_recipient,
     coalesce(users.name, contacts.name, '')::text AS name,

@@ -1,16 +1,15 @@
 -- name: ListUpcomingShowingKeys :many
 -- The day in each listing's zone selects the rows; min_start and max_start only bound the index scan.
--- Optional filters use coalesce or CASE, so that a generic plan expects many rows and reads the index in order.
+-- Optional filters use coalesce, so that a generic plan expects many rows and reads the index in order.
 (
     SELECT showings.start_at, showings.id
     FROM showings
     WHERE @is_showing_agent::boolean AND showings.showing_agent_id = @agent_id
         AND coalesce(showings.mls_number = nullif(@mls_number::text, ''), true)
         AND (showings.start_at, showings.id) > (@min_start::timestamptz, @cursor_id::uuid) AND showings.start_at < @max_start
-        AND CASE
-            WHEN sqlc.narg(date)::date IS NULL THEN NOT is_on_earlier_day(showings.mls_number, showings.start_at, @now)
-            ELSE get_listing_date(showings.mls_number, showings.start_at) = sqlc.narg(date)
-        END
+        AND coalesce(
+            is_on_listing_date(showings.mls_number, showings.start_at, sqlc.narg(date)::date),
+            NOT is_on_earlier_day(showings.mls_number, showings.start_at, @now))
     ORDER BY showings.start_at, showings.id
     LIMIT @row_limit::integer
 )
@@ -23,10 +22,9 @@ UNION
         FROM showings
         WHERE showings.mls_number = listing_managers.mls_number
             AND (showings.start_at, showings.id) > (@min_start::timestamptz, @cursor_id::uuid) AND showings.start_at < @max_start
-            AND CASE
-                WHEN sqlc.narg(date)::date IS NULL THEN NOT is_on_earlier_day(showings.mls_number, showings.start_at, @now)
-                ELSE get_listing_date(showings.mls_number, showings.start_at) = sqlc.narg(date)
-            END
+            AND coalesce(
+                is_on_listing_date(showings.mls_number, showings.start_at, sqlc.narg(date)::date),
+                NOT is_on_earlier_day(showings.mls_number, showings.start_at, @now))
         ORDER BY showings.start_at, showings.id
         LIMIT @row_limit::integer
     ) page
@@ -45,10 +43,9 @@ LIMIT @row_limit::integer;
     WHERE @is_showing_agent::boolean AND showings.showing_agent_id = @agent_id
         AND coalesce(showings.mls_number = nullif(@mls_number::text, ''), true)
         AND showings.start_at >= @min_start AND (showings.start_at, showings.id) < (@max_start::timestamptz, @cursor_id::uuid)
-        AND CASE
-            WHEN sqlc.narg(date)::date IS NULL THEN is_on_earlier_day(showings.mls_number, showings.start_at, @now)
-            ELSE get_listing_date(showings.mls_number, showings.start_at) = sqlc.narg(date)
-        END
+        AND coalesce(
+            is_on_listing_date(showings.mls_number, showings.start_at, sqlc.narg(date)::date),
+            is_on_earlier_day(showings.mls_number, showings.start_at, @now))
     ORDER BY showings.start_at DESC, showings.id DESC
     LIMIT @row_limit::integer
 )
@@ -61,10 +58,9 @@ UNION
         FROM showings
         WHERE showings.mls_number = listing_managers.mls_number
             AND showings.start_at >= @min_start AND (showings.start_at, showings.id) < (@max_start::timestamptz, @cursor_id::uuid)
-            AND CASE
-                WHEN sqlc.narg(date)::date IS NULL THEN is_on_earlier_day(showings.mls_number, showings.start_at, @now)
-                ELSE get_listing_date(showings.mls_number, showings.start_at) = sqlc.narg(date)
-            END
+            AND coalesce(
+                is_on_listing_date(showings.mls_number, showings.start_at, sqlc.narg(date)::date),
+                is_on_earlier_day(showings.mls_number, showings.start_at, @now))
         ORDER BY showings.start_at DESC, showings.id DESC
         LIMIT @row_limit::integer
     ) page
@@ -83,7 +79,7 @@ JOIN showings ON showings.mls_number = listing_managers.mls_number
 WHERE @is_listing_agent::boolean AND listing_managers.user_id = @agent_id
     AND coalesce(listing_managers.mls_number = nullif(@mls_number::text, ''), true)
     AND (showings.start_at, showings.id) > (@min_start::timestamptz, @cursor_id::uuid) AND showings.start_at > @now
-    AND CASE WHEN sqlc.narg(date)::date IS NULL THEN true ELSE get_listing_date(showings.mls_number, showings.start_at) = sqlc.narg(date) END
+    AND coalesce(is_on_listing_date(showings.mls_number, showings.start_at, sqlc.narg(date)::date), true)
     AND showings.status = 'requested' AND is_awaiting_listing_agent(showings.id)
 ORDER BY showings.start_at, showings.id
 LIMIT @row_limit::integer;
@@ -94,7 +90,7 @@ FROM showings
 WHERE @is_showing_agent::boolean AND showings.showing_agent_id = @agent_id
     AND coalesce(showings.mls_number = nullif(@mls_number::text, ''), true)
     AND (showings.start_at, showings.id) < (@max_start::timestamptz, @cursor_id::uuid)
-    AND CASE WHEN sqlc.narg(date)::date IS NULL THEN true ELSE get_listing_date(showings.mls_number, showings.start_at) = sqlc.narg(date) END
+    AND coalesce(is_on_listing_date(showings.mls_number, showings.start_at, sqlc.narg(date)::date), true)
     AND showings.status = 'confirmed' AND showings.end_at <= @now AND NOT showings.is_no_show
     AND NOT EXISTS (SELECT FROM feedback WHERE feedback.showing_id = showings.id)
 ORDER BY showings.start_at DESC, showings.id DESC
