@@ -61,10 +61,13 @@ func (s *devServer) runDueJobs(ctx context.Context) error {
 	}
 }
 
+// releaseDueJobs skips locked rows, so that concurrent calls cannot deadlock.
 func (s *devServer) releaseDueJobs(ctx context.Context) (dueIDs []int64, err error) {
 	err = s.database.Pool.QueryRow(ctx, `
 		WITH released AS (
-			UPDATE river_job SET state = 'available' WHERE state IN ('scheduled', 'retryable') AND scheduled_at <= $1
+			UPDATE river_job SET state = 'available' WHERE id IN (
+				SELECT id FROM river_job WHERE state IN ('scheduled', 'retryable') AND scheduled_at <= $1 FOR UPDATE SKIP LOCKED
+			)
 		)
 		SELECT array_agg(id) FROM river_job WHERE finalized_at IS NULL AND scheduled_at <= $1`, s.clock.Now()).Scan(&dueIDs)
 	return dueIDs, err
