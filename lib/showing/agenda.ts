@@ -29,7 +29,7 @@ export function buildAgenda(
   sections: AgendaSections,
   { role, isFeedbackExpanded }: AgendaOptions,
 ): AgendaRow[] {
-  // `needsAnswer` has requests only. Proposed times are found among the upcoming showings.
+  // The two lists are fetched separately, so either can be the first to have an unanswered showing.
   const unansweredById = new Map(
     filterByRole([...sections.upcoming, ...sections.needsAnswer], role)
       .filter(isAwaitingOwnAnswer)

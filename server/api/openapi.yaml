@@ -2190,7 +2190,8 @@ components:
     ShowingView:
       description: >-
         `upcoming` (the default) is today and later in the listing's zone, and `past` is before
-        today. `past` and `feedbackDue` are newest first; the others are soonest first.
+        today. `needsAnswer` has the requests and proposed times that wait for the caller. `past` and
+        `feedbackDue` are newest first; the others are soonest first.
       type: string
       enum: [upcoming, past, needsAnswer, feedbackDue]
 

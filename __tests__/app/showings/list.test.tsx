@@ -1,5 +1,6 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
+import { DEFAULT_PAGE_SIZE } from '@/__tests__/support/api/records';
 import { failRoute, getRequests, hangRoute } from '@/__tests__/support/api/router';
 import { waitForSubscriber } from '@/__tests__/support/api/server';
 import { buildAgent, buildListingReference } from '@/__tests__/support/builders';
@@ -108,6 +109,15 @@ describe('needs your answer', () => {
     await pressButton('Decline request');
 
     expect(await screen.findByText('Declined')).toBeOnTheScreen();
+  });
+
+  it('shows a proposed time whose showing is beyond the first page', async () => {
+    for (let index = 0; index < DEFAULT_PAGE_SIZE; index++) addShowing({ start: LATER_TODAY });
+    addShowing(INCOMING_PROPOSAL);
+
+    await renderApp();
+
+    expect(await screen.findByRole('button', { name: 'Accept new time' })).toBeOnTheScreen();
   });
 
   it('accepts a proposed time', async () => {

@@ -1,6 +1,6 @@
 import { ErrorResponse } from './errors';
 
-const DEFAULT_PAGE_SIZE = 25;
+export const DEFAULT_PAGE_SIZE = 25;
 
 const collections: unknown[][] = [];
 

@@ -92,7 +92,7 @@ func (s *Service) queryKeys(ctx context.Context, agentID uuid.UUID, filter Filte
 		}))
 	case ViewNeedsAnswer:
 		return convertKeys(s.Database.ListNeedsAnswerShowingKeys(ctx, store.ListNeedsAnswerShowingKeysParams{
-			AgentID: agentID, IsListingAgent: isListingAgent, MLSNumber: filter.MLSNumber,
+			AgentID: agentID, IsShowingAgent: isShowingAgent, IsListingAgent: isListingAgent, MLSNumber: filter.MLSNumber,
 			Date: filter.Date, Now: now, MinStart: cursor.Time, CursorID: cursor.ID, RowLimit: page.RowLimit(),
 		}))
 	case ViewFeedbackDue:

@@ -14,7 +14,8 @@ export const showings = createRecords<Showing>();
 const VIEW_FILTERS: Record<ShowingView, (showing: Showing) => boolean> = {
   upcoming: (showing) => getDate(showing) >= getToday(showing.listing.timeZone),
   past: (showing) => getDate(showing) < getToday(showing.listing.timeZone),
-  needsAnswer: ({ allowedActions }) => allowedActions.includes('approve'),
+  needsAnswer: ({ allowedActions }) =>
+    allowedActions.includes('approve') || allowedActions.includes('acceptProposal'),
   feedbackDue: ({ allowedActions }) => allowedActions.includes('giveFeedback'),
 };
 
