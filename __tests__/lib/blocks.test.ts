@@ -58,9 +58,9 @@ describe('formatBlockDays', () => {
 describe('formatBlockTimes', () => {
   it.each([
     ['All day', { isAllDay: true }],
-    ['12:00 – 2:00 PM', {}],
-    ['6:00 PM – 12:00 AM', { startMinute: 18 * 60, endMinute: 0 }],
-    ['Fri 12:00 PM – Sun 2:00 PM', { firstDate: '2027-06-18', lastDate: '2027-06-20' }],
+    ['12:00 – 2:00\u00A0PM', {}],
+    ['6:00\u00A0PM – 12:00\u00A0AM', { startMinute: 18 * 60, endMinute: 0 }],
+    ['Fri 12:00\u00A0PM – Sun 2:00\u00A0PM', { firstDate: '2027-06-18', lastDate: '2027-06-20' }],
   ])('returns "%s"', (expected, draft) => {
     expect(formatBlockTimes(buildInput(draft), NEW_YORK)).toBe(expected);
   });

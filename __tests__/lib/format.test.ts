@@ -37,9 +37,9 @@ it('reads midnight as minute 0 of the new day', () => {
 });
 
 it.each([
-  [NEW_YORK, '12:05 PM'],
-  ['America/Detroit', '12:05 PM'],
-  [LOS_ANGELES, '9:05 AM PDT'],
+  [NEW_YORK, '12:05\u00A0PM'],
+  ['America/Detroit', '12:05\u00A0PM'],
+  [LOS_ANGELES, '9:05\u00A0AM PDT'],
 ])('shows a time in %s as %s on a phone in New York', (timeZone, expected) => {
   expect(formatTime('2027-06-15T16:05:31.250Z', timeZone)).toBe(expected);
 });
@@ -47,14 +47,18 @@ it.each([
 it("uses the listing's day when the phone is already in the next one", () => {
   setCurrentTime('2027-07-01T05:00:00Z');
 
-  expect(formatDayAndTime('2027-07-01T00:30:00Z', LOS_ANGELES)).toBe('Today, 5:30 PM PDT');
+  expect(formatDayAndTime('2027-07-01T00:30:00Z', LOS_ANGELES)).toBe('Today, 5:30\u00A0PM PDT');
 });
 
 it.each([
-  ['2027-06-16T14:00:00Z', '2027-06-16T14:30:00Z', 'Tomorrow, 10:00 – 10:30 AM'],
-  ['2027-06-15T15:55:00Z', '2027-06-15T16:25:00Z', 'Today, 11:55 AM – 12:25 PM'],
-  ['2027-06-15T13:00:00Z', '2027-06-16T04:00:00Z', 'Today, 9:00 AM – 12:00 AM'],
-  ['2027-06-15T22:00:00Z', '2027-06-18T13:00:00Z', 'Today, 6:00 PM – Fri, Jun 18, 9:00 AM'],
+  ['2027-06-16T14:00:00Z', '2027-06-16T14:30:00Z', 'Tomorrow, 10:00 – 10:30\u00A0AM'],
+  ['2027-06-15T15:55:00Z', '2027-06-15T16:25:00Z', 'Today, 11:55\u00A0AM – 12:25\u00A0PM'],
+  ['2027-06-15T13:00:00Z', '2027-06-16T04:00:00Z', 'Today, 9:00\u00A0AM – 12:00\u00A0AM'],
+  [
+    '2027-06-15T22:00:00Z',
+    '2027-06-18T13:00:00Z',
+    'Today, 6:00\u00A0PM – Fri, Jun 18, 9:00\u00A0AM',
+  ],
 ])('formats the range from %s to %s as %s', (start, end, expected) => {
   expect(formatDayAndTimeRange({ start, end }, NEW_YORK)).toBe(expected);
 });
@@ -72,10 +76,10 @@ it('adds days across a change of daylight saving', () => {
 });
 
 it.each([
-  [0, '12 AM'],
-  [12, '12 PM'],
-  [18, '6 PM'],
-  [24, '12 AM'],
+  [0, '12\u00A0AM'],
+  [12, '12\u00A0PM'],
+  [18, '6\u00A0PM'],
+  [24, '12\u00A0AM'],
 ])('formats hour %d as %s', (hour, expected) => {
   expect(formatHour(hour)).toBe(expected);
 });

@@ -35,9 +35,9 @@ it.each<[Omit<HistoryEntry, 'at'>, string]>([
 });
 
 it.each([
-  ['2027-06-15T12:05:00Z', '8:05 AM'],
-  ['2027-06-09T20:12:00Z', 'Wed 4:12 PM'],
-  ['2027-06-08T20:12:00Z', 'Jun 8, 4:12 PM'],
+  ['2027-06-15T12:05:00Z', '8:05\u00A0AM'],
+  ['2027-06-09T20:12:00Z', 'Wed 4:12\u00A0PM'],
+  ['2027-06-08T20:12:00Z', 'Jun 8, 4:12\u00A0PM'],
 ])('formats the history time %s', (instant, expected) => {
   expect(formatHistoryTime(instant, 'America/New_York')).toBe(expected);
 });

@@ -10,6 +10,8 @@ import {
   toLocalTime,
 } from './zone';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface TimeParts {
   /** "10:00" */
   clock: string;
@@ -34,7 +36,7 @@ function splitClockTime(minuteOfDay: number): TimeParts {
 }
 
 function joinTimeParts({ clock, period, zoneLabel }: TimeParts): string {
-  return [clock, period, zoneLabel].filter(Boolean).join(' ');
+  return [`${clock}${NO_BREAK_SPACE}${period}`, zoneLabel].filter(Boolean).join(' ');
 }
 
 export function getTimeParts(instant: Instant, timeZone: string): TimeParts {
