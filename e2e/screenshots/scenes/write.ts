@@ -1,4 +1,4 @@
-import { pressControl, type Scene, selectOption } from '../scene';
+import { fillField, pressControl, type Scene, selectOption } from '../scene';
 
 import { ACTING_STEPS } from './operator';
 
@@ -27,6 +27,7 @@ export const WRITE_SCENES: Scene[] = [
       pressControl(/^Decline/),
     ],
   },
+  { name: 'declined-tour-stop', path: '/showing/{requested 207 Huron Ave}' },
   { name: 'tour-dropped-stop', path: '/tour/{upcoming tour for Jordan}' },
   {
     name: 'tour-slot-sheet',
@@ -37,6 +38,24 @@ export const WRITE_SCENES: Scene[] = [
     name: 'tour-requested',
     path: '/tour/{upcoming tour for Maya}',
     steps: [pressControl('Request all')],
+  },
+  {
+    name: 'listing-update-sent',
+    path: '/listing/73210311/manage',
+    steps: [
+      pressControl('Send an update'),
+      fillField(
+        'Your update',
+        'Offers are due Monday at noon. The sellers will review them that evening.',
+      ),
+      pressControl('Send update'),
+    ],
+  },
+  {
+    name: 'listing-update-sheet',
+    path: '/inbox',
+    username: 'priya',
+    steps: [pressControl('Update from Dana')],
   },
   {
     name: 'operator-actions',
