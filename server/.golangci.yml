@@ -102,7 +102,7 @@ linters:
             - "**/internal/event/**"
             - "**/internal/store/**"
             - "**/internal/{availability,routing,identity,pagination,config}/**"
-            - "**/internal/{apperror,address,contactinfo,plaintext,secret,timezone}/**"
+            - "**/internal/{apperror,address,contactinfo,optional,plaintext,secret,timezone}/**"
             - "!$test"
           deny:
             - pkg: github.com/keyhour/keyhour/server/internal/event$
@@ -110,14 +110,14 @@ linters:
           files:
             - "**/internal/store/**"
             - "**/internal/{availability,routing,identity,pagination,config}/**"
-            - "**/internal/{apperror,address,contactinfo,plaintext,secret,timezone}/**"
+            - "**/internal/{apperror,address,contactinfo,optional,plaintext,secret,timezone}/**"
             - "!$test"
           deny:
             - pkg: github.com/keyhour/keyhour/server/internal/store$
         pure:
           files:
             - "**/internal/{availability,routing,identity,pagination,config}/**"
-            - "**/internal/{apperror,address,contactinfo,plaintext,secret,timezone}/**"
+            - "**/internal/{apperror,address,contactinfo,optional,plaintext,secret,timezone}/**"
             - "!$test"
           deny:
             - pkg: github.com/keyhour/keyhour/server/internal/availability$
@@ -127,7 +127,7 @@ linters:
             - pkg: github.com/keyhour/keyhour/server/internal/config$
         base:
           files:
-            - "**/internal/{apperror,address,contactinfo,plaintext,secret,timezone}/**"
+            - "**/internal/{apperror,address,contactinfo,optional,plaintext,secret,timezone}/**"
             - "!$test"
           deny:
             - pkg: github.com/keyhour/keyhour/server/internal/apperror$

@@ -14,6 +14,7 @@ import (
 	"github.com/keyhour/keyhour/server/internal/contactinfo"
 	"github.com/keyhour/keyhour/server/internal/event"
 	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/optional"
 	"github.com/keyhour/keyhour/server/internal/plaintext"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
@@ -127,18 +128,18 @@ func (s *Service) UpdateProfile(ctx context.Context, actor identity.Actor, input
 func buildProfileUpdate(user store.User, input ProfileInput) (store.UpdateUserProfileParams, error) {
 	update := store.UpdateUserProfileParams{
 		ID:          user.ID,
-		Name:        plaintext.CollapseWhitespace(*cmp.Or(input.Name, &user.Name)),
-		OfficeName:  plaintext.CollapseWhitespace(*cmp.Or(input.OfficeName, &user.OfficeName)),
-		LicenseNo:   plaintext.CollapseWhitespace(*cmp.Or(input.LicenseNo, &user.LicenseNo)),
-		NotifyPush:  *cmp.Or(input.NotifyPush, &user.NotifyPush),
-		NotifyEmail: *cmp.Or(input.NotifyEmail, &user.NotifyEmail),
-		NotifySMS:   *cmp.Or(input.NotifySMS, &user.NotifySMS),
+		Name:        plaintext.CollapseWhitespace(optional.GetOrDefault(input.Name, user.Name)),
+		OfficeName:  plaintext.CollapseWhitespace(optional.GetOrDefault(input.OfficeName, user.OfficeName)),
+		LicenseNo:   plaintext.CollapseWhitespace(optional.GetOrDefault(input.LicenseNo, user.LicenseNo)),
+		NotifyPush:  optional.GetOrDefault(input.NotifyPush, user.NotifyPush),
+		NotifyEmail: optional.GetOrDefault(input.NotifyEmail, user.NotifyEmail),
+		NotifySMS:   optional.GetOrDefault(input.NotifySMS, user.NotifySMS),
 	}
 	if update.LicenseNo != user.LicenseNo && !canEditLicenseNo(user) {
 		return update, apperror.New(apperror.Forbidden, "License numbers come from the MLS. Ask your MLS to change yours.")
 	}
 
-	phone := strings.TrimSpace(*cmp.Or(input.Phone, &user.Phone))
+	phone := strings.TrimSpace(optional.GetOrDefault(input.Phone, user.Phone))
 	if phone == "" {
 		if input.NotifySMS != nil && *input.NotifySMS {
 			return update, apperror.NewInvalidField("notifySms", "Add a phone number to get text messages.")

@@ -7,6 +7,7 @@ import (
 
 	"github.com/keyhour/keyhour/server/internal/availability"
 	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/optional"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -58,7 +59,7 @@ func (s *Service) GetListing(ctx context.Context, actor identity.Actor, mlsNumbe
 
 // GetShowingInstructions returns the listing agent's text, or else the feed's.
 func (r Record) GetShowingInstructions() string {
-	return getOrDefault(r.InstructionsOverride, r.FeedInstructions)
+	return optional.GetOrDefault(r.InstructionsOverride, r.FeedInstructions)
 }
 
 func buildSummary(actor identity.Actor, record Record) Summary {

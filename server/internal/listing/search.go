@@ -11,6 +11,7 @@ import (
 	"github.com/keyhour/keyhour/server/internal/address"
 	"github.com/keyhour/keyhour/server/internal/apperror"
 	"github.com/keyhour/keyhour/server/internal/identity"
+	"github.com/keyhour/keyhour/server/internal/optional"
 	"github.com/keyhour/keyhour/server/internal/pagination"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
@@ -99,7 +100,7 @@ func buildSearchParameters(actor identity.Actor, request SearchRequest) (store.S
 // getSortKeyRange restates the price filter as sort keys, so that a price sort scans only that part
 // of its index.
 func (r SearchRequest) getSortKeyRange() (minSortKey, maxSortKey int64) {
-	minPrice, maxPrice := getOrDefault(r.MinPrice, -math.MaxInt64), getOrDefault(r.MaxPrice, math.MaxInt64)
+	minPrice, maxPrice := optional.GetOrDefault(r.MinPrice, -math.MaxInt64), optional.GetOrDefault(r.MaxPrice, math.MaxInt64)
 	switch r.Sort {
 	case SortPriceAscending:
 		return minPrice, maxPrice

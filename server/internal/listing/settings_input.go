@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"github.com/keyhour/keyhour/server/internal/apperror"
+	"github.com/keyhour/keyhour/server/internal/optional"
 	"github.com/keyhour/keyhour/server/internal/store"
 	"github.com/keyhour/keyhour/server/internal/timezone"
 )
@@ -28,13 +29,13 @@ type SettingsInput struct {
 }
 
 func (i SettingsInput) validateValues(record Record) error {
-	if getOrDefault(i.CloseHour, record.CloseHour) <= getOrDefault(i.OpenHour, record.OpenHour) {
+	if optional.GetOrDefault(i.CloseHour, record.CloseHour) <= optional.GetOrDefault(i.OpenHour, record.OpenHour) {
 		if i.CloseHour == nil {
 			return apperror.NewInvalidField("openHour", "Opening time must be before closing time.")
 		}
 		return apperror.NewInvalidField("closeHour", "Closing time must be after opening time.")
 	}
-	if name := strings.TrimSpace(getOrDefault(i.TimeZone, "")); name != "" && !timezone.IsValidName(name) {
+	if name := strings.TrimSpace(optional.GetOrDefault(i.TimeZone, "")); name != "" && !timezone.IsValidName(name) {
 		return apperror.NewInvalidField("timeZone", "Enter a time zone such as America/New_York.")
 	}
 	return nil
@@ -43,15 +44,15 @@ func (i SettingsInput) validateValues(record Record) error {
 func (i SettingsInput) mergeInto(record Record) store.UpdateListingSettingsParams {
 	return store.UpdateListingSettingsParams{
 		MLSNumber:            record.MLSNumber,
-		ApprovalMode:         getOrDefault(i.ApprovalMode, record.ApprovalMode),
-		OpenHour:             getOrDefault(i.OpenHour, record.OpenHour),
-		CloseHour:            getOrDefault(i.CloseHour, record.CloseHour),
-		MinNoticeMin:         getOrDefault(i.MinNoticeMin, record.MinNoticeMin),
-		MaxConcurrent:        getOrDefault(i.MaxConcurrent, record.MaxConcurrent),
-		BufferMin:            getOrDefault(i.BufferMin, record.BufferMin),
-		MaxPerDay:            getOrDefault(i.MaxPerDay, record.MaxPerDay),
-		Paused:               getOrDefault(i.Paused, record.Paused),
-		FeedbackShare:        getOrDefault(i.FeedbackShare, record.FeedbackShare),
+		ApprovalMode:         optional.GetOrDefault(i.ApprovalMode, record.ApprovalMode),
+		OpenHour:             optional.GetOrDefault(i.OpenHour, record.OpenHour),
+		CloseHour:            optional.GetOrDefault(i.CloseHour, record.CloseHour),
+		MinNoticeMin:         optional.GetOrDefault(i.MinNoticeMin, record.MinNoticeMin),
+		MaxConcurrent:        optional.GetOrDefault(i.MaxConcurrent, record.MaxConcurrent),
+		BufferMin:            optional.GetOrDefault(i.BufferMin, record.BufferMin),
+		MaxPerDay:            optional.GetOrDefault(i.MaxPerDay, record.MaxPerDay),
+		Paused:               optional.GetOrDefault(i.Paused, record.Paused),
+		FeedbackShare:        optional.GetOrDefault(i.FeedbackShare, record.FeedbackShare),
 		InstructionsOverride: mergeOverride(i.ShowingInstructions, record.InstructionsOverride, strings.TrimSpace(record.FeedInstructions)),
 		TimeZoneOverride:     mergeOverride(i.TimeZone, record.TimeZoneOverride, ""),
 	}

@@ -1,7 +1,6 @@
 package mls
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 	"iter"
@@ -12,6 +11,7 @@ import (
 	"github.com/keyhour/keyhour/server/internal/audit"
 	"github.com/keyhour/keyhour/server/internal/identity"
 	"github.com/keyhour/keyhour/server/internal/mls/reso"
+	"github.com/keyhour/keyhour/server/internal/optional"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -30,7 +30,7 @@ func (r replicator[Record]) replicateResource(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("get cursor: %w", err)
 	}
-	if err := r.replicateChanges(ctx, *cmp.Or(cursor.Watermark, &time.Time{})); err != nil {
+	if err := r.replicateChanges(ctx, optional.GetOrDefault(cursor.Watermark, time.Time{})); err != nil {
 		return err
 	}
 	if cursor.RepeatFrom != nil {

@@ -1,7 +1,6 @@
 package showing
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 
@@ -14,6 +13,7 @@ import (
 	"github.com/keyhour/keyhour/server/internal/identity"
 	"github.com/keyhour/keyhour/server/internal/listing"
 	"github.com/keyhour/keyhour/server/internal/notification"
+	"github.com/keyhour/keyhour/server/internal/optional"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -107,7 +107,7 @@ func (s *Service) createShowing(ctx context.Context, tx pgx.Tx, actor identity.A
 
 // beginBooking returns the change for a showing that has no row yet.
 func (s *Service) beginBooking(ctx context.Context, tx pgx.Tx, actor identity.Actor, showingID uuid.UUID, request Request) (showingChange, error) {
-	showingAgentID := *cmp.Or(request.ShowingAgentID, &actor.AgentID)
+	showingAgentID := optional.GetOrDefault(request.ShowingAgentID, actor.AgentID)
 	// A deactivation also locks the user before the listing.
 	activeAgentCount, err := store.New(tx).LockActiveAgent(ctx, showingAgentID)
 	if err != nil {

@@ -1,13 +1,14 @@
 package testserver
 
 import (
-	"cmp"
 	"fmt"
 	"net/url"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
+
+	"github.com/keyhour/keyhour/server/internal/optional"
 )
 
 // BuildExampleQuery returns the required query parameters of operation, with values that fit their schemas.
@@ -56,6 +57,6 @@ func buildExampleValue(schema *openapi3.Schema) any {
 	case schema.Type.Is(openapi3.TypeString):
 		return uuid.NewString()
 	default:
-		return max(1, *cmp.Or(schema.Min, new(1.0)))
+		return max(1, optional.GetOrDefault(schema.Min, 1))
 	}
 }

@@ -6,6 +6,7 @@ import (
 	"strings"
 	"time"
 
+	"github.com/keyhour/keyhour/server/internal/optional"
 	"github.com/keyhour/keyhour/server/internal/store"
 )
 
@@ -191,7 +192,7 @@ func (r propertyRecord) getCoordinates() (lat, lng *float64) {
 
 // countBaths prefers the parts, because BathroomsTotalInteger counts 2.5 baths as 3.
 func (r propertyRecord) countBaths() *float64 {
-	getCount := func(source number) float64 { return *cmp.Or(source.toFloat(0, maxRoomCount), new(0.0)) }
+	getCount := func(source number) float64 { return optional.GetOrDefault(source.toFloat(0, maxRoomCount), 0) }
 	total := r.BathroomsTotalInteger.toFloat(1, maxRoomCount)
 	mainBathCount := getCount(r.BathroomsFull) + 0.75*getCount(r.BathroomsThreeQuarter)
 	sum := mainBathCount + 0.5*getCount(r.BathroomsHalf)
