@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"github.com/keyhour/keyhour/server/internal/store"
 	"github.com/keyhour/keyhour/server/test/testserver"
@@ -76,6 +77,14 @@ func TestProposalOfPreviousListingAgentNeedsNoAnswer(t *testing.T) {
 	scenario := startProposalScenario(t, store.ApprovalModeAuto)
 
 	scenario.replaceListingAgent()
+
+	assert.Empty(t, fetchShowingIDs(scenario.ShowingAgent, needsAnswerQuery))
+}
+
+func TestProposalOfDeactivatedListingAgentNeedsNoAnswer(t *testing.T) {
+	scenario := startProposalScenario(t, store.ApprovalModeAuto)
+
+	require.NoError(t, scenario.App.Showings.DeactivateUser(t.Context(), scenario.ListingAgent.ID))
 
 	assert.Empty(t, fetchShowingIDs(scenario.ShowingAgent, needsAnswerQuery))
 }

@@ -74,7 +74,7 @@ LIMIT @row_limit::integer;
 
 -- name: ListNeedsAnswerShowingKeys :many
 -- The listing side answers requests and the showing agent's proposals. The showing agent answers the
--- proposals of the listing's current managers.
+-- proposals of the listing's active managers. The conditions on a proposal must match showing.buildProposal.
 SELECT showings.start_at, showings.id
 FROM listing_managers
 JOIN showings ON showings.mls_number = listing_managers.mls_number
@@ -90,11 +90,12 @@ UNION
 SELECT showings.start_at, showings.id
 FROM showings
 JOIN listing_managers ON listing_managers.mls_number = showings.mls_number AND listing_managers.user_id = showings.proposed_by
+JOIN users AS proposers ON proposers.id = showings.proposed_by
 WHERE @is_showing_agent::boolean AND showings.showing_agent_id = @agent_id
     AND coalesce(showings.mls_number = nullif(@mls_number::text, ''), true)
     AND (showings.start_at, showings.id) > (@min_start::timestamptz, @cursor_id::uuid) AND showings.start_at > @now
     AND coalesce(is_on_listing_date(showings.mls_number, showings.start_at, sqlc.narg(date)::date), true)
-    AND showings.proposed_start_at >= @now AND showings.proposed_by <> @agent_id
+    AND showings.proposed_start_at >= @now AND showings.proposed_by <> @agent_id AND proposers.is_active
 ORDER BY 1, 2
 LIMIT @row_limit::integer;
 
